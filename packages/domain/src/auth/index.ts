@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './signIn';
+export * from './user';

@@ -1,0 +1,1 @@
+export const CART_ERROR_STATUSES = {} as const;

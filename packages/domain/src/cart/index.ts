@@ -1,0 +1,2 @@
+export * from './adjustment';
+export * from './errors';

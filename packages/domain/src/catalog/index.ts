@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './product';
+export * from './productImages';
+export * from './store';

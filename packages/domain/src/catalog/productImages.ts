@@ -1,0 +1,10 @@
+/** An imported image is stored at each width as `/media/products/<hash>-<width>.webp`; products reference the largest. */
+export const PRODUCT_IMAGE_WIDTHS = [160, 480, 1200] as const;
+
+const IMPORTED_IMAGE_PATTERN = /(\/media\/products\/\w+)-\d+\.webp$/;
+
+/** Returns the URL of the smallest rendition that covers `pixelWidth`. */
+export function getProductImageUrl(url: string, pixelWidth: number): string {
+  const width = PRODUCT_IMAGE_WIDTHS.find(candidate => candidate >= pixelWidth);
+  return width ? url.replace(IMPORTED_IMAGE_PATTERN, `$1-${width}.webp`) : url;
+}

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+
+// PostgreSQL rejects NUL in text, and both NUL and lone surrogates in jsonb.
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
+
+/** The base of every free-form string in a request. */
+export const textSchema = z
+  .string()
+  .refine(
+    text => !UNSTORABLE_CHARACTER_PATTERN.test(text),
+    'must not contain NUL or a lone surrogate',
+  );
+
+/** An id that staff assign: product, store, brand or category. */
+export const keySchema = textSchema.min(1).max(100);
+
+/** An id that the server or a client generates. */
+export const uuidSchema = z.guid().toLowerCase();
+
+export const timestampSchema = z.iso.datetime({ offset: true });

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+import { phoneSchema, textSchema } from '../common';
+import { findDistrict, findProvince } from './provinces';
+
+export const MAX_ADDRESS_DETAIL_LENGTH = 300;
+
+/**
+ * The parsed `province` is its code and `district` its Mongolian name.
+ * `khoroo` is a number in Ulaanbaatar and optional free text elsewhere.
+ */
+export const deliveryAddressSchema = z
+  .object({
+    province: textSchema.max(100),
+    district: textSchema.max(100),
+    khoroo: textSchema.trim().max(100).default(''),
+    detail: textSchema.trim().min(1).max(MAX_ADDRESS_DETAIL_LENGTH),
+    phone: phoneSchema,
+  })
+  .superRefine((address, context) => {
+    const rejectField = (field: keyof typeof address, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+
+    const province = findProvince(address.province);
+    if (!province) return rejectField('province', 'unknown province');
+    address.province = province.code;
+
+    const district = findDistrict(province.code, address.district);
+    if (!district) {
+      return rejectField('district', `unknown district of ${province.code}`);
+    }
+    address.district = district.mn;
+
+    if (district.khorooCount === undefined) return;
+    const khorooNumber = Number.parseInt(address.khoroo, 10);
+    if (khorooNumber >= 1 && khorooNumber <= district.khorooCount) {
+      address.khoroo = String(khorooNumber);
+    } else {
+      rejectField('khoroo', `expected 1 to ${district.khorooCount}`);
+    }
+  });
+export type DeliveryAddress = z.infer<typeof deliveryAddressSchema>;

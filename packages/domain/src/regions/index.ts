@@ -1,0 +1,3 @@
+export * from './deliveryAddress';
+export * from './deliveryZone';
+export * from './provinces';
