@@ -1,0 +1,103 @@
+import { createRandom } from '../random';
+import {
+  BRANDS,
+  CATEGORIES,
+  SPEC_DEFINITIONS,
+  SPEC_VALUES,
+} from './definitions';
+import { CATEGORY_TEMPLATES } from './departments';
+import { type DemoProduct, generateProduct } from './generateProduct';
+import { type DemoStock, generateStock } from './generateStock';
+import { DELIVERY_ZONES, STORES } from './locations';
+
+/** The rows of each catalog table. */
+export interface DemoCatalog {
+  brands: typeof BRANDS;
+  categories: typeof CATEGORIES;
+  specDefinitions: typeof SPEC_DEFINITIONS;
+  specValues: typeof SPEC_VALUES;
+  stores: typeof STORES;
+  deliveryZones: typeof DELIVERY_ZONES;
+  products: DemoProduct[];
+  stock: DemoStock[];
+}
+
+const FIRST_PRODUCT_NUMBER = 100_001;
+/** The first product of each of these categories is promoted. */
+const PROMOTED_CATEGORY_IDS = [
+  'televisions',
+  'headphones',
+  'smartphones',
+  'laptops',
+  'refrigerators',
+  'washing-machines',
+  'kettles',
+  'coffee-machines',
+  'air-purifiers',
+  'sofas',
+  'chests',
+  'beds',
+];
+const CURATED_SHARE = 0.2;
+const SIMILAR_COUNT = 4;
+const MAX_NAME_ATTEMPTS = 8;
+
+/** Returns the same rows for the same arguments. Product ids and names are distinct. */
+export function generateCatalog({
+  productCount,
+  seed,
+}: {
+  productCount: number;
+  seed: number;
+}): DemoCatalog {
+  const random = createRandom(seed);
+  const templates = [...CATEGORY_TEMPLATES];
+  const usedNames = new Set<string>();
+  const hasUsedName = ({ nameMn, nameEn }: DemoProduct): boolean =>
+    usedNames.has(nameMn) || usedNames.has(nameEn);
+
+  const products = Array.from({ length: productCount }, (_, index) => {
+    const [categoryId, template] = templates[index % templates.length]!;
+    const id = `AV${FIRST_PRODUCT_NUMBER + index}`;
+    let product = generateProduct(id, categoryId, template, random);
+    for (
+      let attempt = 1;
+      attempt < MAX_NAME_ATTEMPTS && hasUsedName(product);
+      attempt++
+    ) {
+      product = generateProduct(id, categoryId, template, random);
+    }
+    // A large catalog can exhaust a category's model codes.
+    if (hasUsedName(product)) {
+      product.nameMn += ` (${id})`;
+      product.nameEn += ` (${id})`;
+    }
+    usedNames.add(product.nameMn).add(product.nameEn);
+    product.promoted =
+      index < templates.length && PROMOTED_CATEGORY_IDS.includes(categoryId);
+    return product;
+  });
+
+  for (const [categoryId] of templates) {
+    const sortedProducts = products
+      .filter(product => product.categoryId === categoryId)
+      .sort((left, right) => left.price - right.price);
+    sortedProducts.forEach((product, index) => {
+      if (!product.promoted && random.nextFloat() >= CURATED_SHARE) return;
+      product.similarIds = sortedProducts
+        .slice(index + 1, index + 1 + SIMILAR_COUNT)
+        .map(({ id }) => id);
+    });
+  }
+
+  return {
+    brands: BRANDS,
+    categories: CATEGORIES,
+    specDefinitions: SPEC_DEFINITIONS,
+    specValues: SPEC_VALUES,
+    stores: STORES,
+    deliveryZones: DELIVERY_ZONES,
+    products,
+    stock: products.flatMap(product => generateStock(product, random)),
+  };
+}
