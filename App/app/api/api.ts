@@ -1,0 +1,55 @@
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+
+import type { Page } from '@avdar/domain';
+
+import { sendRequest } from './sendRequest';
+import type { Access, ApiError, ApiRequest } from './types';
+
+interface EndpointOptions {
+  /** Keeps the result on the device, and shows it while the next request is pending or failing. */
+  persist?: boolean;
+}
+
+const REFETCH_AFTER_SECONDS = 30;
+
+/** Tells the offline cache how an endpoint's results may be stored. */
+export const queryRequested = createAction(
+  'offlineCache/queryRequested',
+  prepareAutoBatched<
+    EndpointOptions & { endpointName: string; cacheKey: string; access: Access }
+  >(),
+);
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, EndpointOptions> = (
+  request,
+  { dispatch, signal, endpoint, queryCacheKey },
+  options?: EndpointOptions,
+) => {
+  if (queryCacheKey) {
+    dispatch(
+      queryRequested({
+        ...options,
+        endpointName: endpoint,
+        cacheKey: queryCacheKey,
+        access: request.access,
+      }),
+    );
+  }
+  return dispatch(sendRequest({ signal, ...request }));
+};
+
+/** Features add their tags with `enhanceEndpoints` and their endpoints with `injectEndpoints`. */
+export const api = createApi({
+  baseQuery,
+  refetchOnMountOrArgChange: REFETCH_AFTER_SECONDS,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** The `infiniteQueryOptions` of a list that returns `{items, nextCursor}`. */
+export const cursorPageOptions = {
+  initialPageParam: null,
+  getNextPageParam: (page: Pick<Page<unknown>, 'nextCursor'>): string | null =>
+    page.nextCursor,
+};

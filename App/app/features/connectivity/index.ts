@@ -1,0 +1,2 @@
+export * from './hooks';
+export { reachabilityChanged, selectConnection, selectIsOnline } from './slice';

@@ -1,0 +1,2 @@
+export * from './hooks';
+export { i18n, resolveLanguage } from './i18n';

@@ -1,0 +1,27 @@
+import { useCallback } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { AppNavigation, TabRootName, TabStackParamList } from './types';
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}
+
+/** Returns a function that closes any modal and shows the first screen of a tab. */
+export function useOpenTab(): <Name extends TabRootName>(
+  name: Name,
+  params?: TabStackParamList[Name],
+) => void {
+  const navigation = useAppNavigation();
+  return useCallback(
+    (name, params) =>
+      navigation.dispatch(
+        CommonActions.navigate(
+          'Tabs',
+          { screen: `${name}Tab`, params: { screen: name, params, pop: true } },
+          { pop: true },
+        ),
+      ),
+    [navigation],
+  );
+}

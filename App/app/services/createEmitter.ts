@@ -1,0 +1,17 @@
+import type { Subscribe } from './types';
+
+export interface Emitter<Value> {
+  emit: (value: Value) => void;
+  subscribe: Subscribe<Value>;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: value => listeners.forEach(listener => listener(value)),
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

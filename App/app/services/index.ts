@@ -1,0 +1,4 @@
+export * from './createEmitter';
+export * from './createSocketPushService';
+export * from './ServicesContext';
+export type * from './types';

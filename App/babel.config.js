@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', { alias: { '@app': path.join(__dirname, 'app') } }],
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be last.
+    'react-native-worklets/plugin',
+  ],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // npm hoists dependencies to the repository root and links the other workspaces there.
+  watchFolders: ['node_modules', 'packages/domain', 'dev'].map(directory =>
+    path.resolve(__dirname, '..', directory),
+  ),
+});

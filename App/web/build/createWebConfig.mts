@@ -1,0 +1,43 @@
+import { fileURLToPath } from 'node:url';
+
+import react from '@vitejs/plugin-react';
+import type { UserConfig } from 'vite';
+
+import { subsetFonts } from './subsetFonts.mts';
+import { transformWorklets } from './transformWorklets.mts';
+
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+const resolvePath = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+/** The Vite configuration that the production and dev entry points share. */
+export function createWebConfig(mode: string): UserConfig {
+  // Globals that Metro provides and React Native libraries expect.
+  const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
+  return {
+    publicDir: resolvePath('../public'),
+    define,
+    resolve: {
+      alias: [
+        { find: '@app', replacement: resolvePath('../../app') },
+        { find: /^react-native$/, replacement: 'react-native-web' },
+      ],
+      extensions: EXTENSIONS,
+    },
+    plugins: [react(), transformWorklets(), subsetFonts()],
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+        plugins: [transformWorklets()],
+      },
+    },
+    build: {
+      emptyOutDir: true,
+      // The Content-Security-Policy allows no `data:` fonts.
+      assetsInlineLimit: 0,
+      chunkSizeWarningLimit: 2000,
+      reportCompressedSize: false,
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { transformAsync } from '@babel/core';
+import type { Plugin } from 'vite';
+
+/**
+ * Reanimated tracks a worklet's inputs through the closure that its Babel plugin records.
+ * Babel is slow, so it runs only on modules that call one of the hooks that read that closure.
+ */
+export function transformWorklets(): Plugin {
+  return {
+    name: 'transform-worklets',
+    transform: {
+      filter: {
+        id: {
+          include: /\.(js|tsx?)$/,
+          exclude: /node_modules\/(react-native-reanimated|\.vite[^/]*)\//,
+        },
+        code: /\buse(Animated(Style|Props|Reaction|ScrollHandler)|DerivedValue|FrameCallback)\(/,
+      },
+      async handler(code, id) {
+        const result = await transformAsync(code, {
+          filename: id,
+          cwd: import.meta.dirname,
+          babelrc: false,
+          configFile: false,
+          retainLines: true,
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }]],
+        });
+        return { code: result?.code ?? code, map: null };
+      },
+    },
+  };
+}
