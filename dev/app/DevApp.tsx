@@ -5,18 +5,32 @@ import App from '@app/App';
 import type { Services } from '@app/services';
 
 import { createFakePushService } from './createFakePushService';
-import { createSimulatedNetwork, type SimulatedNetwork } from './createSimulatedNetwork';
+import {
+  createSimulatedNetwork,
+  type SimulatedNetwork,
+} from './createSimulatedNetwork';
 import NetworkSwitch from './NetworkSwitch';
 
 /** The app with its network and push services replaced by stand-ins. */
-export default function DevApp({ realServices }: { realServices: Services }): ReactNode {
-  const [environment, setEnvironment] = useState<{ network: SimulatedNetwork; services: Services }>();
+export default function DevApp({
+  realServices,
+}: {
+  realServices: Services;
+}): ReactNode {
+  const [environment, setEnvironment] = useState<{
+    network: SimulatedNetwork;
+    services: Services;
+  }>();
 
   useEffect(() => {
     void createSimulatedNetwork(realServices).then(network =>
       setEnvironment({
         network,
-        services: { ...realServices, ...network.services, pushService: createFakePushService() },
+        services: {
+          ...realServices,
+          ...network.services,
+          pushService: createFakePushService(),
+        },
       }),
     );
   }, [realServices]);

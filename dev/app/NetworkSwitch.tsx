@@ -4,11 +4,22 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { NETWORK_MODES, type SimulatedNetwork } from './createSimulatedNetwork';
 
 const MODE_LABELS = { wifi: 'Wi-Fi', cellular: 'Cellular', offline: 'Offline' };
-const MODE_COLORS = { wifi: '#8E8E9366', cellular: '#F5A623', offline: '#E5484D' };
+const MODE_COLORS = {
+  wifi: '#8E8E9366',
+  cellular: '#F5A623',
+  offline: '#E5484D',
+};
 
 /** A handle in the left margin that opens the simulated network's modes. */
-export default function NetworkSwitch({ network }: { network: SimulatedNetwork }): ReactNode {
-  const currentMode = useSyncExternalStore(network.onModeChange, network.getMode);
+export default function NetworkSwitch({
+  network,
+}: {
+  network: SimulatedNetwork;
+}): ReactNode {
+  const currentMode = useSyncExternalStore(
+    network.onModeChange,
+    network.getMode,
+  );
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -20,7 +31,9 @@ export default function NetworkSwitch({ network }: { network: SimulatedNetwork }
         onPress={() => setIsOpen(!isOpen)}
         style={styles.handleTarget}
       >
-        <View style={[styles.handle, { backgroundColor: MODE_COLORS[currentMode] }]} />
+        <View
+          style={[styles.handle, { backgroundColor: MODE_COLORS[currentMode] }]}
+        />
       </Pressable>
       {isOpen && (
         <View role="radiogroup" aria-label="Network mode" style={styles.menu}>
@@ -33,7 +46,10 @@ export default function NetworkSwitch({ network }: { network: SimulatedNetwork }
                 network.setMode(mode);
                 setIsOpen(false);
               }}
-              style={[styles.option, mode === currentMode && styles.selectedOption]}
+              style={[
+                styles.option,
+                mode === currentMode && styles.selectedOption,
+              ]}
             >
               <Text style={styles.label}>{MODE_LABELS[mode]}</Text>
             </Pressable>
@@ -45,11 +61,26 @@ export default function NetworkSwitch({ network }: { network: SimulatedNetwork }
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 0, top: '45%', flexDirection: 'row' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    top: '45%',
+    flexDirection: 'row',
+  },
   handleTarget: { width: 14, height: 44 },
-  handle: { flex: 1, width: 5, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
+  handle: {
+    flex: 1,
+    width: 5,
+    borderTopRightRadius: 4,
+    borderBottomRightRadius: 4,
+  },
   menu: { padding: 4, borderRadius: 8, backgroundColor: '#2C2C2E' },
-  option: { height: 44, justifyContent: 'center', paddingHorizontal: 16, borderRadius: 6 },
+  option: {
+    height: 44,
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    borderRadius: 6,
+  },
   selectedOption: { backgroundColor: '#55555A' },
   label: { color: '#FFFFFF', fontSize: 15 },
 });

@@ -1,4 +1,9 @@
-import { createEmitter, createSocketPushService, type PushMessage, type PushService } from '@app/services';
+import {
+  createEmitter,
+  createSocketPushService,
+  type PushMessage,
+  type PushService,
+} from '@app/services';
 
 export interface FakePushService extends PushService {
   deliverMessage(message: PushMessage): void;

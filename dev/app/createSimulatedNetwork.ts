@@ -1,6 +1,11 @@
 import { AxiosError } from 'axios';
 
-import { type Connection, createEmitter, type Services, type Subscribe } from '@app/services';
+import {
+  type Connection,
+  createEmitter,
+  type Services,
+  type Subscribe,
+} from '@app/services';
 
 export const NETWORK_MODES = ['wifi', 'cellular', 'offline'] as const;
 export type NetworkMode = (typeof NETWORK_MODES)[number];
@@ -21,14 +26,18 @@ const CONNECTIONS: Record<NetworkMode, Connection> = {
 };
 
 /** Wraps the real transports. The mode survives a restart, and `offline` blocks requests and sockets. */
-export async function createSimulatedNetwork(realServices: Services): Promise<SimulatedNetwork> {
+export async function createSimulatedNetwork(
+  realServices: Services,
+): Promise<SimulatedNetwork> {
   const storedMode = await realServices.storage.getItem(MODE_STORAGE_KEY);
-  let mode = NETWORK_MODES.find(candidate => candidate === storedMode) ?? 'wifi';
+  let mode =
+    NETWORK_MODES.find(candidate => candidate === storedMode) ?? 'wifi';
   const modeChanges = createEmitter<NetworkMode>();
 
   class SimulatedWebSocket extends realServices.WebSocket {
     constructor(...parameters: ConstructorParameters<typeof WebSocket>) {
-      if (mode === 'offline') throw new Error('The simulated network is offline');
+      if (mode === 'offline')
+        throw new Error('The simulated network is offline');
       super(...parameters);
       const unsubscribe = modeChanges.subscribe(nextMode => {
         if (nextMode === 'offline') this.close();
@@ -42,11 +51,14 @@ export async function createSimulatedNetwork(realServices: Services): Promise<Si
       networkMonitor: {
         onConnectionChange(listener) {
           listener(CONNECTIONS[mode]);
-          return modeChanges.subscribe(nextMode => listener(CONNECTIONS[nextMode]));
+          return modeChanges.subscribe(nextMode =>
+            listener(CONNECTIONS[nextMode]),
+          );
         },
       },
       async httpAdapter(config) {
-        if (mode === 'offline') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+        if (mode === 'offline')
+          throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
         return realServices.httpAdapter(config);
       },
       WebSocket: SimulatedWebSocket,

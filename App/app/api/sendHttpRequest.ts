@@ -25,10 +25,13 @@ function parseResponse<Data>({
 
   const error = (data as Partial<ErrorResponse> | null)?.error;
   if (error?.code) {
-    return { error: { code: error.code, status, details: error.details ?? {} } };
+    return {
+      error: { code: error.code, status, details: error.details ?? {} },
+    };
   }
   // Our server did not write this response: it comes from a proxy or a captive portal.
-  if (status === 413) return { error: createApiError('PAYLOAD_TOO_LARGE', status) };
+  if (status === 413)
+    return { error: createApiError('PAYLOAD_TOO_LARGE', status) };
   return status >= 500 && status !== NETWORK_AUTHENTICATION_REQUIRED
     ? { error: createApiError('SERVICE_UNAVAILABLE', status) }
     : { error: createApiError('NETWORK_ERROR') };

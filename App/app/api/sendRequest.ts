@@ -15,7 +15,8 @@ export function sendRequest<Data>(
 ): AppThunk<Promise<ApiResult<Data>>> {
   return async (dispatch, getState) => {
     const { access, ...httpRequest } = request;
-    if (access === 'public') return dispatch(sendHttpRequest<Data>(httpRequest));
+    if (access === 'public')
+      return dispatch(sendHttpRequest<Data>(httpRequest));
 
     const { user, ownerVersion } = getState().session;
     const hasOwnerChanged = (): boolean =>

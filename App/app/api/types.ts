@@ -13,8 +13,7 @@ export interface ApiError {
 }
 
 export type ApiResult<Data> =
-  | { data: Data; error?: undefined }
-  | { data?: undefined; error: ApiError };
+  { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
 
 export interface HttpRequest extends Pick<
   AxiosRequestConfig,

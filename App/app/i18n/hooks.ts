@@ -24,7 +24,11 @@ export function useErrorMessage(): (error: unknown) => string {
     error => {
       const defaultValue = t('errors.INTERNAL_ERROR');
       return isApiError(error)
-        ? t(`errors.${error.code as string}`, { ns: NAMESPACES, defaultValue, replace: error.details })
+        ? t(`errors.${error.code as string}`, {
+            ns: NAMESPACES,
+            defaultValue,
+            replace: error.details,
+          })
         : defaultValue;
     },
     [t],

@@ -31,7 +31,12 @@ void i18n.use(initReactI18next).init({
 });
 
 /** The user's setting, then the device's language, then Mongolian. */
-export function resolveLanguage(setting: Language | null, deviceLocale: string): Language {
+export function resolveLanguage(
+  setting: Language | null,
+  deviceLocale: string,
+): Language {
   const deviceLanguage = deviceLocale.toLowerCase().split(/[-_]/)[0];
-  return setting ?? languageSchema.safeParse(deviceLanguage).data ?? DEFAULT_LANGUAGE;
+  return (
+    setting ?? languageSchema.safeParse(deviceLanguage).data ?? DEFAULT_LANGUAGE
+  );
 }

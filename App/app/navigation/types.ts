@@ -1,4 +1,8 @@
-import type { CompositeNavigationProp, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type {
+  CompositeNavigationProp,
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 /** The query parameters of `GET /products`, as they appear in the URL. */
@@ -52,10 +56,11 @@ export type RootParamList = ModalParamList & {
 export type ScreenParamList = TabStackParamList & ModalParamList;
 export type ScreenName = keyof ScreenParamList;
 
-export type AppNavigation<Name extends ScreenName = ScreenName> = CompositeNavigationProp<
-  NativeStackNavigationProp<ScreenParamList, Name>,
-  NativeStackNavigationProp<Pick<RootParamList, 'Tabs'>>
->;
+export type AppNavigation<Name extends ScreenName = ScreenName> =
+  CompositeNavigationProp<
+    NativeStackNavigationProp<ScreenParamList, Name>,
+    NativeStackNavigationProp<Pick<RootParamList, 'Tabs'>>
+  >;
 
 export interface ScreenProps<Name extends ScreenName> {
   navigation: AppNavigation<Name>;

@@ -24,7 +24,9 @@ export async function startStore(
     .flatMap(feature => feature.slices ?? [])
     .map(slice => [
       slice.name,
-      'reducer' in slice ? slice.reducer : slice.createReducer(services.storage),
+      'reducer' in slice
+        ? slice.reducer
+        : slice.createReducer(services.storage),
     ]);
   const store = configureStore({
     reducer: { ...Object.fromEntries(sliceReducers), api: api.reducer },

@@ -8,12 +8,16 @@ import { transformWorklets } from './transformWorklets.mts';
 
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
-const resolvePath = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+const resolvePath = (path: string): string =>
+  fileURLToPath(new URL(path, import.meta.url));
 
 /** The Vite configuration that the production and dev entry points share. */
 export function createWebConfig(mode: string): UserConfig {
   // Globals that Metro provides and React Native libraries expect.
-  const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
+  const define = {
+    __DEV__: String(mode === 'development'),
+    global: 'globalThis',
+  };
   return {
     publicDir: resolvePath('../public'),
     define,

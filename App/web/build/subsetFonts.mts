@@ -13,10 +13,18 @@ const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
 const INTER_FILES = '@fontsource-variable/inter/files';
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../dist/fonts');
 
-async function writeSubset(fileName: string, source: string, characters: string): Promise<void> {
-  const font = await subsetFont(await readFile(require.resolve(source)), characters, {
-    targetFormat: 'woff2',
-  });
+async function writeSubset(
+  fileName: string,
+  source: string,
+  characters: string,
+): Promise<void> {
+  const font = await subsetFont(
+    await readFile(require.resolve(source)),
+    characters,
+    {
+      targetFormat: 'woff2',
+    },
+  );
   // Another build may be reading the file.
   const outputPath = path.join(OUTPUT_DIRECTORY, fileName);
   await writeFile(`${outputPath}.${process.pid}`, font);
@@ -28,18 +36,25 @@ export function subsetFonts(): Plugin {
   return {
     name: 'subset-fonts',
     async buildStart() {
-      const glyphs = require(`${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`) as Record<
-        (typeof ICON_NAMES)[number],
-        number
-      >;
+      const glyphs = require(
+        `${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`,
+      ) as Record<(typeof ICON_NAMES)[number], number>;
       await mkdir(OUTPUT_DIRECTORY, { recursive: true });
       await writeSubset(
         'icons.woff2',
         `${ICON_PACKAGE}/fonts/MaterialDesignIcons.ttf`,
         String.fromCodePoint(...ICON_NAMES.map(name => glyphs[name])),
       );
-      await writeSubset('inter-mongolian.woff2', `${INTER_FILES}/inter-cyrillic-ext-wght-normal.woff2`, 'ӨөҮү');
-      await writeSubset('inter-tugrik.woff2', `${INTER_FILES}/inter-latin-ext-wght-normal.woff2`, '₮');
+      await writeSubset(
+        'inter-mongolian.woff2',
+        `${INTER_FILES}/inter-cyrillic-ext-wght-normal.woff2`,
+        'ӨөҮү',
+      );
+      await writeSubset(
+        'inter-tugrik.woff2',
+        `${INTER_FILES}/inter-latin-ext-wght-normal.woff2`,
+        '₮',
+      );
     },
   };
 }

@@ -23,7 +23,12 @@ export function transformWorklets(): Plugin {
           babelrc: false,
           configFile: false,
           retainLines: true,
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }]],
+          plugins: [
+            [
+              'react-native-worklets/plugin',
+              { omitNativeOnlyData: true, disableSourceMaps: true },
+            ],
+          ],
         });
         return { code: result?.code ?? code, map: null };
       },

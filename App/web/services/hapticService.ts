@@ -1,6 +1,10 @@
 import type { HapticService } from '@app/services';
 
-const VIBRATION_PATTERNS_MS = { selection: 5, success: 15, error: [20, 60, 20] };
+const VIBRATION_PATTERNS_MS = {
+  selection: 5,
+  success: 15,
+  error: [20, 60, 20],
+};
 
 export const hapticService: HapticService = {
   trigger(feedback) {

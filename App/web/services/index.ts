@@ -1,4 +1,6 @@
-import AsyncStorage, { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import AsyncStorage, {
+  createAsyncStorage,
+} from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 
 import { createSocketPushService, type Services } from '@app/services';

@@ -15,7 +15,9 @@ function getNetworkInformation(): NetworkInformation {
 function getConnection(): Connection {
   const { type, saveData = false } = getNetworkInformation();
   return {
-    type: navigator.onLine ? (KNOWN_TYPES.find(known => known === type) ?? 'unknown') : 'none',
+    type: navigator.onLine
+      ? (KNOWN_TYPES.find(known => known === type) ?? 'unknown')
+      : 'none',
     isMetered: saveData || type === 'cellular',
   };
 }
@@ -27,7 +29,11 @@ export const networkMonitor: NetworkMonitor = {
     const reportConnection = (): void => listener(getConnection());
     addEventListener('online', reportConnection, options);
     addEventListener('offline', reportConnection, options);
-    getNetworkInformation().addEventListener?.('change', reportConnection, options);
+    getNetworkInformation().addEventListener?.(
+      'change',
+      reportConnection,
+      options,
+    );
     reportConnection();
     return () => subscription.abort();
   },

@@ -8,7 +8,9 @@ export const tokenStorage: TokenStorage = {
   clear: async () => localStorage.removeItem(SESSION_KEY),
   // Web Locks exist only on HTTPS and localhost.
   runExclusive: async task =>
-    await (isSecureContext ? navigator.locks.request(SESSION_KEY, task) : task()),
+    await (isSecureContext
+      ? navigator.locks.request(SESSION_KEY, task)
+      : task()),
   onExternalChange(listener) {
     const handleStorage = ({ key }: StorageEvent): void => {
       // The key is null when the storage was cleared.

@@ -30,7 +30,12 @@ function startReachabilityProbe({ startListening }: FeatureContext): void {
         for (let delayMs = MIN_PROBE_DELAY_MS; ; delayMs *= 2) {
           const { error } = await listener.pause(
             dispatch(
-              sendRequest({ url: '/health', access: 'public', timeoutMs: PROBE_TIMEOUT_MS, signal }),
+              sendRequest({
+                url: '/health',
+                access: 'public',
+                timeoutMs: PROBE_TIMEOUT_MS,
+                signal,
+              }),
             ),
           );
           if (error?.status !== null) return;

@@ -1,4 +1,8 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { Connection } from '@app/services';
 
@@ -39,5 +43,6 @@ export const connectivitySlice = createSlice({
 export const reachabilityCheckRequested = createAction(
   'connectivity/reachabilityCheckRequested',
 );
-export const { reachabilityChanged, connectionChanged } = connectivitySlice.actions;
+export const { reachabilityChanged, connectionChanged } =
+  connectivitySlice.actions;
 export const { selectIsOnline, selectConnection } = connectivitySlice.selectors;

@@ -33,7 +33,8 @@ export const languageSlice = createSlice({
       .addCase(sessionReplaced, (state, action) => {
         const accountLanguage = action.payload?.user?.language;
         if (accountLanguage === state.setting) state.isUnsaved = false;
-        if (accountLanguage && !state.isUnsaved) state.setting = accountLanguage;
+        if (accountLanguage && !state.isUnsaved)
+          state.setting = accountLanguage;
       })
       .addCase(ownerChanged, (state, action) => {
         if (action.payload.previousUserId) state.isUnsaved = false;

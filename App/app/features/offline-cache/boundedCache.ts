@@ -43,14 +43,17 @@ export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
   ): Promise<Result | undefined> {
     const result = queue
       .then(() => storage.getAllKeys())
-      .then(keys => operation(keys.map(parseRow).sort((a, b) => b.sequence - a.sequence)))
+      .then(keys =>
+        operation(keys.map(parseRow).sort((a, b) => b.sequence - a.sequence)),
+      )
       .catch(() => undefined);
     queue = result;
     return result;
   }
 
   async function removeRows(rows: Row[]): Promise<void> {
-    if (rows.length > 0) await storage.removeMany(rows.map(row => row.storageKey));
+    if (rows.length > 0)
+      await storage.removeMany(rows.map(row => row.storageKey));
   }
 
   return {
@@ -58,7 +61,9 @@ export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
       enqueue(async rows => {
         const row = rows.find(candidate => candidate.key === key);
         const json = row && (await storage.getItem(row.storageKey));
-        return json && json.length === row.length ? (JSON.parse(json) as unknown) : undefined;
+        return json && json.length === row.length
+          ? (JSON.parse(json) as unknown)
+          : undefined;
       }),
 
     write: (key, value) =>
@@ -76,7 +81,10 @@ export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
         const sequence = (rows[0]?.sequence ?? 0) + 1;
         try {
           if (isStorable) {
-            await storage.setItem([CACHE_VERSION, sequence, json.length, key].join('|'), json);
+            await storage.setItem(
+              [CACHE_VERSION, sequence, json.length, key].join('|'),
+              json,
+            );
           }
         } finally {
           await removeRows(obsoleteRows);
@@ -84,6 +92,8 @@ export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
       }),
 
     removeWhere: matchesKey =>
-      enqueue(rows => removeRows(rows.filter(row => row.key === null || matchesKey(row.key)))),
+      enqueue(rows =>
+        removeRows(rows.filter(row => row.key === null || matchesKey(row.key))),
+      ),
   };
 }

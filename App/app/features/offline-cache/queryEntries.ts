@@ -19,6 +19,11 @@ export function restoreEntries(entries: QueryEntry[]): UnknownAction {
   );
 }
 
-export function refetchEntry({ endpointName, originalArgs }: QueryEntry): AppThunk {
-  return api.util.prefetch(endpointName as never, originalArgs as never, { force: true });
+export function refetchEntry({
+  endpointName,
+  originalArgs,
+}: QueryEntry): AppThunk {
+  return api.util.prefetch(endpointName as never, originalArgs as never, {
+    force: true,
+  });
 }

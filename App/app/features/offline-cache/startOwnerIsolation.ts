@@ -13,7 +13,8 @@ export function startOwnerIsolation({ startListening }: FeatureContext): void {
 
   startListening({
     actionCreator: queryRequested,
-    effect: ({ payload }) => void accessByEndpoint.set(payload.endpointName, payload.access),
+    effect: ({ payload }) =>
+      void accessByEndpoint.set(payload.endpointName, payload.access),
   });
 
   startListening({
@@ -22,11 +23,16 @@ export function startOwnerIsolation({ startListening }: FeatureContext): void {
       const findEntries = (access: Access): QueryEntry[] =>
         Object.values(getState().api.queries).filter(
           (entry): entry is QueryEntry =>
-            entry?.data !== undefined && accessByEndpoint.get(entry.endpointName) === access,
+            entry?.data !== undefined &&
+            accessByEndpoint.get(entry.endpointName) === access,
         );
       const publicEntries = findEntries('public');
-      const anonymousEntries = payload.previousUserId ? [] : findEntries('optional');
-      const interruptedEntries = publicEntries.filter(entry => entry.status !== 'fulfilled');
+      const anonymousEntries = payload.previousUserId
+        ? []
+        : findEntries('optional');
+      const interruptedEntries = publicEntries.filter(
+        entry => entry.status !== 'fulfilled',
+      );
 
       dispatch(api.util.resetApiState());
       dispatch(restoreEntries([...publicEntries, ...anonymousEntries]));

@@ -25,7 +25,10 @@ function limitPages(data: unknown): unknown {
 }
 
 /** Shows the stored result of a `persist` endpoint while its request runs, then stores the new one. */
-export function startQueryPersistence({ startListening, services }: FeatureContext): void {
+export function startQueryPersistence({
+  startListening,
+  services,
+}: FeatureContext): void {
   const cache = createBoundedCache(services.cacheStorage);
   // A refetch of an infinite query sends one HTTP request per page under one id.
   const activeRequestIds = new Set<string>();
@@ -39,18 +42,26 @@ export function startQueryPersistence({ startListening, services }: FeatureConte
           ? getState().api.queries[payload.cacheKey]
           : undefined;
       const requestId = getEntry()?.requestId;
-      if (!payload.persist || !requestId || activeRequestIds.has(requestId)) return;
+      if (!payload.persist || !requestId || activeRequestIds.has(requestId))
+        return;
       activeRequestIds.add(requestId);
 
-      const scope = payload.access === 'public' ? PUBLIC_SCOPE : (userId ?? 'guest');
+      const scope =
+        payload.access === 'public' ? PUBLIC_SCOPE : (userId ?? 'guest');
       const key = `${scope}:${payload.cacheKey}`;
-      const isDeleted = (): boolean => getErrorCode(getEntry()?.error) === 'NOT_FOUND';
+      const isDeleted = (): boolean =>
+        getErrorCode(getEntry()?.error) === 'NOT_FOUND';
       const isSettled = (): boolean => getEntry()?.status !== 'pending';
 
       if (getEntry()?.data === undefined) {
         const data = await cache.read(key);
         const entry = getEntry();
-        if (data !== undefined && entry && entry.data === undefined && !isDeleted()) {
+        if (
+          data !== undefined &&
+          entry &&
+          entry.data === undefined &&
+          !isDeleted()
+        ) {
           dispatch(restoreEntries([{ ...entry, data } as QueryEntry]));
         }
       }

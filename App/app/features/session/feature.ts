@@ -18,14 +18,18 @@ export const sessionFeature: AppFeature = {
         (reachabilityChanged.match(action) && action.payload) ||
         (serverEventReceived.match(action) &&
           ['order_changed', 'resync'].includes(action.payload.type)),
-      async effect(_action, { dispatch, getState, cancelActiveListeners, signal }) {
+      async effect(
+        _action,
+        { dispatch, getState, cancelActiveListeners, signal },
+      ) {
         cancelActiveListeners();
         const user = selectCurrentUser(getState());
         const { data } = await dispatch(
           sendRequest<User>({ url: '/me', access: 'customer', signal }),
         );
         // A profile edit that finished during the request is newer than this response.
-        if (data && selectCurrentUser(getState()) === user) await dispatch(saveUser(data));
+        if (data && selectCurrentUser(getState()) === user)
+          await dispatch(saveUser(data));
       },
     });
 
@@ -36,6 +40,8 @@ export const sessionFeature: AppFeature = {
       }),
     );
 
-    return services.tokenStorage.onExternalChange?.(() => store.dispatch(reloadSession()));
+    return services.tokenStorage.onExternalChange?.(() =>
+      store.dispatch(reloadSession()),
+    );
   },
 };

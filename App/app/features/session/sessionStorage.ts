@@ -15,7 +15,9 @@ const storedSessionSchema = z.union([
 export type StoredSession = Session | 'expired' | null;
 
 /** The keychain can throw after a device restore; the app is then signed out. */
-export async function readSession(storage: TokenStorage): Promise<StoredSession> {
+export async function readSession(
+  storage: TokenStorage,
+): Promise<StoredSession> {
   try {
     return storedSessionSchema.parse(JSON.parse((await storage.read()) ?? ''));
   } catch {

@@ -5,7 +5,11 @@ import type { ApiError } from '@app/api/types';
 import type { AppThunk } from '@app/redux';
 import type { Services } from '@app/services';
 
-import { readSession, type StoredSession, writeSession } from './sessionStorage';
+import {
+  readSession,
+  type StoredSession,
+  writeSession,
+} from './sessionStorage';
 import { ownerChanged, sessionReplaced } from './slice';
 
 type OwnerChangedAction = ReturnType<typeof ownerChanged>;
@@ -20,7 +24,8 @@ function loadSession(
     dispatch(sessionReplaced(stored === 'expired' ? null : stored));
     const { userId, token } = getState().session;
 
-    const isGuestReplaced = !userId && previous.token !== null && previous.token !== token;
+    const isGuestReplaced =
+      !userId && previous.token !== null && previous.token !== token;
     if (userId === previous.userId && !isGuestReplaced) return null;
     const endReason = stored === null ? 'signed_out' : 'session_expired';
     return ownerChanged({
@@ -32,7 +37,10 @@ function loadSession(
   };
 }
 
-function applySession(stored: StoredSession, cartAdjustments?: CartAdjustment[]): AppThunk {
+function applySession(
+  stored: StoredSession,
+  cartAdjustments?: CartAdjustment[],
+): AppThunk {
   return dispatch => {
     const ownerChange = dispatch(loadSession(stored, cartAdjustments));
     if (ownerChange) dispatch(ownerChange);
@@ -65,7 +73,8 @@ export function saveSession(
 export function saveUser(user: User): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { token, userId } = getState().session;
-    if (token && userId === user.id) await dispatch(saveSession({ token, user }));
+    if (token && userId === user.id)
+      await dispatch(saveSession({ token, user }));
   };
 }
 
@@ -75,7 +84,8 @@ function confirmToken(staleToken: string | null): AppThunk<Promise<boolean>> {
     const isCurrent = (): boolean => getState().session.token === staleToken;
     if (tokenStorage.onExternalChange) {
       const stored = await readSession(tokenStorage);
-      if (stored && stored !== 'expired' && isCurrent()) dispatch(applySession(stored));
+      if (stored && stored !== 'expired' && isCurrent())
+        dispatch(applySession(stored));
     }
     return isCurrent();
   };
@@ -89,7 +99,10 @@ export function expireSession(rejectedToken: string): AppThunk<Promise<void>> {
   };
 }
 
-const pendingTokenRequests = new WeakMap<Services, Promise<ApiError | undefined>>();
+const pendingTokenRequests = new WeakMap<
+  Services,
+  Promise<ApiError | undefined>
+>();
 
 /** Obtains one guest token for all concurrent callers and tabs. Resolves to the error, if any. */
 export function obtainToken(): AppThunk<Promise<ApiError | undefined>> {
@@ -108,9 +121,9 @@ export function obtainToken(): AppThunk<Promise<ApiError | undefined>> {
 
     const pendingRequest =
       pendingTokenRequests.get(services) ??
-      (services.tokenStorage.runExclusive?.(requestToken) ?? requestToken()).finally(() =>
-        pendingTokenRequests.delete(services),
-      );
+      (
+        services.tokenStorage.runExclusive?.(requestToken) ?? requestToken()
+      ).finally(() => pendingTokenRequests.delete(services));
     pendingTokenRequests.set(services, pendingRequest);
     return pendingRequest;
   };

@@ -1,4 +1,8 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { CartAdjustment, User } from '@avdar/domain';
 
@@ -63,4 +67,5 @@ export const sessionSlice = createSlice({
 });
 
 export const { sessionReplaced } = sessionSlice.actions;
-export const { selectToken, selectCurrentUser, selectUserId } = sessionSlice.selectors;
+export const { selectToken, selectCurrentUser, selectUserId } =
+  sessionSlice.selectors;

@@ -1,1 +1,4 @@
+export * from './address';
 export * from './errors';
+export * from './review';
+export * from './wishlist';

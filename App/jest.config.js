@@ -1,0 +1,38 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const createProject = (platform, testMatch) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: './jest/resolver.js',
+  roots: ['<rootDir>/app'],
+  testMatch,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['./jest/setup.ts'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+});
+
+// Every test runs as iOS; a `*.platforms.test.tsx` file runs as Android too.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    createProject('android', ['**/*.platforms.test.ts?(x)']),
+  ],
+};
