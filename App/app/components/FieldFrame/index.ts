@@ -1,0 +1,1 @@
+export { default, type FieldLabels, useFieldStyles } from './FieldFrame';

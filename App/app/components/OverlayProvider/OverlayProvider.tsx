@@ -1,0 +1,56 @@
+import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useMemo, useState } from 'react';
+
+import Confirmation, { type ConfirmationOptions, type ConfirmationProps } from './Confirmation';
+import Toast, { type ToastOptions } from './Toast';
+
+interface Overlays {
+  showToast: (options: ToastOptions) => void;
+  requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+}
+
+const OverlayContext = createContext<Overlays | null>(null);
+
+export default function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [confirmation, setConfirmation] = useState<ConfirmationProps | null>(null);
+  const dismissToast = useCallback(() => setToast(null), []);
+
+  const overlays = useMemo<Overlays>(
+    () => ({
+      showToast: setToast,
+      requestConfirmation: options =>
+        new Promise(resolve =>
+          setConfirmation({
+            ...options,
+            onAnswer: isConfirmed => {
+              setConfirmation(null);
+              resolve(isConfirmed);
+            },
+          }),
+        ),
+    }),
+    [],
+  );
+
+  return (
+    <OverlayContext value={overlays}>
+      {children}
+      {toast && <Toast toast={toast} onDismiss={dismissToast} />}
+      {confirmation && <Confirmation {...confirmation} />}
+    </OverlayContext>
+  );
+}
+
+function useOverlays(): Overlays {
+  const overlays = useContext(OverlayContext);
+  if (!overlays) throw new Error('OverlayProvider is missing from the tree');
+  return overlays;
+}
+
+export function useToast(): Overlays['showToast'] {
+  return useOverlays().showToast;
+}
+
+export function useConfirm(): Overlays['requestConfirmation'] {
+  return useOverlays().requestConfirmation;
+}

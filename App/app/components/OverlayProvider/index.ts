@@ -1,0 +1,1 @@
+export { default, useConfirm, useToast } from './OverlayProvider';

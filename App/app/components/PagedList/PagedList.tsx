@@ -1,0 +1,71 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+
+import Button from '@app/components/Button';
+import ErrorState from '@app/components/ErrorState';
+import ListSkeleton from '@app/components/ListSkeleton';
+import Spinner from '@app/components/Spinner';
+import { useContentFrame } from '@app/hooks/useContentFrame';
+import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
+import { type ContentWidth, SPACING } from '@app/theme';
+
+/** The part of an RTK Query infinite query's result that paging needs. */
+export interface PagedQuery {
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => unknown;
+}
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  query: PagedQuery;
+  /** The items of all loaded pages; undefined until the first page arrives. */
+  items: readonly Item[] | undefined;
+  emptyState: ReactElement;
+  skeleton?: ReactElement;
+  maxWidth?: ContentWidth;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualised list that loads pages as it scrolls. Its `Screen` needs `isScrollable={false}`. */
+export default function PagedList<Item>({ query, items, emptyState, skeleton = <ListSkeleton />, maxWidth = 'narrow', contentContainerStyle, ...listProps }: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation('common');
+  const { gutter } = useContentFrame(maxWidth);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const hasFailed = Boolean(query.error) && !query.isFetching;
+  const pendingState = hasFailed ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+
+  const loadNextPage = (): void => {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  };
+
+  return (
+    <FlashList
+      data={items}
+      contentInsetAdjustmentBehavior="automatic"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      ListEmptyComponent={items ? emptyState : pendingState}
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <View style={styles.footer}>
+            {hasFailed ? <Button variant="secondary" size="small" icon="refresh" label={t('actions.retry')} onPress={loadNextPage} /> : <Spinner />}
+          </View>
+        ) : null
+      }
+      {...refreshProps}
+      {...listProps}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.lg },
+  footer: { alignItems: 'center', justifyContent: 'center', height: 72 },
+});

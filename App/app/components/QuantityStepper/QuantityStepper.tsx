@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import BareInput from '@app/components/BareInput';
+import IconButton from '@app/components/IconButton';
+import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from '@app/theme';
+
+interface QuantityStepperProps {
+  value: number;
+  min?: number;
+  max: number;
+  /** Receives a typed quantity, clamped to the range, and also each step unless `onStep` is given. */
+  onChange: (value: number) => void;
+  onStep?: (delta: 1 | -1) => void;
+  disabled?: boolean;
+}
+
+export default function QuantityStepper({ value, min = 1, max, onChange, onStep = delta => onChange(value + delta), disabled = false }: QuantityStepperProps): ReactElement {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const [draft, setDraft] = useState<string | null>(null);
+
+  const commitDraft = (): void => {
+    setDraft(null);
+    if (!draft) return;
+    const typedValue = Math.min(max, Math.max(min, Number(draft)));
+    if (typedValue !== value) onChange(typedValue);
+  };
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton icon="minus" size={20} label={t('quantity.decrease')} activeColor="separator" disabled={disabled || value <= min} onPress={() => onStep(-1)} style={styles.button} />
+      <BareInput
+        aria-label={t('quantity.label')}
+        inputMode="numeric"
+        enterKeyHint="done"
+        selectTextOnFocus
+        readOnly={disabled}
+        maxFontSizeMultiplier={1.3}
+        value={draft ?? String(value)}
+        onChangeText={text => /^\d*$/.test(text) && setDraft(text)}
+        onBlur={commitDraft}
+        style={styles.input}
+      />
+      <IconButton icon="plus" size={20} label={t('quantity.increase')} activeColor="separator" disabled={disabled || value >= max} onPress={() => onStep(1)} style={styles.button} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  stepper: { flexDirection: 'row', alignItems: 'center', width: 3 * MIN_TARGET_SIZE, borderRadius: RADIUS.md, backgroundColor: colors.fill },
+  button: { borderRadius: RADIUS.md },
+  input: { fontWeight: '600', textAlign: 'center' },
+}));

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import ErrorState from '@app/components/ErrorState';
+import ListSkeleton from '@app/components/ListSkeleton';
+
+interface QueryBoundaryProps<Data> {
+  /** The result of an RTK Query hook. */
+  query: { data?: Data; error?: unknown; refetch: () => unknown };
+  skeleton?: ReactNode;
+  isEmpty?: (data: Data) => boolean;
+  emptyState?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Cached data takes precedence over an error, so that it stays readable offline. */
+export default function QueryBoundary<Data>({ query, skeleton = <ListSkeleton />, isEmpty, emptyState, children }: QueryBoundaryProps<Data>): ReactNode {
+  const { data, error, refetch } = query;
+  if (data !== undefined) return isEmpty?.(data) ? emptyState : children(data);
+  return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+}

@@ -1,0 +1,83 @@
+import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { HeaderShownContext } from '@react-navigation/elements';
+
+import OfflineBanner from '@app/components/OfflineBanner';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
+import { useContentFrame } from '@app/hooks/useContentFrame';
+import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
+import { type ContentWidth, createThemedStyles, SPACING } from '@app/theme';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Pass false when the content scrolls by itself; it then fills the screen without padding. */
+  isScrollable?: boolean;
+  maxWidth?: ContentWidth;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export default function Screen({ children, isScrollable = true, maxWidth = 'narrow', header, footer, onRefresh, scrollRef }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { gutter } = useContentFrame(maxWidth);
+  const { isWide } = useBreakpoint();
+  const refreshProps = usePullToRefresh(onRefresh);
+
+  // The tab bar is at the top of a wide window and at the bottom of a narrow one.
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const bottomBarHeight = isWide ? 0 : tabBarHeight;
+  const hasTopBar = useContext(HeaderShownContext) || (isWide && tabBarHeight > 0);
+  const bottomInset = bottomBarHeight > 0 ? 0 : insets.bottom;
+
+  // Derived from the screen's height, because an iOS modal starts lower than its header's height.
+  const windowHeight = useWindowDimensions().height;
+  const [screenHeight, setScreenHeight] = useState(windowHeight);
+  const screenTop = windowHeight - screenHeight - bottomBarHeight;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={screenTop}
+      onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}
+      style={[styles.screen, !hasTopBar && { paddingTop: insets.top }]}
+    >
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          contentInsetAdjustmentBehavior="automatic"
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+          stickyHeaderIndices={[0]}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View>
+            <OfflineBanner />
+          </View>
+          <View style={[styles.content, { paddingHorizontal: gutter }, !footer && { marginBottom: bottomInset }]}>{children}</View>
+        </ScrollView>
+      ) : (
+        <>
+          <OfflineBanner />
+          <View style={styles.fixedContent}>{children}</View>
+        </>
+      )}
+      {footer ? <View style={[styles.footer, { paddingHorizontal: gutter, paddingBottom: SPACING.md + bottomInset }]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.xxl },
+  fixedContent: { flex: 1 },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator, backgroundColor: colors.card },
+}));

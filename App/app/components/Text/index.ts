@@ -1,0 +1,1 @@
+export { default, type TextProps, type TextVariant } from './Text';
