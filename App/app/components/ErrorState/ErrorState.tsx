@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '@app/components/EmptyState';
-import { useErrorMessage } from '@@useErrorMessage';
-import { useIsOnline } from '@@useIsOnline';
+import { useErrorMessage } from '@app/i18n';
+import { useIsOnline } from '@app/features/connectivity';
 
 interface ErrorStateProps {
   error: unknown;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import Icon from '@app/components/Icon';
 import Text from '@app/components/Text';
-import { useIsOnline } from '@@useIsOnline';
+import { useIsOnline } from '@app/features/connectivity';
 import { createThemedStyles, SPACING } from '@app/theme';
 
 export default function OfflineBanner(): ReactElement | null {

@@ -3,7 +3,7 @@ import { Image, PixelRatio, type StyleProp, View, type ViewStyle } from 'react-n
 
 import { getProductImageUrl } from '@avdar/domain';
 
-import { useResolveMediaUrl } from '@@resolveMediaUrl';
+import { useResolveMediaUrl } from '@app/api';
 import Icon from '@app/components/Icon';
 import Ornament from '@app/components/Ornament';
 import { BRAND_COLORS, createThemedStyles, RADIUS, SPACING } from '@app/theme';

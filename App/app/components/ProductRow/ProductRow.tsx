@@ -7,7 +7,7 @@ import ProductImage from '@app/components/ProductImage';
 import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
 import { useScreenLink } from '@app/hooks/useScreenLink';
-import { useLocalize } from '@@useLocalize';
+import { useLocalize } from '@app/i18n';
 import { SPACING } from '@app/theme';
 
 interface ProductRowProps {

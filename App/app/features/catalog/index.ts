@@ -1,0 +1,2 @@
+export { useGetDeliveryZonesQuery, useGetProductQuery, useGetStoresQuery } from './api';
+export { productOpened, regionSelected, selectRegion } from './slice';
