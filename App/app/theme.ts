@@ -1,6 +1,12 @@
 import { createElement, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  ThemeProvider as PaperThemeProvider,
+  useTheme as usePaperTheme,
+} from 'react-native-paper';
 
 const LIGHT_COLORS = {
   page: '#F2F2F6',
@@ -60,7 +66,11 @@ const DARK_COLORS: Colors = {
 };
 
 /** The colours of the logo and the ornament, which do not follow the theme. */
-export const BRAND_COLORS = { orange: '#E85D0C', brass: '#FFC857', cream: '#FFF6EA' };
+export const BRAND_COLORS = {
+  orange: '#E85D0C',
+  brass: '#FFC857',
+  cream: '#FFF6EA',
+};
 
 export const TONES = {
   neutral: { foreground: 'secondaryText', background: 'fill' },
@@ -78,7 +88,9 @@ export const MIN_TARGET_SIZE = 44;
 export const CONTENT_WIDTHS = { narrow: 640, medium: 960, wide: 1200 };
 export type ContentWidth = keyof typeof CONTENT_WIDTHS;
 
-export const FONT_FAMILY = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
+export const FONT_FAMILY = Platform.select({
+  web: '"Inter Variable", system-ui, sans-serif',
+});
 
 export interface Theme {
   isDark: boolean;
@@ -118,9 +130,13 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactElement {
+export function ThemeProvider({
+  scheme,
+  children,
+}: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
-  const theme = (scheme ?? systemScheme) === 'dark' ? PAPER_DARK_THEME : PAPER_LIGHT_THEME;
+  const theme =
+    (scheme ?? systemScheme) === 'dark' ? PAPER_DARK_THEME : PAPER_LIGHT_THEME;
   return createElement(PaperThemeProvider, { theme, children });
 }
 
@@ -129,8 +145,12 @@ export function useTheme(): Theme {
 }
 
 /** Builds a style sheet once per theme, and returns the hook that selects the current one. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  defineStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(
+  defineStyles: (
+    colors: Colors,
+  ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const lightStyles = StyleSheet.create<Styles>(defineStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create<Styles>(defineStyles(DARK_COLORS));

@@ -12,6 +12,9 @@ interface ContentFrame {
 export function useContentFrame(maxWidth: ContentWidth): ContentFrame {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const gutter = Math.max(SPACING.lg + Math.max(left, right), Math.floor((width - CONTENT_WIDTHS[maxWidth]) / 2));
+  const gutter = Math.max(
+    SPACING.lg + Math.max(left, right),
+    Math.floor((width - CONTENT_WIDTHS[maxWidth]) / 2),
+  );
   return { contentWidth: width - 2 * gutter, gutter };
 }

@@ -6,7 +6,10 @@ import { useEffect, useReducer } from 'react';
  */
 export function useCountdown(deadline: number | null): number {
   const [, rerender] = useReducer((tickCount: number) => tickCount + 1, 0);
-  const remainingSeconds = Math.max(0, Math.ceil(((deadline ?? 0) - Date.now()) / 1000));
+  const remainingSeconds = Math.max(
+    0,
+    Math.ceil(((deadline ?? 0) - Date.now()) / 1000),
+  );
   const isRunning = remainingSeconds > 0;
 
   useEffect(() => {

@@ -8,7 +8,10 @@ function subscribeToAppState(listener: () => void): () => void {
 
 // The state is unknown for a moment at launch, which counts as active.
 function isAppActive(): boolean {
-  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
+  return (
+    AppState.currentState !== 'background' &&
+    AppState.currentState !== 'inactive'
+  );
 }
 
 export function useIsAppActive(): boolean {

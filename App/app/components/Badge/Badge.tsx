@@ -11,14 +11,25 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export default function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export default function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={14} color={foreground} />}
-        <Text variant="caption" weight="semibold" color={foreground} style={styles.label}>{label}</Text>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={foreground}
+          style={styles.label}
+        >
+          {label}
+        </Text>
       </View>
     </View>
   );
@@ -27,6 +38,14 @@ export default function Badge({ label, tone = 'neutral', icon }: BadgeProps): Re
 const styles = StyleSheet.create({
   // Keeps the badge as wide as its label in a column, and centred in a row.
   container: { flexDirection: 'row' },
-  badge: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 6, paddingVertical: 3, borderRadius: RADIUS.sm },
+  badge: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: RADIUS.sm,
+  },
   label: { flexShrink: 1 },
 });

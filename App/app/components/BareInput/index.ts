@@ -1,1 +1,5 @@
-export { default, type BareInputProps, InputComponentContext } from './BareInput';
+export {
+  type BareInputProps,
+  default,
+  InputComponentContext,
+} from './BareInput';

@@ -1,1 +1,1 @@
-export { default, type ButtonProps } from './Button';
+export { type ButtonProps, default } from './Button';

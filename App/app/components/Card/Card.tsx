@@ -10,5 +10,10 @@ export default function Card({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { gap: SPACING.lg, padding: SPACING.lg, borderRadius: RADIUS.md, backgroundColor: colors.card },
+  card: {
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
 }));

@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import Icon, { type IconName } from '@app/components/Icon';
 import Text from '@app/components/Text';
 import Touchable, { type TouchableProps } from '@app/components/Touchable';
-import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '@app/theme';
+import {
+  createThemedStyles,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '@app/theme';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -13,14 +18,28 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   trailingIcon?: IconName;
 }
 
-export default function Chip({ label, isSelected = false, icon, trailingIcon, ...touchableProps }: ChipProps): ReactElement {
+export default function Chip({
+  label,
+  isSelected = false,
+  icon,
+  trailingIcon,
+  ...touchableProps
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'accentText' : 'text';
   return (
     <Touchable {...touchableProps} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <Text variant="callout" weight="medium" color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+        <Text
+          variant="callout"
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>
@@ -28,8 +47,28 @@ export default function Chip({ label, isSelected = false, icon, trailingIcon, ..
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { justifyContent: 'center', minWidth: MIN_TARGET_SIZE, maxWidth: 288, minHeight: MIN_TARGET_SIZE, borderRadius: RADIUS.md },
-  chip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, minHeight: 36, paddingHorizontal: SPACING.md, borderWidth: 1, borderColor: colors.separator, borderRadius: RADIUS.md, backgroundColor: colors.card },
-  selectedChip: { borderColor: colors.accentText, backgroundColor: colors.accentSoft },
+  target: {
+    justifyContent: 'center',
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: 288,
+    minHeight: MIN_TARGET_SIZE,
+    borderRadius: RADIUS.md,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
+  selectedChip: {
+    borderColor: colors.accentText,
+    backgroundColor: colors.accentSoft,
+  },
   label: { flexShrink: 1 },
 }));

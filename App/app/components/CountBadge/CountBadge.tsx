@@ -11,12 +11,20 @@ interface CountBadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export default function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
+export default function CountBadge({
+  count,
+  style,
+}: CountBadgeProps): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="caption" weight="bold" color="onAccent" maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="caption"
+        weight="bold"
+        color="onAccent"
+        maxFontSizeMultiplier={1.2}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>
@@ -24,5 +32,13 @@ export default function CountBadge({ count, style }: CountBadgeProps): ReactElem
 }
 
 const useStyles = createThemedStyles(colors => ({
-  badge: { alignItems: 'center', justifyContent: 'center', minWidth: 18, minHeight: 18, paddingHorizontal: 5, borderRadius: RADIUS.full, backgroundColor: colors.accent },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 18,
+    minHeight: 18,
+    paddingHorizontal: 5,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -17,7 +17,14 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export default function EmptyState({ icon, title, message, tone = 'accent', action, children }: EmptyStateProps): ReactElement {
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'accent',
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
@@ -26,17 +33,48 @@ export default function EmptyState({ icon, title, message, tone = 'accent', acti
         <Icon name={icon} size={40} color={foreground} />
         <Ornament width={84} height={9} color={colors[foreground]} />
       </View>
-      <Text variant="heading" headingLevel={2} align="center">{title}</Text>
-      {!!message && <Text variant="callout" color="secondaryText" align="center" style={styles.message}>{message}</Text>}
-      {action && <Button label={action.label} onPress={() => action.onPress()} style={styles.button} />}
+      <Text variant="heading" headingLevel={2} align="center">
+        {title}
+      </Text>
+      {!!message && (
+        <Text
+          variant="callout"
+          color="secondaryText"
+          align="center"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      )}
+      {action && (
+        <Button
+          label={action.label}
+          onPress={() => action.onPress()}
+          style={styles.button}
+        />
+      )}
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
-  emblem: { alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.md, padding: 10, paddingTop: SPACING.lg, borderRadius: RADIUS.md },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
+  emblem: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.md,
+    padding: 10,
+    paddingTop: SPACING.lg,
+    borderRadius: RADIUS.md,
+  },
   message: { maxWidth: 360 },
   button: { minWidth: 200, marginTop: SPACING.lg },
 });

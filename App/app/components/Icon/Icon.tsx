@@ -14,7 +14,20 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains an icon carries the label. */
-export default function Icon({ name, size = 22, color = 'text', style }: IconProps): ReactElement {
+export default function Icon({
+  name,
+  size = 22,
+  color = 'text',
+  style,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
 }

@@ -2,7 +2,10 @@ import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BareInput, { type BareInputProps } from '@app/components/BareInput';
-import FieldFrame, { type FieldLabels, useFieldStyles } from '@app/components/FieldFrame';
+import FieldFrame, {
+  type FieldLabels,
+  useFieldStyles,
+} from '@app/components/FieldFrame';
 import Text from '@app/components/Text';
 import { useFocusState } from '@app/hooks/useFocusState';
 import { SPACING } from '@app/theme';
@@ -13,13 +16,28 @@ export interface LabeledInputProps extends BareInputProps, FieldLabels {
   trailing?: ReactNode;
 }
 
-export default function LabeledInput({ label, hint, error, prefix, suffix, trailing, style, ...inputProps }: LabeledInputProps): ReactElement {
+export default function LabeledInput({
+  label,
+  hint,
+  error,
+  prefix,
+  suffix,
+  trailing,
+  style,
+  ...inputProps
+}: LabeledInputProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const [isFocused, focusHandlers] = useFocusState(inputProps);
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, !!error && fieldStyles.invalidBox]}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focusedBox,
+          !!error && fieldStyles.invalidBox,
+        ]}
+      >
         {!!prefix && <Text color="secondaryText">{prefix}</Text>}
         <BareInput
           aria-label={label}
@@ -36,5 +54,9 @@ export default function LabeledInput({ label, hint, error, prefix, suffix, trail
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 96, paddingVertical: SPACING.md, verticalAlign: 'top' },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: SPACING.md,
+    verticalAlign: 'top',
+  },
 });

@@ -6,7 +6,11 @@ import Text from '@app/components/Text';
 import Touchable, { type TouchableProps } from '@app/components/Touchable';
 import { SPACING } from '@app/theme';
 
-const TITLE_COLORS = { default: 'text', action: 'accentText', destructive: 'danger' } as const;
+const TITLE_COLORS = {
+  default: 'text',
+  action: 'accentText',
+  destructive: 'danger',
+} as const;
 
 export interface ListRowProps extends TouchableProps {
   title: string;
@@ -20,34 +24,76 @@ export interface ListRowProps extends TouchableProps {
 }
 
 /** `children` appear below the title and the subtitle. */
-export default function ListRow({ title, subtitle, value, icon, leading, trailing, variant = 'default', children, style, ...touchableProps }: ListRowProps): ReactElement {
+export default function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  variant = 'default',
+  children,
+  style,
+  ...touchableProps
+}: ListRowProps): ReactElement {
   const isPressable = Boolean(touchableProps.onPress);
-  const hasChevron = isPressable && variant === 'default' && trailing === undefined;
+  const hasChevron =
+    isPressable && variant === 'default' && trailing === undefined;
 
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={variant === 'destructive' ? 'danger' : 'accentText'} />}
+      {icon && (
+        <Icon
+          name={icon}
+          color={variant === 'destructive' ? 'danger' : 'accentText'}
+        />
+      )}
       <View style={styles.labels}>
         <Text color={TITLE_COLORS[variant]}>{title}</Text>
-        {!!subtitle && <Text variant="footnote" color="secondaryText">{subtitle}</Text>}
+        {!!subtitle && (
+          <Text variant="footnote" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
         {children}
       </View>
-      {!!value && <Text color="secondaryText" align="right" style={styles.value}>{value}</Text>}
+      {!!value && (
+        <Text color="secondaryText" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
       {trailing}
-      {hasChevron && <Icon name="chevron-right" color="outline" style={styles.chevron} />}
+      {hasChevron && (
+        <Icon name="chevron-right" color="outline" style={styles.chevron} />
+      )}
     </>
   );
 
   return isPressable ? (
-    <Touchable activeColor="fill" {...touchableProps} style={[styles.row, style]}>{content}</Touchable>
+    <Touchable
+      activeColor="fill"
+      {...touchableProps}
+      style={[styles.row, style]}
+    >
+      {content}
+    </Touchable>
   ) : (
-    <View testID={touchableProps.testID} style={[styles.row, style]}>{content}</View>
+    <View testID={touchableProps.testID} style={[styles.row, style]}>
+      {content}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 50, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 50,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
   labels: { flex: 1, gap: 2 },
   value: { maxWidth: '55%' },
   chevron: { marginHorizontal: -6 },

@@ -11,10 +11,17 @@ interface ListSkeletonProps {
   hasImages?: boolean;
 }
 
-export default function ListSkeleton({ rowCount = 4, hasImages = false }: ListSkeletonProps): ReactElement {
+export default function ListSkeleton({
+  rowCount = 4,
+  hasImages = false,
+}: ListSkeletonProps): ReactElement {
   const { t } = useTranslation('common');
   return (
-    <Card role="progressbar" aria-label={t('states.loading')} style={styles.card}>
+    <Card
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={styles.card}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           {hasImages && <Skeleton width={72} height={72} />}

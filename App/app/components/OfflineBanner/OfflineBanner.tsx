@@ -23,6 +23,14 @@ export default function OfflineBanner(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, backgroundColor: colors.inverse },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.inverse,
+  },
   message: { flexShrink: 1 },
 }));

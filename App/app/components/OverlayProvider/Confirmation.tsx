@@ -20,7 +20,14 @@ export interface ConfirmationProps extends ConfirmationOptions {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-function SystemConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }: ConfirmationProps): null {
+function SystemConfirmation({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: ConfirmationProps): null {
   useEffect(() => {
     const cancel = (): void => onAnswer(false);
     Alert.alert(
@@ -28,7 +35,11 @@ function SystemConfirmation({ title, message, confirmLabel, cancelLabel, isDestr
       message,
       [
         { text: cancelLabel, style: 'cancel', onPress: cancel },
-        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => onAnswer(true) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => onAnswer(true),
+        },
       ],
       { cancelable: true, onDismiss: cancel },
     );
@@ -39,17 +50,41 @@ function SystemConfirmation({ title, message, confirmLabel, cancelLabel, isDestr
 /** The system's alert on a phone, and a dialog on the website, where `Alert` does nothing. */
 export default function Confirmation(props: ConfirmationProps): ReactElement {
   const { t } = useTranslation('common');
-  const { title, message, confirmLabel, cancelLabel = t('actions.cancel'), isDestructive, onAnswer } = props;
-  if (Platform.OS !== 'web') return <SystemConfirmation {...props} cancelLabel={cancelLabel} />;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t('actions.cancel'),
+    isDestructive,
+    onAnswer,
+  } = props;
+  if (Platform.OS !== 'web')
+    return <SystemConfirmation {...props} cancelLabel={cancelLabel} />;
 
   return (
     <Dialog label={title} maxWidth={400} onClose={() => onAnswer(false)}>
       <Card style={styles.content}>
-        <Text variant="heading" headingLevel={2}>{title}</Text>
-        {!!message && <Text variant="callout" color="secondaryText">{message}</Text>}
+        <Text variant="heading" headingLevel={2}>
+          {title}
+        </Text>
+        {!!message && (
+          <Text variant="callout" color="secondaryText">
+            {message}
+          </Text>
+        )}
         <View style={styles.buttons}>
-          <Button variant="neutral" label={cancelLabel} onPress={() => onAnswer(false)} style={styles.button} />
-          <Button variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} onPress={() => onAnswer(true)} style={styles.button} />
+          <Button
+            variant="neutral"
+            label={cancelLabel}
+            onPress={() => onAnswer(false)}
+            style={styles.button}
+          />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+            style={styles.button}
+          />
         </View>
       </Card>
     </Dialog>
@@ -58,6 +93,11 @@ export default function Confirmation(props: ConfirmationProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, padding: SPACING.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.lg },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.lg,
+  },
   button: { flexGrow: 1 },
 });

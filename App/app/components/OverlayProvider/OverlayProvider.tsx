@@ -1,6 +1,17 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useMemo, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
 
-import Confirmation, { type ConfirmationOptions, type ConfirmationProps } from './Confirmation';
+import Confirmation, {
+  type ConfirmationOptions,
+  type ConfirmationProps,
+} from './Confirmation';
 import Toast, { type ToastOptions } from './Toast';
 
 interface Overlays {
@@ -10,9 +21,15 @@ interface Overlays {
 
 const OverlayContext = createContext<Overlays | null>(null);
 
-export default function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+export default function OverlayProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [confirmation, setConfirmation] = useState<ConfirmationProps | null>(null);
+  const [confirmation, setConfirmation] = useState<ConfirmationProps | null>(
+    null,
+  );
   const dismissToast = useCallback(() => setToast(null), []);
 
   const overlays = useMemo<Overlays>(

@@ -7,7 +7,12 @@ import type { Action } from '@app/components/action';
 import Icon, { type IconName } from '@app/components/Icon';
 import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
-import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '@app/theme';
+import {
+  createThemedStyles,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '@app/theme';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
@@ -35,16 +40,23 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onDismiss, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    const timer = setTimeout(
+      onDismiss,
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast, onDismiss]);
 
   return (
     <Layer>
-      <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View
+        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      >
         <View role="alert" style={styles.toast}>
           {icon && <Icon name={icon} size={20} color="inverseAccent" />}
-          <Text variant="callout" color="onInverse" style={styles.message}>{message}</Text>
+          <Text variant="callout" color="onInverse" style={styles.message}>
+            {message}
+          </Text>
           {action && (
             <Touchable
               onPress={() => {
@@ -53,7 +65,9 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
               }}
               style={styles.action}
             >
-              <Text variant="callout" weight="bold" color="inverseAccent">{action.label}</Text>
+              <Text variant="callout" weight="bold" color="inverseAccent">
+                {action.label}
+              </Text>
             </Touchable>
           )}
         </View>
@@ -63,8 +77,29 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, width: '100%', maxWidth: 440, minHeight: 48, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.md, backgroundColor: colors.inverse, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: 440,
+    minHeight: 48,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.inverse,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
   message: { flex: 1, paddingVertical: SPACING.md },
-  action: { justifyContent: 'center', minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  action: {
+    justifyContent: 'center',
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+  },
 }));

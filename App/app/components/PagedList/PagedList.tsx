@@ -1,7 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 
 import Button from '@app/components/Button';
 import ErrorState from '@app/components/ErrorState';
@@ -31,12 +35,24 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 }
 
 /** A virtualised list that loads pages as it scrolls. Its `Screen` needs `isScrollable={false}`. */
-export default function PagedList<Item>({ query, items, emptyState, skeleton = <ListSkeleton />, maxWidth = 'narrow', contentContainerStyle, ...listProps }: PagedListProps<Item>): ReactElement {
+export default function PagedList<Item>({
+  query,
+  items,
+  emptyState,
+  skeleton = <ListSkeleton />,
+  maxWidth = 'narrow',
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation('common');
   const { gutter } = useContentFrame(maxWidth);
   const refreshProps = usePullToRefresh(query.refetch);
   const hasFailed = Boolean(query.error) && !query.isFetching;
-  const pendingState = hasFailed ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  const pendingState = hasFailed ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    skeleton
+  );
 
   const loadNextPage = (): void => {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -54,13 +70,27 @@ export default function PagedList<Item>({ query, items, emptyState, skeleton = <
       ListFooterComponent={
         query.hasNextPage ? (
           <View style={styles.footer}>
-            {hasFailed ? <Button variant="secondary" size="small" icon="refresh" label={t('actions.retry')} onPress={loadNextPage} /> : <Spinner />}
+            {hasFailed ? (
+              <Button
+                variant="secondary"
+                size="small"
+                icon="refresh"
+                label={t('actions.retry')}
+                onPress={loadNextPage}
+              />
+            ) : (
+              <Spinner />
+            )}
           </View>
         ) : null
       }
       {...refreshProps}
       {...listProps}
-      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal: gutter },
+        contentContainerStyle,
+      ]}
     />
   );
 }

@@ -1,5 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { type FieldPath, type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+import {
+  type FieldPath,
+  type FieldValues,
+  useController,
+  type UseControllerProps,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -9,7 +14,10 @@ import PickerSheet, { type PickerOption } from '@app/components/PickerSheet';
 import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
 
-interface PickerFieldProps<Values extends FieldValues, Output> extends Pick<UseControllerProps<Values, FieldPath<Values>, Output>, 'control' | 'name' | 'rules'> {
+interface PickerFieldProps<Values extends FieldValues, Output> extends Pick<
+  UseControllerProps<Values, FieldPath<Values>, Output>,
+  'control' | 'name' | 'rules'
+> {
   label: string;
   options: PickerOption[];
   placeholder?: string;
@@ -21,7 +29,21 @@ interface PickerFieldProps<Values extends FieldValues, Output> extends Pick<UseC
   onChange?: (value: string) => void;
 }
 
-export default function PickerField<Values extends FieldValues, Output = Values>({ control, name, rules, label, options, placeholder, hint, errorMessage, disabled, onChange }: PickerFieldProps<Values, Output>): ReactElement {
+export default function PickerField<
+  Values extends FieldValues,
+  Output = Values,
+>({
+  control,
+  name,
+  rules,
+  label,
+  options,
+  placeholder,
+  hint,
+  errorMessage,
+  disabled,
+  onChange,
+}: PickerFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation('common');
   const fieldStyles = useFieldStyles();
   const { field, fieldState } = useController({ control, name, rules });
@@ -37,7 +59,11 @@ export default function PickerField<Values extends FieldValues, Output = Values>
   };
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error && (errorMessage ?? fieldState.error.message)}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={fieldState.error && (errorMessage ?? fieldState.error.message)}
+    >
       <Touchable
         ref={field.ref}
         aria-label={`${label}: ${valueText}`}
@@ -50,10 +76,22 @@ export default function PickerField<Values extends FieldValues, Output = Values>
         }}
         style={[fieldStyles.box, fieldState.invalid && fieldStyles.invalidBox]}
       >
-        <Text color={selectedOption ? 'text' : 'secondaryText'} style={styles.value}>{valueText}</Text>
+        <Text
+          color={selectedOption ? 'text' : 'secondaryText'}
+          style={styles.value}
+        >
+          {valueText}
+        </Text>
         <Icon name="chevron-down" color="secondaryText" />
       </Touchable>
-      <PickerSheet title={label} isOpen={isOpen} options={options} value={selectedOption?.value} onSelect={selectValue} onClose={() => setIsOpen(false)} />
+      <PickerSheet
+        title={label}
+        isOpen={isOpen}
+        options={options}
+        value={selectedOption?.value}
+        onSelect={selectValue}
+        onClose={() => setIsOpen(false)}
+      />
     </FieldFrame>
   );
 }

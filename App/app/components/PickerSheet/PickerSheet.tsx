@@ -31,12 +31,21 @@ function foldText(text: string): string {
   return text.trim().toLowerCase().replace(/[өүу]/g, 'о');
 }
 
-export default function PickerSheet<Value extends string>({ title, isOpen, options, value, onSelect, onClose }: PickerSheetProps<Value>): ReactElement {
+export default function PickerSheet<Value extends string>({
+  title,
+  isOpen,
+  options,
+  value,
+  onSelect,
+  onClose,
+}: PickerSheetProps<Value>): ReactElement {
   const { t } = useTranslation('common');
   const [query, setQuery] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   const matchingOptions = options.filter(({ label, description, keywords }) =>
-    foldText([label, description, keywords].join(' ')).includes(foldText(query)),
+    foldText([label, description, keywords].join(' ')).includes(
+      foldText(query),
+    ),
   );
 
   const closeSheet = (): void => {
@@ -50,7 +59,16 @@ export default function PickerSheet<Value extends string>({ title, isOpen, optio
       isOpen={isOpen}
       isFullHeight={isSearchable}
       onClose={closeSheet}
-      header={isSearchable && <SearchInput label={t('actions.search')} value={query} onChangeText={setQuery} onClear={() => setQuery('')} />}
+      header={
+        isSearchable && (
+          <SearchInput
+            label={t('actions.search')}
+            value={query}
+            onChangeText={setQuery}
+            onClear={() => setQuery('')}
+          />
+        )
+      }
     >
       {matchingOptions.length === 0 ? (
         <EmptyState icon="magnify" title={t('states.noOptions')} />

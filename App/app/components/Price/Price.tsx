@@ -11,12 +11,24 @@ interface PriceProps extends Omit<TextProps, 'children'> {
   isOutdated?: boolean;
 }
 
-export default function Price({ amount, isOutdated = false, style, ...textProps }: PriceProps): ReactElement {
+export default function Price({
+  amount,
+  isOutdated = false,
+  style,
+  ...textProps
+}: PriceProps): ReactElement {
   return (
-    <Text weight={isOutdated ? 'regular' : 'bold'} color={isOutdated ? 'secondaryText' : 'text'} {...textProps} style={[isOutdated && styles.outdated, style]}>
+    <Text
+      weight={isOutdated ? 'regular' : 'bold'}
+      color={isOutdated ? 'secondaryText' : 'text'}
+      {...textProps}
+      style={[isOutdated && styles.outdated, style]}
+    >
       {formatMoney(amount)}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ outdated: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  outdated: { textDecorationLine: 'line-through' },
+});

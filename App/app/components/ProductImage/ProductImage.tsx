@@ -1,5 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { Image, PixelRatio, type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  Image,
+  PixelRatio,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { getProductImageUrl } from '@avdar/domain';
 
@@ -21,7 +27,12 @@ interface ProductImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export default function ProductImage({ url, size, label, style }: ProductImageProps): ReactElement {
+export default function ProductImage({
+  url,
+  size,
+  label,
+  style,
+}: ProductImageProps): ReactElement {
   const styles = useStyles();
   const resolveMediaUrl = useResolveMediaUrl();
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -29,14 +40,32 @@ export default function ProductImage({ url, size, label, style }: ProductImagePr
   const uri = url && resolveMediaUrl(getProductImageUrl(url, pixelWidth));
 
   return (
-    <View aria-hidden={!label} style={[styles.tile, { width: size, height: size }, style]}>
+    <View
+      aria-hidden={!label}
+      style={[styles.tile, { width: size, height: size }, style]}
+    >
       {uri && uri !== failedUri ? (
         // The key stops a recycled list cell from showing the previous product's photo.
-        <Image key={uri} source={{ uri }} aria-label={label} resizeMode="contain" onError={() => setFailedUri(uri)} style={styles.image} />
+        <Image
+          key={uri}
+          source={{ uri }}
+          aria-label={label}
+          resizeMode="contain"
+          onError={() => setFailedUri(uri)}
+          style={styles.image}
+        />
       ) : (
         <View style={styles.fallback}>
-          <Icon name="package-variant-closed" size={size * 0.36} color="accent" />
-          <Ornament width={size * 0.4} height={size * 0.06} color={BRAND_COLORS.orange} />
+          <Icon
+            name="package-variant-closed"
+            size={size * 0.36}
+            color="accent"
+          />
+          <Ornament
+            width={size * 0.4}
+            height={size * 0.06}
+            color={BRAND_COLORS.orange}
+          />
         </View>
       )}
     </View>
@@ -44,7 +73,18 @@ export default function ProductImage({ url, size, label, style }: ProductImagePr
 }
 
 const useStyles = createThemedStyles(colors => ({
-  tile: { overflow: 'hidden', borderRadius: RADIUS.md, backgroundColor: colors.imageTile },
+  tile: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.imageTile,
+  },
   image: { width: '100%', height: '100%' },
-  fallback: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, opacity: 0.55, backgroundColor: BRAND_COLORS.cream },
+  fallback: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    opacity: 0.55,
+    backgroundColor: BRAND_COLORS.cream,
+  },
 }));

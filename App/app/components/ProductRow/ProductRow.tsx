@@ -23,7 +23,14 @@ interface ProductRowProps {
 }
 
 /** A row of a `ListSection` that links to the product's page. */
-export default function ProductRow({ productId, name, imageUrl, children, trailing, footer }: ProductRowProps): ReactElement {
+export default function ProductRow({
+  productId,
+  name,
+  imageUrl,
+  children,
+  trailing,
+  footer,
+}: ProductRowProps): ReactElement {
   const localize = useLocalize();
   const link = useScreenLink('Product', { productId });
   return (
@@ -32,7 +39,9 @@ export default function ProductRow({ productId, name, imageUrl, children, traili
         <Touchable {...link} style={[styles.row, styles.flexible]}>
           <ProductImage url={imageUrl} size={72} />
           <View style={[styles.details, styles.flexible]}>
-            <Text variant="callout" weight="medium" numberOfLines={3}>{localize(name)}</Text>
+            <Text variant="callout" weight="medium" numberOfLines={3}>
+              {localize(name)}
+            </Text>
             {children}
           </View>
         </Touchable>
@@ -44,7 +53,11 @@ export default function ProductRow({ productId, name, imageUrl, children, traili
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  container: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   flexible: { flex: 1 },
   details: { alignSelf: 'center', gap: SPACING.xs },

@@ -10,16 +10,26 @@ interface QrCodeProps {
 }
 
 /** Black on white with a quiet zone in both themes, as scanners require. */
-export default function QrCode({ value, label, size = 220 }: QrCodeProps): ReactElement {
+export default function QrCode({
+  value,
+  label,
+  size = 220,
+}: QrCodeProps): ReactElement {
   const { moduleCount, path } = useMemo(() => {
     const code = encode(value, { ecc: 'M', border: 4 });
-    const squares = code.data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
+    const squares = code.data.flatMap((row, y) =>
+      row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
+    );
     return { moduleCount: code.size, path: squares.join('') };
   }, [value]);
 
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`0 0 ${moduleCount} ${moduleCount}`}
+      >
         <Rect width={moduleCount} height={moduleCount} rx={1} fill="white" />
         <Path d={path} fill="black" />
       </Svg>

@@ -16,7 +16,14 @@ interface QuantityStepperProps {
   disabled?: boolean;
 }
 
-export default function QuantityStepper({ value, min = 1, max, onChange, onStep = delta => onChange(value + delta), disabled = false }: QuantityStepperProps): ReactElement {
+export default function QuantityStepper({
+  value,
+  min = 1,
+  max,
+  onChange,
+  onStep = delta => onChange(value + delta),
+  disabled = false,
+}: QuantityStepperProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const [draft, setDraft] = useState<string | null>(null);
@@ -30,7 +37,15 @@ export default function QuantityStepper({ value, min = 1, max, onChange, onStep 
 
   return (
     <View style={styles.stepper}>
-      <IconButton icon="minus" size={20} label={t('quantity.decrease')} activeColor="separator" disabled={disabled || value <= min} onPress={() => onStep(-1)} style={styles.button} />
+      <IconButton
+        icon="minus"
+        size={20}
+        label={t('quantity.decrease')}
+        activeColor="separator"
+        disabled={disabled || value <= min}
+        onPress={() => onStep(-1)}
+        style={styles.button}
+      />
       <BareInput
         aria-label={t('quantity.label')}
         inputMode="numeric"
@@ -43,13 +58,27 @@ export default function QuantityStepper({ value, min = 1, max, onChange, onStep 
         onBlur={commitDraft}
         style={styles.input}
       />
-      <IconButton icon="plus" size={20} label={t('quantity.increase')} activeColor="separator" disabled={disabled || value >= max} onPress={() => onStep(1)} style={styles.button} />
+      <IconButton
+        icon="plus"
+        size={20}
+        label={t('quantity.increase')}
+        activeColor="separator"
+        disabled={disabled || value >= max}
+        onPress={() => onStep(1)}
+        style={styles.button}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', width: 3 * MIN_TARGET_SIZE, borderRadius: RADIUS.md, backgroundColor: colors.fill },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: 3 * MIN_TARGET_SIZE,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.fill,
+  },
   button: { borderRadius: RADIUS.md },
   input: { fontWeight: '600', textAlign: 'center' },
 }));

@@ -13,7 +13,13 @@ interface QueryBoundaryProps<Data> {
 }
 
 /** Cached data takes precedence over an error, so that it stays readable offline. */
-export default function QueryBoundary<Data>({ query, skeleton = <ListSkeleton />, isEmpty, emptyState, children }: QueryBoundaryProps<Data>): ReactNode {
+export default function QueryBoundary<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  isEmpty,
+  emptyState,
+  children,
+}: QueryBoundaryProps<Data>): ReactNode {
   const { data, error, refetch } = query;
   if (data !== undefined) return isEmpty?.(data) ? emptyState : children(data);
   return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;

@@ -7,12 +7,21 @@ interface RadioRowProps extends ListRowProps {
   isSelected: boolean;
 }
 
-export default function RadioRow({ isSelected, trailing = null, ...rowProps }: RadioRowProps): ReactElement {
+export default function RadioRow({
+  isSelected,
+  trailing = null,
+  ...rowProps
+}: RadioRowProps): ReactElement {
   return (
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      leading={<Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'accentText' : 'outline'} />}
+      leading={
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          color={isSelected ? 'accentText' : 'outline'}
+        />
+      }
       trailing={trailing}
       {...rowProps}
     />

@@ -16,11 +16,26 @@ function getStarIcon(rating: number, starNumber: number): IconName {
   return rating >= starNumber - 0.75 ? 'star-half-full' : 'star-outline';
 }
 
-export default function RatingStars({ rating, size = 16 }: RatingStarsProps): ReactElement {
+export default function RatingStars({
+  rating,
+  size = 16,
+}: RatingStarsProps): ReactElement {
   const { t } = useTranslation('common');
   return (
-    <View accessible role="img" aria-label={t('rating.label', { rating: Number(rating.toFixed(1)) })} style={styles.stars}>
-      {STAR_NUMBERS.map(starNumber => <Icon key={starNumber} name={getStarIcon(rating, starNumber)} size={size} color="star" />)}
+    <View
+      accessible
+      role="img"
+      aria-label={t('rating.label', { rating: Number(rating.toFixed(1)) })}
+      style={styles.stars}
+    >
+      {STAR_NUMBERS.map(starNumber => (
+        <Icon
+          key={starNumber}
+          name={getStarIcon(rating, starNumber)}
+          size={size}
+          color="star"
+        />
+      ))}
     </View>
   );
 }

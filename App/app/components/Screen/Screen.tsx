@@ -1,5 +1,18 @@
-import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderShownContext } from '@react-navigation/elements';
@@ -23,7 +36,15 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
 }
 
-export default function Screen({ children, isScrollable = true, maxWidth = 'narrow', header, footer, onRefresh, scrollRef }: ScreenProps): ReactElement {
+export default function Screen({
+  children,
+  isScrollable = true,
+  maxWidth = 'narrow',
+  header,
+  footer,
+  onRefresh,
+  scrollRef,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useContentFrame(maxWidth);
@@ -33,7 +54,8 @@ export default function Screen({ children, isScrollable = true, maxWidth = 'narr
   // The tab bar is at the top of a wide window and at the bottom of a narrow one.
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const bottomBarHeight = isWide ? 0 : tabBarHeight;
-  const hasTopBar = useContext(HeaderShownContext) || (isWide && tabBarHeight > 0);
+  const hasTopBar =
+    useContext(HeaderShownContext) || (isWide && tabBarHeight > 0);
   const bottomInset = bottomBarHeight > 0 ? 0 : insets.bottom;
 
   // Derived from the screen's height, because an iOS modal starts lower than its header's height.
@@ -61,7 +83,15 @@ export default function Screen({ children, isScrollable = true, maxWidth = 'narr
           <View>
             <OfflineBanner />
           </View>
-          <View style={[styles.content, { paddingHorizontal: gutter }, !footer && { marginBottom: bottomInset }]}>{children}</View>
+          <View
+            style={[
+              styles.content,
+              { paddingHorizontal: gutter },
+              !footer && { marginBottom: bottomInset },
+            ]}
+          >
+            {children}
+          </View>
         </ScrollView>
       ) : (
         <>
@@ -69,7 +99,19 @@ export default function Screen({ children, isScrollable = true, maxWidth = 'narr
           <View style={styles.fixedContent}>{children}</View>
         </>
       )}
-      {footer ? <View style={[styles.footer, { paddingHorizontal: gutter, paddingBottom: SPACING.md + bottomInset }]}>{footer}</View> : null}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            {
+              paddingHorizontal: gutter,
+              paddingBottom: SPACING.md + bottomInset,
+            },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -77,7 +119,18 @@ export default function Screen({ children, isScrollable = true, maxWidth = 'narr
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   scrollContent: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.xxl },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.xl,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xxl,
+  },
   fixedContent: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator, backgroundColor: colors.card },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.card,
+  },
 }));

@@ -14,14 +14,24 @@ interface SearchInputProps extends BareInputProps {
   onClear: () => void;
 }
 
-export default function SearchInput({ label, onClear, ...inputProps }: SearchInputProps): ReactElement {
+export default function SearchInput({
+  label,
+  onClear,
+  ...inputProps
+}: SearchInputProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const [isFocused, focusHandlers] = useFocusState(inputProps);
 
   return (
-    <View style={[fieldStyles.box, styles.box, isFocused ? fieldStyles.focusedBox : styles.idleBox]}>
+    <View
+      style={[
+        fieldStyles.box,
+        styles.box,
+        isFocused ? fieldStyles.focusedBox : styles.idleBox,
+      ]}
+    >
       <Icon name="magnify" color="secondaryText" />
       <BareInput
         role="searchbox"
@@ -34,7 +44,15 @@ export default function SearchInput({ label, onClear, ...inputProps }: SearchInp
         {...inputProps}
         {...focusHandlers}
       />
-      {!!inputProps.value && <IconButton icon="close-circle" size={18} color="secondaryText" label={t('actions.clear')} onPress={onClear} />}
+      {!!inputProps.value && (
+        <IconButton
+          icon="close-circle"
+          size={18}
+          color="secondaryText"
+          label={t('actions.clear')}
+          onPress={onClear}
+        />
+      )}
     </View>
   );
 }

@@ -10,16 +10,26 @@ interface SectionHeadingProps {
   trailing?: ReactNode;
 }
 
-export default function SectionHeading({ title, trailing }: SectionHeadingProps): ReactElement {
+export default function SectionHeading({
+  title,
+  trailing,
+}: SectionHeadingProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Text variant="heading" headingLevel={2} style={styles.title}>{title}</Text>
+      <Text variant="heading" headingLevel={2} style={styles.title}>
+        {title}
+      </Text>
       {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 32 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 32,
+  },
   title: { flex: 1 },
 });

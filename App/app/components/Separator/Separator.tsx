@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles, SPACING } from '@app/theme';
 
-export default function Separator({ isInset = false }: { isInset?: boolean }): ReactElement {
+export default function Separator({
+  isInset = false,
+}: {
+  isInset?: boolean;
+}): ReactElement {
   const styles = useStyles();
   return <View style={[styles.line, isInset && styles.inset]} />;
 }

@@ -15,12 +15,22 @@ interface SheetProps extends SheetContent {
 }
 
 /** A bottom sheet, or a centred dialog in a wide window. Its content scrolls. */
-export default function Sheet({ isOpen, isFullHeight = false, ...content }: SheetProps): ReactElement | null {
+export default function Sheet({
+  isOpen,
+  isFullHeight = false,
+  ...content
+}: SheetProps): ReactElement | null {
   const { isWide } = useBreakpoint();
   const wasOpen = useDebounce(isOpen, SHEET_ANIMATION.duration);
 
   if (!isWide) {
-    return isOpen || wasOpen ? <DraggableSheet isOpen={isOpen} isFullHeight={isFullHeight} {...content} /> : null;
+    return isOpen || wasOpen ? (
+      <DraggableSheet
+        isOpen={isOpen}
+        isFullHeight={isFullHeight}
+        {...content}
+      />
+    ) : null;
   }
   return isOpen ? (
     <Dialog label={content.title} maxWidth={480} onClose={content.onClose}>

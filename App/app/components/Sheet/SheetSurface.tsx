@@ -7,7 +7,9 @@ import { createThemedStyles, RADIUS } from '@app/theme';
 
 export const HANDLE_HEIGHT = 16;
 
-export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+export function SheetBackground({
+  style,
+}: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
 }
 
@@ -21,7 +23,22 @@ export function SheetHandle(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  background: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator, backgroundColor: colors.page },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
-  indicator: { width: 36, height: 5, borderRadius: RADIUS.full, backgroundColor: colors.separator },
+  background: {
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.page,
+  },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  indicator: {
+    width: 36,
+    height: 5,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.separator,
+  },
 }));

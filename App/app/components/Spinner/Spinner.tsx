@@ -9,8 +9,17 @@ interface SpinnerProps {
   color?: ColorName;
 }
 
-export default function Spinner({ size = 'small', color = 'accentText' }: SpinnerProps): ReactElement {
+export default function Spinner({
+  size = 'small',
+  color = 'accentText',
+}: SpinnerProps): ReactElement {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('states.loading')} size={size} color={colors[color]} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('states.loading')}
+      size={size}
+      color={colors[color]}
+    />
+  );
 }

@@ -11,7 +11,16 @@ const APPEARANCES = {
   sold_out: { tone: 'neutral' },
 } as const;
 
-export default function StockBadge({ availability }: { availability: Availability }): ReactElement {
+export default function StockBadge({
+  availability,
+}: {
+  availability: Availability;
+}): ReactElement {
   const { t } = useTranslation('common');
-  return <Badge label={t(`availability.${availability}`)} {...APPEARANCES[availability]} />;
+  return (
+    <Badge
+      label={t(`availability.${availability}`)}
+      {...APPEARANCES[availability]}
+    />
+  );
 }

@@ -11,7 +11,11 @@ interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
 }
 
 /** The whole row is the control; the switch only shows its state. */
-export default function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+export default function SwitchRow({
+  isOn,
+  onChange,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
     <ListRow
@@ -37,7 +41,17 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProp
 
 const useStyles = createThemedStyles(colors => ({
   indicator: { pointerEvents: 'none' },
-  track: { width: 46, padding: 3, borderRadius: RADIUS.full, backgroundColor: colors.outline },
+  track: {
+    width: 46,
+    padding: 3,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.outline,
+  },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 22, height: 22, borderRadius: RADIUS.full, backgroundColor: colors.onAccent },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.onAccent,
+  },
 }));

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { type ColorName, FONT_FAMILY, useTheme } from '@app/theme';
 
@@ -14,13 +18,27 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export default function Text({ variant = 'body', color = 'text', weight, align, headingLevel, style, ...textProps }: TextProps): ReactElement {
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  headingLevel,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
-      style={[styles.text, variantStyles[variant], weight && weightStyles[weight], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles.text,
+        variantStyles[variant],
+        weight && weightStyles[weight],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
     />
   );
 }
@@ -28,9 +46,24 @@ export default function Text({ variant = 'body', color = 'text', weight, align, 
 const styles = StyleSheet.create({ text: { fontFamily: FONT_FAMILY } });
 
 const variantStyles = StyleSheet.create({
-  display: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },
-  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },
-  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.3 },
+  display: {
+    fontSize: 28,
+    lineHeight: 34,
+    fontWeight: '800',
+    letterSpacing: -0.5,
+  },
+  title: {
+    fontSize: 22,
+    lineHeight: 28,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
+  heading: {
+    fontSize: 20,
+    lineHeight: 26,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
   body: { fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
   callout: { fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   footnote: { fontSize: 13, lineHeight: 18 },

@@ -1,9 +1,18 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { type ColorName, createThemedStyles, useTheme } from '@app/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children'
+> {
   /** The background while hovered or pressed. Without it, the content fades. */
   activeColor?: ColorName;
   /** Renders an anchor on the website; `useLinkProps` supplies it. */
@@ -14,7 +23,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<View>;
 }
 
-export default function Touchable({ activeColor, role = 'button', style, hoverStyle, ...pressableProps }: TouchableProps): ReactElement {
+export default function Touchable({
+  activeColor,
+  role = 'button',
+  style,
+  hoverStyle,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isHovered, setIsHovered] = useState(false);
@@ -29,7 +44,9 @@ export default function Touchable({ activeColor, role = 'button', style, hoverSt
       style={({ pressed }) => [
         styles.focusRing,
         style,
-        isHovered && !pressableProps.disabled && (hoverStyle ?? activeStyle ?? styles.hovered),
+        isHovered &&
+          !pressableProps.disabled &&
+          (hoverStyle ?? activeStyle ?? styles.hovered),
         pressed && [activeStyle, styles.pressed],
         pressableProps.disabled && styles.disabled,
       ]}

@@ -3,7 +3,23 @@ import type mn from './mn';
 export default {
   appName: 'Avdar',
   actions: {
-    add: 'Add', back: 'Back', cancel: 'Cancel', change: 'Change', clear: 'Clear', close: 'Close', continue: 'Continue', delete: 'Delete', done: 'Done', edit: 'Edit', remove: 'Remove', retry: 'Try again', save: 'Save', search: 'Search', seeAll: 'See all', select: 'Select', undo: 'Undo',
+    add: 'Add',
+    back: 'Back',
+    cancel: 'Cancel',
+    change: 'Change',
+    clear: 'Clear',
+    close: 'Close',
+    continue: 'Continue',
+    delete: 'Delete',
+    done: 'Done',
+    edit: 'Edit',
+    remove: 'Remove',
+    retry: 'Try again',
+    save: 'Save',
+    search: 'Search',
+    seeAll: 'See all',
+    select: 'Select',
+    undo: 'Undo',
   },
   states: {
     loading: 'Loading',
@@ -13,7 +29,15 @@ export default {
     offlineMessage: 'Connect to the internet and try again.',
     noOptions: 'Nothing found',
   },
-  quantity: { label: 'Quantity', decrease: 'Decrease quantity', increase: 'Increase quantity' },
+  quantity: {
+    label: 'Quantity',
+    decrease: 'Decrease quantity',
+    increase: 'Increase quantity',
+  },
   rating: { label: 'Rated {{rating}} out of 5' },
-  availability: { deliverable: 'In stock', stores_only: 'In stores only', sold_out: 'Sold out' },
+  availability: {
+    deliverable: 'In stock',
+    stores_only: 'In stores only',
+    sold_out: 'Sold out',
+  },
 } satisfies typeof mn;

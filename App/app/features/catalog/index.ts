@@ -1,2 +1,6 @@
-export { useGetDeliveryZonesQuery, useGetProductQuery, useGetStoresQuery } from './api';
+export {
+  useGetDeliveryZonesQuery,
+  useGetProductQuery,
+  useGetStoresQuery,
+} from './api';
 export { productOpened, regionSelected, selectRegion } from './slice';

@@ -15,7 +15,10 @@ declare module '@app/redux/types' {
   }
 }
 
-const initialState: CatalogState = { region: CAPITAL_PROVINCE_CODE, openedProduct: null };
+const initialState: CatalogState = {
+  region: CAPITAL_PROVINCE_CODE,
+  openedProduct: null,
+};
 
 export const catalogSlice = createSlice({
   name: 'catalog',
@@ -30,7 +33,8 @@ export const catalogSlice = createSlice({
   },
   selectors: {
     selectRegion: state => state.region,
-    selectOpenedProduct: (state, productId: string) => (state.openedProduct?.id === productId ? state.openedProduct : undefined),
+    selectOpenedProduct: (state, productId: string) =>
+      state.openedProduct?.id === productId ? state.openedProduct : undefined,
   },
 });
 
