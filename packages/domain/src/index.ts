@@ -6,5 +6,6 @@ export * from './common';
 export * from './errors';
 export * from './feed';
 export * from './orders';
+export * from './pages';
 export * from './realtime';
 export * from './regions';

@@ -1,0 +1,5 @@
+export * from './connection';
+export * from './environment';
+export * from './errors';
+export * from './migrations';
+export type * from './schema.generated';
