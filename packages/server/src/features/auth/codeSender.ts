@@ -1,0 +1,64 @@
+import { SIGN_IN_CODE_LIFETIME_SECONDS } from '@avdar/domain';
+
+import type { ServerContext } from '../../context';
+import { ApiError } from '../../http/errors';
+import { generateCode, storeCode } from './signInCodes';
+
+const PHONE_LIMITS = [
+  { name: 'codes_per_phone', maxCount: 5, windowSeconds: 15 * 60 },
+  { name: 'daily_codes_per_phone', maxCount: 20, windowSeconds: 24 * 3600 },
+];
+// One carrier address can serve many customers, so this limit scales with the operator's general one.
+const HOURLY_CODES_PER_REQUEST_LIMIT = 1 / 50;
+
+export interface CodeSender {
+  sendCode(phone: string, clientKey: string): Promise<void>;
+  /** A successful sign-in proves that the codes reached their owner. */
+  resetPhoneLimits(phone: string): Promise<void>;
+}
+
+export function createCodeSender({
+  createRateLimiter,
+  database,
+  logger,
+  settings,
+  smsSender,
+}: ServerContext): CodeSender {
+  const phoneLimiters = PHONE_LIMITS.map(createRateLimiter);
+  const clientLimiter = createRateLimiter({
+    name: 'codes_per_client',
+    maxCount: Math.ceil(
+      settings.rateLimitPerMinute * HOURLY_CODES_PER_REQUEST_LIMIT,
+    ),
+    windowSeconds: 3600,
+  });
+
+  return {
+    async sendCode(phone, clientKey) {
+      await clientLimiter.consume(clientKey);
+      for (const limiter of phoneLimiters) await limiter.consume(phone);
+
+      const code = generateCode();
+      try {
+        // At most 70 characters, the size of one Cyrillic SMS.
+        await smsSender.send(
+          phone,
+          `Avdar код: ${code}. ${SIGN_IN_CODE_LIFETIME_SECONDS / 60} минут хүчинтэй. Бусдад бүү дамжуул.`,
+        );
+      } catch (error) {
+        logger.warn({ err: error }, 'SMS gateway failed');
+        // No code is stored, so retries during an outage neither add guesses nor lock the customer out.
+        await clientLimiter.refund(clientKey);
+        for (const limiter of phoneLimiters) await limiter.refund(phone);
+        throw new ApiError(
+          'SMS_UNAVAILABLE',
+          'the SMS gateway did not accept the message',
+        );
+      }
+      await storeCode(database, phone, code);
+    },
+    async resetPhoneLimits(phone) {
+      for (const limiter of phoneLimiters) await limiter.reset(phone);
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import websocket from '@fastify/websocket';
+import { sql } from 'kysely';
+
+import type { Database } from '@avdar/database';
+import { HEARTBEAT_INTERVAL_MS, SOCKET_CLOSE_CODES } from '@avdar/domain';
+
+import type { Feature } from '../../context';
+import { getClientKey } from '../../http/clientRateLimit';
+import { createRateLimitError } from '../../infrastructure/rateLimiter';
+import { handleClientMessage } from './clientMessages';
+import { SocketRegistry } from './SocketRegistry';
+
+const MAX_SOCKETS_PER_REPLICA = 20_000;
+const MAX_MESSAGE_BYTES = 32 * 1024;
+
+/** A null `tokenHashes` checks every socket. */
+async function closeRevokedSockets(
+  database: Database,
+  registry: SocketRegistry,
+  tokenHashes: string[] | null,
+): Promise<void> {
+  const { connectionsByTokenHash } = registry;
+  const connectedHashes =
+    tokenHashes?.filter(
+      tokenHash => connectionsByTokenHash.get(tokenHash).size > 0,
+    ) ?? connectionsByTokenHash.getKeys();
+  if (connectedHashes.length === 0) return;
+
+  const { rows } = await sql<{ tokenHash: string }>`
+    SELECT token_hash FROM unnest(${connectedHashes}::text[]) AS connected (token_hash)
+    WHERE NOT EXISTS (SELECT FROM sessions WHERE token_hash = connected.token_hash AND expires_at > now())
+  `.execute(database);
+  for (const { tokenHash } of rows) {
+    for (const { socket } of connectionsByTokenHash.get(tokenHash)) {
+      socket.close(SOCKET_CLOSE_CODES.unauthenticated, 'token was revoked');
+    }
+  }
+}
+
+/** Relays database notifications to clients over the WebSocket at `/api/events`. */
+export const registerRealtimeFeature: Feature = async (
+  api,
+  { catalog, changes, database, logger, sessions, settings },
+) => {
+  const registry = new SocketRegistry();
+
+  catalog.onChange(productIds => registry.sendProductChanges(productIds));
+  changes.subscribe('owner_events', notification => {
+    if (notification)
+      registry.sendToOwner(notification.ownerKey, notification.event);
+    else registry.sendToAll({ type: 'resync' });
+  });
+  changes.subscribe('sessions', tokenHashes => {
+    closeRevokedSockets(database, registry, tokenHashes).catch(
+      (error: unknown) =>
+        logger.warn({ err: error }, 'socket revocation check failed'),
+    );
+  });
+
+  const heartbeatTimer = setInterval(
+    () => registry.sendHeartbeats(),
+    HEARTBEAT_INTERVAL_MS,
+  );
+  await api.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_BYTES },
+    // Protocol errors are the client's; the default handler would log each as a server error.
+    errorHandler: (_error, socket) => socket.terminate(),
+    // The default waits up to 30 s for each client's closing handshake.
+    async preClose() {
+      clearInterval(heartbeatTimer);
+      for (const { socket } of registry.connections) socket.terminate();
+    },
+  });
+
+  api.get(
+    '/events',
+    {
+      websocket: true,
+      // An anonymous socket can only watch products; owner events need the `authenticate` message.
+      config: { access: 'public' },
+      async preValidation(request) {
+        const clientSocketCount = registry.connectionsByClient.get(
+          getClientKey(request),
+        ).size;
+        if (
+          registry.connections.size >= MAX_SOCKETS_PER_REPLICA ||
+          clientSocketCount >= settings.rateLimitPerMinute
+        ) {
+          throw createRateLimitError('sockets', HEARTBEAT_INTERVAL_MS);
+        }
+      },
+    },
+    (socket, request) => {
+      const connection = registry.addSocket(socket, getClientKey(request));
+      socket.on('message', data => {
+        handleClientMessage(String(data), connection, registry, sessions).catch(
+          (error: unknown) => {
+            logger.warn({ err: error }, 'socket message failed');
+            socket.terminate();
+          },
+        );
+      });
+    },
+  );
+};
