@@ -45,6 +45,8 @@ export default defineConfig(
     plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'max-lines': ['error', { max: 300, skipBlankLines: true }],
       '@typescript-eslint/consistent-type-imports': [
         'error',

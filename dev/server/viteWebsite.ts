@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+
+import middie from '@fastify/middie';
+import { build, createServer, type ViteDevServer } from 'vite';
+
+import type { Website } from '@avdar/server';
+
+const CONFIG_FILE = path.join(import.meta.dirname, '../app/vite.config.ts');
+
+/** Serves the website's dev entry point from source, with hot reloading. */
+export function createViteWebsite(): Website {
+  let vite: ViteDevServer;
+  return {
+    async register(scope) {
+      // Fastify answers every upgrade request on its own port, so hot reloading needs another.
+      const reloadServer = createHttpServer().listen(0, '127.0.0.1').unref();
+      await once(reloadServer, 'listening');
+      const clientPort = (reloadServer.address() as AddressInfo).port;
+      vite = await createServer({
+        configFile: CONFIG_FILE,
+        appType: 'custom',
+        logLevel: 'warn',
+        server: {
+          middlewareMode: true,
+          ws: { server: reloadServer, clientPort },
+        },
+      });
+      await scope.register(middie);
+      scope.use(vite.middlewares);
+      scope.addHook('onClose', () => vite.close());
+    },
+    async getHtml(url) {
+      const template = await readFile(
+        path.join(vite.config.root, 'index.html'),
+        'utf8',
+      );
+      return vite.transformIndexHtml('/index.html', template, url);
+    },
+  };
+}
+
+/** Builds the website's dev entry point, for browser tests and benchmarks. */
+export async function buildDevWebsite(outputDirectory: string): Promise<void> {
+  await build({
+    configFile: CONFIG_FILE,
+    logLevel: 'warn',
+    build: { outDir: outputDirectory, emptyOutDir: true },
+  });
+}

@@ -1,0 +1,62 @@
+export interface ApiResponse<Body> {
+  status: number;
+  headers: Headers;
+  body: Body;
+}
+
+/** Calls the API over HTTP as one shopper. Paths are relative to `/api`, and no status throws. */
+export class ApiClient {
+  constructor(
+    readonly baseUrl: string,
+    readonly token = '',
+    /** The guest's or user's id. */
+    readonly ownerKey = '',
+  ) {}
+
+  async request<Body>(
+    method: string,
+    path: string,
+    body?: unknown,
+  ): Promise<ApiResponse<Body>> {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(`${this.baseUrl}/api${path}`, {
+      method,
+      headers: {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const text = await response.text();
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: JSON.parse(text || 'null'),
+    };
+  }
+
+  get<Body>(path: string): Promise<ApiResponse<Body>> {
+    return this.request('GET', path);
+  }
+
+  post<Body>(path: string, body?: unknown): Promise<ApiResponse<Body>> {
+    return this.request('POST', path, body);
+  }
+
+  put<Body>(path: string, body?: unknown): Promise<ApiResponse<Body>> {
+    return this.request('PUT', path, body);
+  }
+
+  patch<Body>(path: string, body?: unknown): Promise<ApiResponse<Body>> {
+    return this.request('PATCH', path, body);
+  }
+
+  delete<Body>(path: string): Promise<ApiResponse<Body>> {
+    return this.request('DELETE', path);
+  }
+
+  /** Returns the same shopper on another replica. */
+  withBaseUrl(baseUrl: string): ApiClient {
+    return new ApiClient(baseUrl, this.token, this.ownerKey);
+  }
+}
