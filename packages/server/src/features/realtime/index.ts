@@ -11,7 +11,7 @@ import { handleClientMessage } from './clientMessages';
 import { SocketRegistry } from './SocketRegistry';
 
 const MAX_SOCKETS_PER_REPLICA = 20_000;
-const MAX_MESSAGE_BYTES = 32 * 1024;
+const MAX_MESSAGE_BYTES = 128 * 1024;
 
 /** A null `tokenHashes` checks every socket. */
 async function closeRevokedSockets(

@@ -1,0 +1,2 @@
+export { useWatchedProducts } from './hooks/useWatchedProducts';
+export { serverEventReceived } from './slice';
