@@ -20,6 +20,7 @@ import { createSessionStore } from './features/auth';
 import { startCatalog } from './features/catalog';
 import { registerAccessControl } from './http/access';
 import { registerClientRateLimit } from './http/clientRateLimit';
+import { allowEmptyBodies } from './http/emptyBody';
 import { rejectUnknownRoute, sendError } from './http/errors';
 import { registerOpenApi } from './http/openApi';
 import { registerRequestLog } from './http/requestLog';
@@ -89,6 +90,7 @@ export async function createServer({
     await pool.end();
   });
   registerRequestLog(root);
+  allowEmptyBodies(root);
   registerAppLinks(root, settings);
   await registerOpenApi(root);
   await registerProductImages(root, settings.mediaDirectory);
