@@ -19,7 +19,7 @@ export function useLocalize(): (text: LocalizedText) => string {
 
 /** Translates `errors.<code>` from whichever namespace defines it, interpolating the error's details. */
 export function useErrorMessage(): (error: unknown) => string {
-  const { t } = useTranslation();
+  const { t } = useTranslation('app');
   return useCallback(
     error => {
       const defaultValue = t('errors.INTERNAL_ERROR');

@@ -7,10 +7,13 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 
-import { MODAL_PATHS, SCREEN_PATHS } from './paths';
+import { PAGE_PATHS } from '@avdar/domain';
+
+import { MODAL_PARENTS, PARENT_SCREENS } from './parentScreens';
 import type { RootParamList, ScreenName } from './types';
 
 const APP_SCHEME = 'avdar://';
+const SCREEN_PATHS: Record<ScreenName, string> = { ...PAGE_PATHS, NotFound: '/not-found' };
 
 type State = PartialState<NavigationState>;
 
@@ -24,11 +27,9 @@ interface LinkedRoute {
 // A screen has one URL in every tab, so URLs are parsed and built as if there were a single stack.
 const flatConfig = {
   screens: {
-    ...Object.fromEntries(
-      Object.entries(SCREEN_PATHS).map(([name, { path }]) => [name, path]),
-    ),
+ ...SCREEN_PATHS,
     ProductGallery: {
-      path: MODAL_PATHS.ProductGallery.path,
+      path: SCREEN_PATHS.ProductGallery,
       parse: {
         index: (text: string) => Math.max(Number.parseInt(text, 10) || 0, 0),
       },
@@ -44,17 +45,15 @@ function parseRoute(path: string): LinkedRoute {
     : { name: 'NotFound', path };
 }
 
-/** Returns `route` on top of its ancestors, each with the params that its own path names. */
+function pickPathParams(name: ScreenName, params: object = {}): Record<string, unknown> {
+  const segments = SCREEN_PATHS[name].split('/');
+  return Object.fromEntries(Object.entries(params).filter(([key]) => segments.includes(`:${key}`)));
+}
+
+/** Returns `route` on top of its ancestors. */
 function listAncestry(route: LinkedRoute): LinkedRoute[] {
-  const { parent } = SCREEN_PATHS[route.name as ScreenName];
-  if (!parent) return [route];
-  const segments = SCREEN_PATHS[parent].path.split('/');
-  const params = Object.fromEntries(
-    Object.entries(route.params ?? {}).filter(([key]) =>
-      segments.includes(`:${key}`),
-    ),
-  );
-  return [...listAncestry({ name: parent, params }), route];
+  const name = PARENT_SCREENS[route.name as ScreenName];
+  return name ? [...listAncestry({ name, params: pickPathParams(name, route.params) }), route] : [route];
 }
 
 export function parsePath(path: string): State {
@@ -62,12 +61,12 @@ export function parsePath(path: string): State {
   const tab = {
     name: `${routes[0]!.name}Tab`,
     state: createStackState(
-      routes.filter(({ name }) => !(name in MODAL_PATHS)),
+      routes.filter(({ name }) => !(name in MODAL_PARENTS)),
     ),
   };
   return createStackState([
     { name: 'Tabs', state: { routes: [tab] } },
-    ...routes.filter(({ name }) => name in MODAL_PATHS),
+    ...routes.filter(({ name }) => name in MODAL_PARENTS),
   ]);
 }
 

@@ -1,6 +1,7 @@
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
 
 import HomeScreen from '@app/features/catalog/screens/HomeScreen';
+import type { ContentWidth } from '@app/theme';
 
 import NotFoundScreen from './components/NotFoundScreen';
 import { createLazyScreen } from './createLazyScreen';
@@ -8,18 +9,23 @@ import type {
   ModalParamList,
   ScreenName,
   ScreenProps,
+  TabRootName,
   TabStackParamList,
 } from './types';
 
 export interface ScreenDefinition<Props = never> {
-  component: ComponentType<Props> & { preload?(): Promise<void> };
+  component: ((props: Props) => ReactNode) & { preload?(): Promise<void> };
   /** `large`: a large title on iOS. `narrow`: no header in the wide layout. `none`: the screen draws its own. */
   header?: 'large' | 'narrow' | 'none';
+  /** The width of the screen's content, which the header aligns with. */
+  maxWidth?: ContentWidth;
 }
 
 type ScreenDefinitions<Names extends ScreenName> = {
   [Name in Names]: ScreenDefinition<ScreenProps<Name>>;
 };
+
+export const TAB_ROOT_NAMES: TabRootName[] = ['Home', 'Search', 'Feed', 'Cart', 'Account'];
 
 export const STACK_SCREENS: ScreenDefinitions<keyof TabStackParamList> = {
   Home: { component: HomeScreen, header: 'none' },

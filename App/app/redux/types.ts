@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type {
   Reducer,
   Store,
@@ -54,4 +55,6 @@ export interface AppFeature {
   slices?: ({ name: string; reducer: Reducer } | PersistedSlice)[];
   /** Runs once, after the persisted state and the session have loaded. May return its cleanup. */
   start?(context: FeatureContext): Unsubscribe | void;
+  /** Stays mounted beside the navigator, for notices that belong to no screen. */
+  RootComponent?: ComponentType;
 }

@@ -19,7 +19,6 @@ export function createWebConfig(mode: string): UserConfig {
     global: 'globalThis',
   };
   return {
-    publicDir: resolvePath('../public'),
     define,
     resolve: {
       alias: [

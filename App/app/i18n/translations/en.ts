@@ -11,8 +11,6 @@ export default {
   cartTabLabel_one: 'Cart, {{count}} item',
   cartTabLabel_other: 'Cart, {{count}} items',
   homeLink: 'Avdar home page',
-  back: 'Back',
-  close: 'Close',
   documentTitle: '{{title}} · Avdar',
   titles: {
     Home: 'Electronics and furniture',
@@ -48,6 +46,7 @@ export default {
     message: 'The link may be mistyped or out of date.',
     action: 'Go to the home page',
   },
+  discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
   crash: {
     title: 'This page could not be opened',
     message: 'Check your connection and try again. Your cart is safe.',

@@ -9,8 +9,6 @@ export default {
   cartTabLabel_one: 'Сагс, {{count}} бараа',
   cartTabLabel_other: 'Сагс, {{count}} бараа',
   homeLink: 'Авдарын нүүр хуудас',
-  back: 'Буцах',
-  close: 'Хаах',
   documentTitle: '{{title}} · Авдар',
   titles: {
     Home: 'Цахилгаан бараа, тавилга',
@@ -46,6 +44,7 @@ export default {
     message: 'Холбоос буруу эсвэл хуучирсан байж магадгүй.',
     action: 'Нүүр хуудас руу очих',
   },
+  discard: { title: 'Өөрчлөлтөө хадгалахгүй гарах уу?', confirm: 'Гарах', cancel: 'Үргэлжлүүлэх' },
   crash: {
     title: 'Энэ хуудсыг нээж чадсангүй',
     message: 'Холболтоо шалгаад дахин оролдоно уу. Таны сагс хэвээрээ байна.',

@@ -1,0 +1,2 @@
+export { default as PhoneField } from './components/PhoneField';
+export { default as SignInGate } from './components/SignInGate';

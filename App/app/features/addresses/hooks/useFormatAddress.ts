@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { type DeliveryAddress, findDistrict, findProvince } from '@avdar/domain';
+
+import { useLocalize } from '@app/i18n';
+
+/** Returns a function that writes an address on one line, the largest unit first. */
+export function useFormatAddress(): (address: Omit<DeliveryAddress, 'phone'>) => string {
+  const { t } = useTranslation('addresses');
+  const localize = useLocalize();
+
+  return address => {
+    const province = findProvince(address.province);
+    const district = findDistrict(address.province, address.district);
+    return [
+      province ? localize(province.name) : address.province,
+      district ? localize(district) : address.district,
+      district?.khorooCount && address.khoroo ? t('khorooName', { number: address.khoroo }) : address.khoroo,
+      address.detail,
+    ]
+      .filter(Boolean)
+      .join(', ');
+  };
+}

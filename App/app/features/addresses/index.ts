@@ -1,0 +1,3 @@
+export { useCreateAddressMutation, useGetAddressesQuery } from './api';
+export { default as AddressFields, EMPTY_ADDRESS } from './components/AddressFields';
+export { useFormatAddress } from './hooks/useFormatAddress';

@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Address, User } from '@avdar/domain';
+
+import { createApiError } from '@app/api';
+import ErrorState from '@app/components/ErrorState';
+import ListSkeleton from '@app/components/ListSkeleton';
+import Screen from '@app/components/Screen';
+import { SignInGate } from '@app/features/account';
+import type { ScreenProps } from '@app/navigation';
+
+import { useGetAddressesQuery } from '../api';
+import AddressForm from '../components/AddressForm';
+
+export default function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactElement {
+  const addressId = route.params?.addressId;
+  return (
+    <SignInGate icon="map-marker-outline">
+      {user => (addressId ? <SavedAddressForm user={user} addressId={addressId} /> : <AddressForm user={user} />)}
+    </SignInGate>
+  );
+}
+
+function SavedAddressForm({ user, addressId }: { user: User; addressId: string }): ReactElement {
+  const { data, error, isFetching, refetch } = useGetAddressesQuery();
+  // Kept in state, so that the form outlives the refetch after a deletion.
+  const [address, setAddress] = useState<Address>();
+  const savedAddress = data?.find(({ id }) => id === addressId);
+  if (savedAddress && !address) setAddress(savedAddress);
+
+  if (address) return <AddressForm user={user} address={address} />;
+  return (
+    <Screen>
+      {isFetching ? <ListSkeleton /> : <ErrorState error={error ?? createApiError('NOT_FOUND')} onRetry={refetch} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { type ReactElement, useEffect } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { MAX_REVIEW_LENGTH, reviewInputSchema } from '@avdar/domain';
+
+import Button from '@app/components/Button';
+import ListRow from '@app/components/ListRow';
+import ListSection from '@app/components/ListSection';
+import Notice from '@app/components/Notice';
+import { useToast } from '@app/components/OverlayProvider';
+import ProductImage from '@app/components/ProductImage';
+import RequestErrorNotice from '@app/components/RequestErrorNotice';
+import Screen from '@app/components/Screen';
+import TextField from '@app/components/TextField';
+import { useGetProductQuery } from '@app/features/catalog';
+import { useLocalize } from '@app/i18n';
+import { useAppNavigation, useDiscardConfirmation } from '@app/navigation';
+
+import { useCreateReviewMutation, useGetReviewEligibilityQuery } from '../api';
+import StarInput from './StarInput';
+
+const REFUSAL_CODES = { not_purchased: 'REVIEW_NOT_ALLOWED', already_reviewed: 'REVIEW_ALREADY_EXISTS' } as const;
+
+interface ReviewFormProps {
+  productId: string;
+  authorName: string;
+}
+
+export default function ReviewForm({ productId, authorName }: ReviewFormProps): ReactElement {
+  const { t } = useTranslation('reviews');
+  const localize = useLocalize();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const product = useGetProductQuery(productId).data;
+  const status = useGetReviewEligibilityQuery(productId).data?.status ?? 'eligible';
+  const [createReview, { error, isLoading, isSuccess }] = useCreateReviewMutation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(reviewInputSchema),
+    defaultValues: { stars: 0, text: '' },
+  });
+  const stars = useController({ control, name: 'stars' });
+
+  useDiscardConfirmation(formState.isDirty && !isSuccess);
+  useEffect(() => {
+    if (!isSuccess) return;
+    showToast({ message: t('form.published'), icon: 'check-circle' });
+    navigation.goBack();
+  }, [isSuccess, navigation, showToast, t]);
+
+  return (
+    <Screen
+      footer={
+        status === 'eligible' || isSuccess ? (
+          <>
+            <RequestErrorNotice error={error} />
+            <Button
+              label={t('form.publish')}
+              isLoading={isLoading}
+              onPress={() => void handleSubmit(values => createReview({ ...values, productId }))()}
+            />
+          </>
+        ) : (
+          <Notice message={t(`errors.${REFUSAL_CODES[status]}`)} />
+        )
+      }
+    >
+      {product && (
+        <ListSection>
+          <ListRow leading={<ProductImage url={product.images[0]} size={56} />} title={localize(product.name)} />
+        </ListSection>
+      )}
+      <ListSection isPadded footnote={t('form.authorNote', { name: authorName || t('unnamedAuthor') })}>
+        <StarInput value={stars.field.value} isInvalid={stars.fieldState.invalid} onChange={stars.field.onChange} />
+        <TextField
+          control={control}
+          name="text"
+          multiline
+          label={t('form.text')}
+          placeholder={t('form.textPlaceholder')}
+          errorMessage={t('form.textTooLong', { maxLength: MAX_REVIEW_LENGTH })}
+        />
+      </ListSection>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as ProductReviews } from './components/ProductReviews';
+export { default as WriteReviewButton } from './components/WriteReviewButton';

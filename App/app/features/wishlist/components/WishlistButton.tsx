@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '@app/components/IconButton';
+import { useRequireSignIn } from '@app/features/session';
+import { useServices } from '@app/services';
+
+import { useWishlistItem } from '../hooks/useWishlistItem';
+
+export default function WishlistButton({ productId }: { productId: string }): ReactElement {
+  const { t } = useTranslation('wishlist');
+  const { hapticService } = useServices();
+  const requireSignIn = useRequireSignIn();
+  const { isSaved, isSaving, setIsSaved } = useWishlistItem(productId);
+
+  const toggleItem = (): void => {
+    // Two requests in flight could reach the server in either order.
+    if (isSaving) return;
+    hapticService.trigger('selection');
+    void setIsSaved(!isSaved);
+  };
+
+  return (
+    <IconButton
+      variant="filled"
+      icon={isSaved ? 'heart' : 'heart-outline'}
+      color={isSaved ? 'danger' : 'text'}
+      label={t(isSaved ? 'remove' : 'add')}
+      aria-busy={isSaving}
+      onPress={() => requireSignIn(toggleItem)}
+    />
+  );
+}

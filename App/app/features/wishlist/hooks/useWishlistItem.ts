@@ -1,0 +1,34 @@
+import { useToast } from '@app/components/OverlayProvider';
+import { useCurrentUser } from '@app/features/session';
+import { useErrorMessage } from '@app/i18n';
+
+import { useGetWishlistQuery, useSetWishlistItemMutation } from '../api';
+
+interface WishlistItemState {
+  isSaved: boolean;
+  isSaving: boolean;
+  setIsSaved: (isSaved: boolean) => Promise<void>;
+}
+
+export function useWishlistItem(productId: string): WishlistItemState {
+  const user = useCurrentUser();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { currentData, fulfilledTimeStamp = 0, isFetching } = useGetWishlistQuery(undefined, { skip: !user });
+  const [setWishlistItem, mutation] = useSetWishlistItemMutation();
+
+  // The requested state shows at once, and until the list has been fetched again.
+  const isAwaitingList =
+    mutation.isLoading ||
+    (mutation.isSuccess && isFetching && fulfilledTimeStamp <= mutation.fulfilledTimeStamp);
+  const isListed = currentData?.some(item => item.productId === productId);
+
+  return {
+    isSaved: Boolean(user && (isAwaitingList ? mutation.originalArgs?.isSaved : isListed)),
+    isSaving: mutation.isLoading,
+    async setIsSaved(isSaved) {
+      const { error } = await setWishlistItem({ productId, isSaved });
+      if (error) showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute, type TabNavigationState, type ParamListBase } from '@react-navigation/native';
+
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
+import { ThemeProvider } from '@app/theme';
+
+import TabBar from './components/TabBar';
+import { STACK_SCREENS, TAB_ROOT_NAMES } from './screens';
+import { Stack, useStackScreens } from './Stack';
+import type { TabParamList, TabRootName } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function TabStack({ rootName }: { rootName: TabRootName }): ReactElement {
+  const screens = useStackScreens(STACK_SCREENS);
+  return <Stack.Navigator initialRouteName={rootName}>{screens}</Stack.Navigator>;
+}
+
+function isFeedFocused({ routes, index }: TabNavigationState<ParamListBase>): boolean {
+  const tab = routes[index]!;
+  return ['FeedTab', 'Feed', 'Post'].includes(getFocusedRouteNameFromRoute(tab) ?? tab.name);
+}
+
+export default function TabNavigator(): ReactElement {
+  const { isWide } = useBreakpoint();
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'top' : 'bottom' }}
+      tabBar={props => (
+        <ThemeProvider scheme={isFeedFocused(props.state) ? 'dark' : undefined}>
+          <TabBar {...props} />
+        </ThemeProvider>
+      )}
+    >
+      {TAB_ROOT_NAMES.map(name => (
+        <Tab.Screen key={name} name={`${name}Tab`}>
+          {() => <TabStack rootName={name} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

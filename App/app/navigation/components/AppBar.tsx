@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Appbar } from 'react-native-paper';
+import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
+
+import IconButton from '@app/components/IconButton';
+import Text from '@app/components/Text';
+import { useContentFrame } from '@app/hooks/useContentFrame';
+import { type ContentWidth, createThemedStyles, SPACING } from '@app/theme';
+
+interface AppBarProps extends NativeStackHeaderProps {
+  maxWidth: ContentWidth;
+}
+
+/** The header on Android and the website; iOS has its native one. */
+export default function AppBar({ navigation, options, back, maxWidth }: AppBarProps): ReactElement {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const { gutter } = useContentFrame(maxWidth);
+  const canGoBack = Boolean(back) && options.headerBackVisible !== false;
+  const leadingButton =
+    options.headerLeft?.({ canGoBack }) ??
+    (canGoBack && <IconButton icon="arrow-left" label={t('actions.back')} onPress={() => navigation.goBack()} />);
+
+  return (
+    <Appbar.Header
+      style={styles.bar}
+      safeAreaInsets={{ left: gutter - SPACING.lg, right: gutter - SPACING.lg }}
+    >
+      {leadingButton}
+      <Text
+        variant={leadingButton ? 'heading' : 'title'}
+        headingLevel={1}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {typeof options.headerTitle === 'string' ? options.headerTitle : options.title}
+      </Text>
+      {options.headerRight?.({ canGoBack })}
+    </Appbar.Header>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: { height: 56, backgroundColor: colors.page },
+  title: { flex: 1, paddingHorizontal: SPACING.md },
+}));
