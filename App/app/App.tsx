@@ -29,7 +29,10 @@ export default function App({ services }: { services: Services }): ReactNode {
             <ThemeProvider>
               <OverlayProvider>
                 <RootNavigator />
-                {FEATURES.map(({ RootComponent }, index) => RootComponent && <RootComponent key={index} />)}
+                {FEATURES.map(
+                  ({ RootComponent }, index) =>
+                    RootComponent && <RootComponent key={index} />,
+                )}
               </OverlayProvider>
             </ThemeProvider>
           </SafeAreaProvider>

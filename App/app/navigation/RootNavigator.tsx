@@ -1,7 +1,11 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
 
 import { useIsOnline } from '@app/features/connectivity';
 import { navigationReady, useAppDispatch } from '@app/redux';
@@ -42,7 +46,10 @@ function useScreenPreloading(): void {
   useEffect(() => {
     if (!isOnline) return;
     // A screen whose code failed to load reports that when it opens.
-    const timer = setTimeout(() => preloadScreens().catch(() => {}), PRELOAD_DELAY_MS);
+    const timer = setTimeout(
+      () => preloadScreens().catch(() => {}),
+      PRELOAD_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [isOnline]);
 }
@@ -62,14 +69,24 @@ export default function RootNavigator(): ReactElement {
       theme={theme}
       linking={linking}
       documentTitle={{
-        formatter: options => t('documentTitle', { title: options?.title || t('titles.Home') }),
+        formatter: options =>
+          t('documentTitle', { title: options?.title || t('titles.Home') }),
       }}
       onReady={() => dispatch(navigationReady())}
     >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator>
-        <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-        <Stack.Group screenOptions={{ presentation: 'modal', headerLeft: () => <CloseButton /> }}>
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false }}
+        />
+        <Stack.Group
+          screenOptions={{
+            presentation: 'modal',
+            headerLeft: () => <CloseButton />,
+          }}
+        >
           {modalScreens}
         </Stack.Group>
       </Stack.Navigator>

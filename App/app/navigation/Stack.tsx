@@ -12,17 +12,24 @@ import type { ScreenName } from './types';
 export const Stack = createNativeStackNavigator();
 
 /** Returns a `Stack.Screen` element for each definition. */
-export function useStackScreens(definitions: Partial<Record<ScreenName, ScreenDefinition>>): ReactElement[] {
+export function useStackScreens(
+  definitions: Partial<Record<ScreenName, ScreenDefinition>>,
+): ReactElement[] {
   const { t } = useTranslation('app');
   const { isWide } = useBreakpoint();
-  const entries = Object.entries(definitions) as [ScreenName, ScreenDefinition][];
+  const entries = Object.entries(definitions) as [
+    ScreenName,
+    ScreenDefinition,
+  ][];
 
   return entries.map(([name, definition]) => (
     <Stack.Screen
       key={name}
       name={name}
       component={definition.component as ComponentType}
-      layout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      layout={({ children }) => (
+        <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+      )}
       options={createScreenOptions(definition, t(`titles.${name}`), isWide)}
     />
   ));

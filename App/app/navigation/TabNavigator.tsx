@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute, type TabNavigationState, type ParamListBase } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  type ParamListBase,
+  type TabNavigationState,
+} from '@react-navigation/native';
 
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { ThemeProvider } from '@app/theme';
@@ -14,12 +18,19 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 function TabStack({ rootName }: { rootName: TabRootName }): ReactElement {
   const screens = useStackScreens(STACK_SCREENS);
-  return <Stack.Navigator initialRouteName={rootName}>{screens}</Stack.Navigator>;
+  return (
+    <Stack.Navigator initialRouteName={rootName}>{screens}</Stack.Navigator>
+  );
 }
 
-function isFeedFocused({ routes, index }: TabNavigationState<ParamListBase>): boolean {
+function isFeedFocused({
+  routes,
+  index,
+}: TabNavigationState<ParamListBase>): boolean {
   const tab = routes[index]!;
-  return ['FeedTab', 'Feed', 'Post'].includes(getFocusedRouteNameFromRoute(tab) ?? tab.name);
+  return ['FeedTab', 'Feed', 'Post'].includes(
+    getFocusedRouteNameFromRoute(tab) ?? tab.name,
+  );
 }
 
 export default function TabNavigator(): ReactElement {
@@ -27,7 +38,10 @@ export default function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'top' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? 'top' : 'bottom',
+      }}
       tabBar={props => (
         <ThemeProvider scheme={isFeedFocused(props.state) ? 'dark' : undefined}>
           <TabBar {...props} />

@@ -13,7 +13,10 @@ import { MODAL_PARENTS, PARENT_SCREENS } from './parentScreens';
 import type { RootParamList, ScreenName } from './types';
 
 const APP_SCHEME = 'avdar://';
-const SCREEN_PATHS: Record<ScreenName, string> = { ...PAGE_PATHS, NotFound: '/not-found' };
+const SCREEN_PATHS: Record<ScreenName, string> = {
+  ...PAGE_PATHS,
+  NotFound: '/not-found',
+};
 
 type State = PartialState<NavigationState>;
 
@@ -27,7 +30,7 @@ interface LinkedRoute {
 // A screen has one URL in every tab, so URLs are parsed and built as if there were a single stack.
 const flatConfig = {
   screens: {
- ...SCREEN_PATHS,
+    ...SCREEN_PATHS,
     ProductGallery: {
       path: SCREEN_PATHS.ProductGallery,
       parse: {
@@ -45,15 +48,25 @@ function parseRoute(path: string): LinkedRoute {
     : { name: 'NotFound', path };
 }
 
-function pickPathParams(name: ScreenName, params: object = {}): Record<string, unknown> {
+function pickPathParams(
+  name: ScreenName,
+  params: object = {},
+): Record<string, unknown> {
   const segments = SCREEN_PATHS[name].split('/');
-  return Object.fromEntries(Object.entries(params).filter(([key]) => segments.includes(`:${key}`)));
+  return Object.fromEntries(
+    Object.entries(params).filter(([key]) => segments.includes(`:${key}`)),
+  );
 }
 
 /** Returns `route` on top of its ancestors. */
 function listAncestry(route: LinkedRoute): LinkedRoute[] {
   const name = PARENT_SCREENS[route.name as ScreenName];
-  return name ? [...listAncestry({ name, params: pickPathParams(name, route.params) }), route] : [route];
+  return name
+    ? [
+        ...listAncestry({ name, params: pickPathParams(name, route.params) }),
+        route,
+      ]
+    : [route];
 }
 
 export function parsePath(path: string): State {

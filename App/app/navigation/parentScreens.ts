@@ -1,6 +1,9 @@
 import type { ModalParamList, ScreenName, TabStackParamList } from './types';
 
-export const MODAL_PARENTS: Record<keyof ModalParamList, keyof TabStackParamList> = {
+export const MODAL_PARENTS: Record<
+  keyof ModalParamList,
+  keyof TabStackParamList
+> = {
   SignIn: 'Account',
   ProductGallery: 'Product',
   WriteReview: 'Product',
@@ -9,7 +12,10 @@ export const MODAL_PARENTS: Record<keyof ModalParamList, keyof TabStackParamList
 };
 
 /** The screen beneath each screen after a deep link; null for the first screen of a tab. */
-export const PARENT_SCREENS: Record<ScreenName, keyof TabStackParamList | null> = {
+export const PARENT_SCREENS: Record<
+  ScreenName,
+  keyof TabStackParamList | null
+> = {
   Home: null,
   Categories: 'Home',
   Category: 'Home',

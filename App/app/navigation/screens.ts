@@ -25,7 +25,13 @@ type ScreenDefinitions<Names extends ScreenName> = {
   [Name in Names]: ScreenDefinition<ScreenProps<Name>>;
 };
 
-export const TAB_ROOT_NAMES: TabRootName[] = ['Home', 'Search', 'Feed', 'Cart', 'Account'];
+export const TAB_ROOT_NAMES: TabRootName[] = [
+  'Home',
+  'Search',
+  'Feed',
+  'Cart',
+  'Account',
+];
 
 export const STACK_SCREENS: ScreenDefinitions<keyof TabStackParamList> = {
   Home: { component: HomeScreen, header: 'none' },

@@ -1,15 +1,11 @@
-import { fileURLToPath } from 'node:url';
-
 import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
 
+import { APP_DIRECTORY } from './importAppModule.mts';
 import { subsetFonts } from './subsetFonts.mts';
 import { transformWorklets } from './transformWorklets.mts';
 
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
-
-const resolvePath = (path: string): string =>
-  fileURLToPath(new URL(path, import.meta.url));
 
 /** The Vite configuration that the production and dev entry points share. */
 export function createWebConfig(mode: string): UserConfig {
@@ -22,7 +18,7 @@ export function createWebConfig(mode: string): UserConfig {
     define,
     resolve: {
       alias: [
-        { find: '@app', replacement: resolvePath('../../app') },
+        { find: '@app', replacement: APP_DIRECTORY },
         { find: /^react-native$/, replacement: 'react-native-web' },
       ],
       extensions: EXTENSIONS,

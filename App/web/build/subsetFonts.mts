@@ -5,7 +5,8 @@ import path from 'node:path';
 import subsetFont from 'subset-font';
 import type { Plugin } from 'vite';
 
-import { ICON_NAMES } from '../../app/components/Icon/iconNames.ts';
+import type { IconName } from '../../app/components/Icon/iconNames.ts';
+import { importAppModule } from './importAppModule.mts';
 
 const require = createRequire(import.meta.url);
 
@@ -36,9 +37,12 @@ export function subsetFonts(): Plugin {
   return {
     name: 'subset-fonts',
     async buildStart() {
+      const { ICON_NAMES } = await importAppModule<{ ICON_NAMES: IconName[] }>(
+        'components/Icon/iconNames.ts',
+      );
       const glyphs = require(
         `${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`,
-      ) as Record<(typeof ICON_NAMES)[number], number>;
+      ) as Record<IconName, number>;
       await mkdir(OUTPUT_DIRECTORY, { recursive: true });
       await writeSubset(
         'icons.woff2',

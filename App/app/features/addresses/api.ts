@@ -17,15 +17,29 @@ export const {
       extraOptions: { persist: true },
     }),
     createAddress: build.mutation<Address, AddressInput & { id?: string }>({
-      query: data => ({ url: '/addresses', method: 'POST', data, access: 'customer' }),
+      query: data => ({
+        url: '/addresses',
+        method: 'POST',
+        data,
+        access: 'customer',
+      }),
       invalidatesTags: ['Addresses'],
     }),
     updateAddress: build.mutation<Address, AddressInput & { id: string }>({
-      query: ({ id, ...data }) => ({ url: `/addresses/${id}`, method: 'PUT', data, access: 'customer' }),
+      query: ({ id, ...data }) => ({
+        url: `/addresses/${id}`,
+        method: 'PUT',
+        data,
+        access: 'customer',
+      }),
       invalidatesTags: ['Addresses'],
     }),
     deleteAddress: build.mutation<unknown, string>({
-      query: id => ({ url: `/addresses/${id}`, method: 'DELETE', access: 'customer' }),
+      query: id => ({
+        url: `/addresses/${id}`,
+        method: 'DELETE',
+        access: 'customer',
+      }),
       invalidatesTags: ['Addresses'],
     }),
   }),

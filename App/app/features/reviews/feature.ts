@@ -9,9 +9,14 @@ export const reviewsFeature: AppFeature = {
       actionCreator: serverEventReceived,
       effect({ payload: event }, { dispatch }) {
         const { invalidateTags } = reviewsApi.util;
-        if (event.type === 'order_changed') dispatch(invalidateTags(['ReviewEligibility']));
+        if (event.type === 'order_changed')
+          dispatch(invalidateTags(['ReviewEligibility']));
         if (event.type === 'products_changed') {
-          dispatch(invalidateTags(event.productIds.map(id => ({ type: 'Reviews', id }))));
+          dispatch(
+            invalidateTags(
+              event.productIds.map(id => ({ type: 'Reviews', id })),
+            ),
+          );
         }
       },
     }),

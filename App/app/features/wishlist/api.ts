@@ -2,26 +2,34 @@ import type { Page, WishlistItem } from '@avdar/domain';
 
 import { api } from '@app/api';
 
-export const wishlistApi = api.enhanceEndpoints({ addTagTypes: ['Wishlist'] }).injectEndpoints({
-  endpoints: build => ({
-    getWishlist: build.query<WishlistItem[], void>({
-      query: () => ({ url: '/wishlist', access: 'customer' }),
-      transformResponse: (page: Page<WishlistItem>) => page.items,
-      providesTags: (items = []) => [
-        'Wishlist',
-        ...items.map(({ productId }) => ({ type: 'Wishlist' as const, id: productId })),
-      ],
-      extraOptions: { persist: true },
-    }),
-    setWishlistItem: build.mutation<unknown, { productId: string; isSaved: boolean }>({
-      query: ({ productId, isSaved }) => ({
-        url: `/wishlist/${encodeURIComponent(productId)}`,
-        method: isSaved ? 'PUT' : 'DELETE',
-        access: 'customer',
+export const wishlistApi = api
+  .enhanceEndpoints({ addTagTypes: ['Wishlist'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      getWishlist: build.query<WishlistItem[], void>({
+        query: () => ({ url: '/wishlist', access: 'customer' }),
+        transformResponse: (page: Page<WishlistItem>) => page.items,
+        providesTags: (items = []) => [
+          'Wishlist',
+          ...items.map(({ productId }) => ({
+            type: 'Wishlist' as const,
+            id: productId,
+          })),
+        ],
+        extraOptions: { persist: true },
       }),
-      invalidatesTags: ['Wishlist'],
+      setWishlistItem: build.mutation<
+        unknown,
+        { productId: string; isSaved: boolean }
+      >({
+        query: ({ productId, isSaved }) => ({
+          url: `/wishlist/${encodeURIComponent(productId)}`,
+          method: isSaved ? 'PUT' : 'DELETE',
+          access: 'customer',
+        }),
+        invalidatesTags: ['Wishlist'],
+      }),
     }),
-  }),
-});
+  });
 
 export const { useGetWishlistQuery, useSetWishlistItemMutation } = wishlistApi;

@@ -11,7 +11,11 @@ export const wishlistFeature: AppFeature = {
         const { invalidateTags } = wishlistApi.util;
         if (event.type === 'resync') dispatch(invalidateTags(['Wishlist']));
         if (event.type === 'products_changed') {
-          dispatch(invalidateTags(event.productIds.map(id => ({ type: 'Wishlist', id }))));
+          dispatch(
+            invalidateTags(
+              event.productIds.map(id => ({ type: 'Wishlist', id })),
+            ),
+          );
         }
       },
     }),

@@ -46,7 +46,11 @@ export default {
     message: 'The link may be mistyped or out of date.',
     action: 'Go to the home page',
   },
-  discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
+  discard: {
+    title: 'Discard your changes?',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   crash: {
     title: 'This page could not be opened',
     message: 'Check your connection and try again. Your cart is safe.',

@@ -13,14 +13,25 @@ interface AppBarProps extends NativeStackHeaderProps {
 }
 
 /** The header on Android and the website; iOS has its native one. */
-export default function AppBar({ navigation, options, back, maxWidth }: AppBarProps): ReactElement {
+export default function AppBar({
+  navigation,
+  options,
+  back,
+  maxWidth,
+}: AppBarProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { gutter } = useContentFrame(maxWidth);
   const canGoBack = Boolean(back) && options.headerBackVisible !== false;
   const leadingButton =
     options.headerLeft?.({ canGoBack }) ??
-    (canGoBack && <IconButton icon="arrow-left" label={t('actions.back')} onPress={() => navigation.goBack()} />);
+    (canGoBack && (
+      <IconButton
+        icon="arrow-left"
+        label={t('actions.back')}
+        onPress={() => navigation.goBack()}
+      />
+    ));
 
   return (
     <Appbar.Header
@@ -34,7 +45,9 @@ export default function AppBar({ navigation, options, back, maxWidth }: AppBarPr
         numberOfLines={1}
         style={styles.title}
       >
-        {typeof options.headerTitle === 'string' ? options.headerTitle : options.title}
+        {typeof options.headerTitle === 'string'
+          ? options.headerTitle
+          : options.title}
       </Text>
       {options.headerRight?.({ canGoBack })}
     </Appbar.Header>

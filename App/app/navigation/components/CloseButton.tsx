@@ -8,5 +8,11 @@ import { useAppNavigation } from '../hooks';
 export default function CloseButton(): ReactElement {
   const { t } = useTranslation('common');
   const navigation = useAppNavigation();
-  return <IconButton icon="close" label={t('actions.close')} onPress={() => navigation.goBack()} />;
+  return (
+    <IconButton
+      icon="close"
+      label={t('actions.close')}
+      onPress={() => navigation.goBack()}
+    />
+  );
 }

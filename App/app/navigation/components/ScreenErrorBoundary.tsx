@@ -22,7 +22,10 @@ export default class ScreenErrorBoundary extends Component<PropsWithChildren> {
           tone="danger"
           title={t('crash.title')}
           message={t('crash.message')}
-          action={{ label: t('crash.action'), onPress: () => this.setState({ hasFailed: false }) }}
+          action={{
+            label: t('crash.action'),
+            onPress: () => this.setState({ hasFailed: false }),
+          }}
         />
       </Screen>
     );

@@ -1,7 +1,10 @@
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 
 import Logo from '@app/components/Logo';
 import Touchable from '@app/components/Touchable';
@@ -15,7 +18,11 @@ import { TAB_ROOT_NAMES } from '../screens';
 import TabButton from './TabButton';
 
 /** The tabs: at the bottom of a phone, and in a site header with the logo and search when wide. */
-export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export default function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('app');
   const styles = useStyles();
   const { isWide } = useBreakpoint();
@@ -26,8 +33,13 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
   const selectTab = (index: number): void => {
     const { key, name } = state.routes[index]!;
     // On this event the selected tab's stack returns to its first screen.
-    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    if (index !== state.index && !event.defaultPrevented) navigation.navigate(name);
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: key,
+      canPreventDefault: true,
+    });
+    if (index !== state.index && !event.defaultPrevented)
+      navigation.navigate(name);
   };
 
   return (
@@ -36,13 +48,27 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={
         isWide
-          ? [styles.siteHeader, { paddingTop: insets.top, paddingHorizontal: gutter }]
-          : [styles.bottomBar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]
+          ? [
+              styles.siteHeader,
+              { paddingTop: insets.top, paddingHorizontal: gutter },
+            ]
+          : [
+              styles.bottomBar,
+              {
+                paddingBottom: insets.bottom,
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            ]
       }
     >
       {isWide && (
         <>
-          <Touchable aria-label={t('homeLink')} onPress={() => openTab('Home')} style={styles.logo}>
+          <Touchable
+            aria-label={t('homeLink')}
+            onPress={() => openTab('Home')}
+            style={styles.logo}
+          >
             <Logo />
           </Touchable>
           <View style={styles.search}>
@@ -52,7 +78,12 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
       )}
       <View role="tablist" style={[styles.tabs, isWide && styles.wideTabs]}>
         {TAB_ROOT_NAMES.map((name, index) => (
-          <TabButton key={name} name={name} isSelected={index === state.index} onPress={() => selectTab(index)} />
+          <TabButton
+            key={name}
+            name={name}
+            isSelected={index === state.index}
+            onPress={() => selectTab(index)}
+          />
         ))}
       </View>
     </View>
@@ -60,7 +91,11 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bottomBar: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator, backgroundColor: colors.card },
+  bottomBar: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.card,
+  },
   siteHeader: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -25,7 +25,11 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
-export default function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+export default function TabButton({
+  name,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation('app');
   const cartItemCount = useCartItemCount();
   const count = name === 'Cart' ? cartItemCount : 0;
@@ -42,10 +46,20 @@ export default function TabButton({ name, isSelected, onPress }: TabButtonProps)
       style={styles.button}
     >
       <View>
-        <Icon name={TAB_ICONS[name][isSelected ? 1 : 0]} size={26} color={color} />
+        <Icon
+          name={TAB_ICONS[name][isSelected ? 1 : 0]}
+          size={26}
+          color={color}
+        />
         <CountBadge count={count} style={styles.badge} />
       </View>
-      <Text variant="caption" weight="medium" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </Text>
     </Touchable>
@@ -53,6 +67,12 @@ export default function TabButton({ name, isSelected, onPress }: TabButtonProps)
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 56, borderRadius: RADIUS.md },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 56,
+    borderRadius: RADIUS.md,
+  },
   badge: { position: 'absolute', top: -4, left: 16 },
 });

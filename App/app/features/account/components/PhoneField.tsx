@@ -9,5 +9,13 @@ export default function PhoneField<Values extends FieldValues, Output = Values>(
   props: ComponentProps<typeof TextField<Values, Output>>,
 ): ReactElement {
   const { t } = useTranslation('account');
-  return <TextField prefix="+976" inputMode="tel" autoComplete="tel" errorMessage={t('invalidPhone')} {...props} />;
+  return (
+    <TextField
+      prefix="+976"
+      inputMode="tel"
+      autoComplete="tel"
+      errorMessage={t('invalidPhone')}
+      {...props}
+    />
+  );
 }

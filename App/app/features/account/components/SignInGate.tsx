@@ -14,7 +14,10 @@ interface SignInGateProps {
 }
 
 /** Wraps a customer's screen. A guest sees a sign-in prompt instead, and returns here afterwards. */
-export default function SignInGate({ icon, children }: SignInGateProps): ReactElement {
+export default function SignInGate({
+  icon,
+  children,
+}: SignInGateProps): ReactElement {
   const { t } = useTranslation('account');
   const user = useCurrentUser();
   const requireSignIn = useRequireSignIn();

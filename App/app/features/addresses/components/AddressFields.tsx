@@ -1,8 +1,22 @@
 import type { ReactElement } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController, useWatch } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+  useWatch,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CAPITAL_PROVINCE_CODE, type DeliveryAddress, findDistrict, findProvince, type LocalizedText, MAX_ADDRESS_DETAIL_LENGTH, PROVINCES } from '@avdar/domain';
+import {
+  CAPITAL_PROVINCE_CODE,
+  type DeliveryAddress,
+  findDistrict,
+  findProvince,
+  type LocalizedText,
+  MAX_ADDRESS_DETAIL_LENGTH,
+  PROVINCES,
+} from '@avdar/domain';
 
 import PickerField from '@app/components/PickerField';
 import type { PickerOption } from '@app/components/PickerSheet';
@@ -10,7 +24,13 @@ import TextField from '@app/components/TextField';
 import { PhoneField } from '@app/features/account';
 import { useLocalize } from '@app/i18n';
 
-export const EMPTY_ADDRESS: DeliveryAddress = { province: '', district: '', khoroo: '', detail: '', phone: '' };
+export const EMPTY_ADDRESS: DeliveryAddress = {
+  province: '',
+  district: '',
+  khoroo: '',
+  detail: '',
+  phone: '',
+};
 
 /** Provincial capitals that people know by a name other than their sum's. */
 const TOWN_NAMES: Record<string, LocalizedText> = {
@@ -29,10 +49,15 @@ interface AddressFieldsProps<Values extends FieldValues, Output> {
 }
 
 /** The fields of `deliveryAddressSchema`, which the form's resolver validates. */
-export default function AddressFields<Values extends FieldValues, Output = Values>({ control, name }: AddressFieldsProps<Values, Output>): ReactElement {
+export default function AddressFields<
+  Values extends FieldValues,
+  Output = Values,
+>({ control, name }: AddressFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation('addresses');
   const localize = useLocalize();
-  const bindField = (field: keyof DeliveryAddress): { control: typeof control; name: FieldPath<Values> } => ({
+  const bindField = (
+    field: keyof DeliveryAddress,
+  ): { control: typeof control; name: FieldPath<Values> } => ({
     control,
     name: (name ? `${name}.${field}` : field) as FieldPath<Values>,
   });
@@ -41,8 +66,10 @@ export default function AddressFields<Values extends FieldValues, Output = Value
   const khorooField = useController(bindField('khoroo')).field;
 
   const province = findProvince(provinceCode);
-  const isRural = province !== undefined && province.code !== CAPITAL_PROVINCE_CODE;
-  const khorooCount = findDistrict(provinceCode, districtField.value ?? '')?.khorooCount ?? 0;
+  const isRural =
+    province !== undefined && province.code !== CAPITAL_PROVINCE_CODE;
+  const khorooCount =
+    findDistrict(provinceCode, districtField.value ?? '')?.khorooCount ?? 0;
 
   const createOption = (value: string, text: LocalizedText): PickerOption => {
     const town = TOWN_NAMES[`${provinceCode} ${value}`];
@@ -60,7 +87,9 @@ export default function AddressFields<Values extends FieldValues, Output = Value
         {...bindField('province')}
         label={t('fields.province')}
         errorMessage={t('invalid.province')}
-        options={PROVINCES.map(option => createOption(option.code, option.name))}
+        options={PROVINCES.map(option =>
+          createOption(option.code, option.name),
+        )}
         onChange={() => {
           districtField.onChange('');
           khorooField.onChange('');
@@ -71,11 +100,19 @@ export default function AddressFields<Values extends FieldValues, Output = Value
         label={t(isRural ? 'fields.sum' : 'fields.district')}
         errorMessage={t('invalid.district')}
         disabled={!province}
-        options={province?.districts.map(district => createOption(district.mn, district)) ?? []}
+        options={
+          province?.districts.map(district =>
+            createOption(district.mn, district),
+          ) ?? []
+        }
         onChange={() => khorooField.onChange('')}
       />
       {isRural ? (
-        <TextField {...bindField('khoroo')} label={t('fields.bag')} errorMessage={t('invalid.bag')} />
+        <TextField
+          {...bindField('khoroo')}
+          label={t('fields.bag')}
+          errorMessage={t('invalid.bag')}
+        />
       ) : (
         <PickerField
           {...bindField('khoroo')}
@@ -92,7 +129,9 @@ export default function AddressFields<Values extends FieldValues, Output = Value
         {...bindField('detail')}
         label={t('fields.detail')}
         hint={t('detailHint')}
-        errorMessage={t('invalid.detail', { maxLength: MAX_ADDRESS_DETAIL_LENGTH })}
+        errorMessage={t('invalid.detail', {
+          maxLength: MAX_ADDRESS_DETAIL_LENGTH,
+        })}
         autoComplete="street-address"
       />
       <PhoneField {...bindField('phone')} label={t('fields.phone')} />

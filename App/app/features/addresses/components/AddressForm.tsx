@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { v4 as generateUuid } from 'uuid';
 
-import { type Address, addressInputSchema, formatPhone, MAX_ADDRESS_LABEL_LENGTH, type User } from '@avdar/domain';
+import {
+  type Address,
+  addressInputSchema,
+  formatPhone,
+  MAX_ADDRESS_LABEL_LENGTH,
+  type User,
+} from '@avdar/domain';
 
 import Button from '@app/components/Button';
 import Card from '@app/components/Card';
@@ -17,7 +23,11 @@ import SwitchRow from '@app/components/SwitchRow';
 import TextField from '@app/components/TextField';
 import { useAppNavigation, useDiscardConfirmation } from '@app/navigation';
 
-import { useCreateAddressMutation, useDeleteAddressMutation, useUpdateAddressMutation } from '../api';
+import {
+  useCreateAddressMutation,
+  useDeleteAddressMutation,
+  useUpdateAddressMutation,
+} from '../api';
 import AddressFields, { EMPTY_ADDRESS } from './AddressFields';
 
 interface AddressFormProps {
@@ -26,7 +36,10 @@ interface AddressFormProps {
   address?: Address;
 }
 
-export default function AddressForm({ user, address }: AddressFormProps): ReactElement {
+export default function AddressForm({
+  user,
+  address,
+}: AddressFormProps): ReactElement {
   const { t } = useTranslation(['addresses', 'common']);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -71,20 +84,38 @@ export default function AddressForm({ user, address }: AddressFormProps): ReactE
           <Button
             label={t('common:actions.save')}
             isLoading={saving.isLoading}
-            onPress={() => void handleSubmit(values => saveAddress({ ...values, id }))()}
+            onPress={() =>
+              void handleSubmit(values => saveAddress({ ...values, id }))()
+            }
           />
         </>
       }
     >
       <Card>
         <AddressFields control={control} />
-        <TextField control={control} name="label" label={t('fields.label')} placeholder={t('labelPlaceholder')} maxLength={MAX_ADDRESS_LABEL_LENGTH} />
+        <TextField
+          control={control}
+          name="label"
+          label={t('fields.label')}
+          placeholder={t('labelPlaceholder')}
+          maxLength={MAX_ADDRESS_LABEL_LENGTH}
+        />
       </Card>
       <ListSection>
         {!address?.isDefault && (
-          <SwitchRow title={t('makeDefault')} isOn={defaultField.value === true} onChange={defaultField.onChange} />
+          <SwitchRow
+            title={t('makeDefault')}
+            isOn={defaultField.value === true}
+            onChange={defaultField.onChange}
+          />
         )}
-        {address && <ListRow title={t('delete')} variant="destructive" onPress={confirmDeletion} />}
+        {address && (
+          <ListRow
+            title={t('delete')}
+            variant="destructive"
+            onPress={confirmDeletion}
+          />
+        )}
       </ListSection>
     </Screen>
   );

@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { type DeliveryAddress, findDistrict, findProvince } from '@avdar/domain';
+import {
+  type DeliveryAddress,
+  findDistrict,
+  findProvince,
+} from '@avdar/domain';
 
 import { useLocalize } from '@app/i18n';
 
 /** Returns a function that writes an address on one line, the largest unit first. */
-export function useFormatAddress(): (address: Omit<DeliveryAddress, 'phone'>) => string {
+export function useFormatAddress(): (
+  address: Omit<DeliveryAddress, 'phone'>,
+) => string {
   const { t } = useTranslation('addresses');
   const localize = useLocalize();
 
@@ -15,7 +21,9 @@ export function useFormatAddress(): (address: Omit<DeliveryAddress, 'phone'>) =>
     return [
       province ? localize(province.name) : address.province,
       district ? localize(district) : address.district,
-      district?.khorooCount && address.khoroo ? t('khorooName', { number: address.khoroo }) : address.khoroo,
+      district?.khorooCount && address.khoroo
+        ? t('khorooName', { number: address.khoroo })
+        : address.khoroo,
       address.detail,
     ]
       .filter(Boolean)

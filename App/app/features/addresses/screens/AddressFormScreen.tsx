@@ -12,16 +12,30 @@ import type { ScreenProps } from '@app/navigation';
 import { useGetAddressesQuery } from '../api';
 import AddressForm from '../components/AddressForm';
 
-export default function AddressFormScreen({ route }: ScreenProps<'AddressForm'>): ReactElement {
+export default function AddressFormScreen({
+  route,
+}: ScreenProps<'AddressForm'>): ReactElement {
   const addressId = route.params?.addressId;
   return (
     <SignInGate icon="map-marker-outline">
-      {user => (addressId ? <SavedAddressForm user={user} addressId={addressId} /> : <AddressForm user={user} />)}
+      {user =>
+        addressId ? (
+          <SavedAddressForm user={user} addressId={addressId} />
+        ) : (
+          <AddressForm user={user} />
+        )
+      }
     </SignInGate>
   );
 }
 
-function SavedAddressForm({ user, addressId }: { user: User; addressId: string }): ReactElement {
+function SavedAddressForm({
+  user,
+  addressId,
+}: {
+  user: User;
+  addressId: string;
+}): ReactElement {
   const { data, error, isFetching, refetch } = useGetAddressesQuery();
   // Kept in state, so that the form outlives the refetch after a deletion.
   const [address, setAddress] = useState<Address>();
@@ -31,7 +45,14 @@ function SavedAddressForm({ user, addressId }: { user: User; addressId: string }
   if (address) return <AddressForm user={user} address={address} />;
   return (
     <Screen>
-      {isFetching ? <ListSkeleton /> : <ErrorState error={error ?? createApiError('NOT_FOUND')} onRetry={refetch} />}
+      {isFetching ? (
+        <ListSkeleton />
+      ) : (
+        <ErrorState
+          error={error ?? createApiError('NOT_FOUND')}
+          onRetry={refetch}
+        />
+      )}
     </Screen>
   );
 }

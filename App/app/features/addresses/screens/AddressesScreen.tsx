@@ -18,7 +18,9 @@ import { useGetAddressesQuery } from '../api';
 import { useFormatAddress } from '../hooks/useFormatAddress';
 
 export default function AddressesScreen(): ReactElement {
-  return <SignInGate icon="map-marker-outline">{() => <AddressList />}</SignInGate>;
+  return (
+    <SignInGate icon="map-marker-outline">{() => <AddressList />}</SignInGate>
+  );
 }
 
 function AddressList(): ReactElement {
@@ -26,14 +28,24 @@ function AddressList(): ReactElement {
   const navigation = useAppNavigation();
   const formatAddress = useFormatAddress();
   const query = useGetAddressesQuery();
-  const addAction = { label: t('add'), onPress: () => navigation.navigate('AddressForm') };
+  const addAction = {
+    label: t('add'),
+    onPress: () => navigation.navigate('AddressForm'),
+  };
 
   return (
     <Screen onRefresh={query.refetch}>
       <QueryBoundary
         query={query}
         isEmpty={addresses => addresses.length === 0}
-        emptyState={<EmptyState icon="map-marker-outline" title={t('emptyTitle')} message={t('emptyMessage')} action={addAction} />}
+        emptyState={
+          <EmptyState
+            icon="map-marker-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={addAction}
+          />
+        }
       >
         {addresses => (
           <>
@@ -44,10 +56,18 @@ function AddressList(): ReactElement {
                   icon="map-marker-outline"
                   title={address.label || formatAddress(address)}
                   subtitle={address.label && formatAddress(address)}
-                  onPress={() => navigation.navigate('AddressForm', { addressId: address.id })}
+                  onPress={() =>
+                    navigation.navigate('AddressForm', {
+                      addressId: address.id,
+                    })
+                  }
                 >
-                  <Text variant="footnote" color="secondaryText">{formatPhone(address.phone)}</Text>
-                  {address.isDefault && <Badge label={t('default')} tone="accent" />}
+                  <Text variant="footnote" color="secondaryText">
+                    {formatPhone(address.phone)}
+                  </Text>
+                  {address.isDefault && (
+                    <Badge label={t('default')} tone="accent" />
+                  )}
                 </ListRow>
               ))}
             </ListSection>

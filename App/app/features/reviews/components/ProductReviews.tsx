@@ -14,7 +14,11 @@ import ReviewCard from './ReviewCard';
 const PREVIEW_REVIEW_COUNT = 3;
 
 /** The product page's section: the average rating and the newest reviews. */
-export default function ProductReviews({ productId }: { productId: string }): ReactElement {
+export default function ProductReviews({
+  productId,
+}: {
+  productId: string;
+}): ReactElement {
   const { t } = useTranslation(['reviews', 'common']);
   const getErrorMessage = useErrorMessage();
   const { currentData, error, refetch } = useGetReviewsInfiniteQuery(productId);
@@ -22,16 +26,30 @@ export default function ProductReviews({ productId }: { productId: string }): Re
   const page = currentData?.pages[0];
 
   const pendingState = error ? (
-    <ListRow variant="action" icon="refresh" title={t('common:actions.retry')} subtitle={getErrorMessage(error)} onPress={() => void refetch()} />
+    <ListRow
+      variant="action"
+      icon="refresh"
+      title={t('common:actions.retry')}
+      subtitle={getErrorMessage(error)}
+      onPress={() => void refetch()}
+    />
   ) : (
     <ListSkeleton />
   );
 
   return (
     <ListSection title={t('title')} titleSize="large">
-      {page ? <RatingSummary productId={productId} page={page} /> : pendingState}
-      {page?.items.slice(0, PREVIEW_REVIEW_COUNT).map(review => <ReviewCard key={review.id} review={review} />)}
-      {page && page.items.length > PREVIEW_REVIEW_COUNT && <ListRow {...reviewsLink} title={t('seeAll')} />}
+      {page ? (
+        <RatingSummary productId={productId} page={page} />
+      ) : (
+        pendingState
+      )}
+      {page?.items.slice(0, PREVIEW_REVIEW_COUNT).map(review => (
+        <ReviewCard key={review.id} review={review} />
+      ))}
+      {page && page.items.length > PREVIEW_REVIEW_COUNT && (
+        <ListRow {...reviewsLink} title={t('seeAll')} />
+      )}
     </ListSection>
   );
 }

@@ -16,7 +16,10 @@ interface RatingSummaryProps {
   page: ReviewPage;
 }
 
-export default function RatingSummary({ productId, page: { ratingAvg, ratingCount } }: RatingSummaryProps): ReactElement {
+export default function RatingSummary({
+  productId,
+  page: { ratingAvg, ratingCount },
+}: RatingSummaryProps): ReactElement {
   const { t } = useTranslation('reviews');
   return (
     <Card>
@@ -25,13 +28,17 @@ export default function RatingSummary({ productId, page: { ratingAvg, ratingCoun
           <Text variant="display">{ratingAvg.toFixed(1)}</Text>
           <View style={styles.details}>
             <RatingStars rating={ratingAvg} size={20} />
-            <Text variant="footnote" color="secondaryText">{t('count', { count: ratingCount })}</Text>
+            <Text variant="footnote" color="secondaryText">
+              {t('count', { count: ratingCount })}
+            </Text>
           </View>
         </View>
       ) : (
         <View style={styles.details}>
           <Text weight="semibold">{t('emptyTitle')}</Text>
-          <Text variant="footnote" color="secondaryText">{t('emptyMessage')}</Text>
+          <Text variant="footnote" color="secondaryText">
+            {t('emptyMessage')}
+          </Text>
         </View>
       )}
       <WriteReviewButton productId={productId} />

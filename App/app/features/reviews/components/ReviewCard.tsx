@@ -10,15 +10,26 @@ import Text from '@app/components/Text';
 import { SPACING } from '@app/theme';
 import { formatDate } from '@app/utils/dates';
 
-export default function ReviewCard({ review }: { review: Review }): ReactElement {
+export default function ReviewCard({
+  review,
+}: {
+  review: Review;
+}): ReactElement {
   const { t } = useTranslation('reviews');
   return (
     <Card style={styles.card}>
       <View style={styles.byline}>
-        <Text variant="callout" weight="semibold" numberOfLines={1} style={styles.author}>
+        <Text
+          variant="callout"
+          weight="semibold"
+          numberOfLines={1}
+          style={styles.author}
+        >
           {review.authorName || t('unnamedAuthor')}
         </Text>
-        <Text variant="footnote" color="secondaryText">{formatDate(review.createdAt)}</Text>
+        <Text variant="footnote" color="secondaryText">
+          {formatDate(review.createdAt)}
+        </Text>
       </View>
       <RatingStars rating={review.stars} />
       {review.text !== '' && <Text variant="callout">{review.text}</Text>}

@@ -21,21 +21,29 @@ import { useAppNavigation, useDiscardConfirmation } from '@app/navigation';
 import { useCreateReviewMutation, useGetReviewEligibilityQuery } from '../api';
 import StarInput from './StarInput';
 
-const REFUSAL_CODES = { not_purchased: 'REVIEW_NOT_ALLOWED', already_reviewed: 'REVIEW_ALREADY_EXISTS' } as const;
+const REFUSAL_CODES = {
+  not_purchased: 'REVIEW_NOT_ALLOWED',
+  already_reviewed: 'REVIEW_ALREADY_EXISTS',
+} as const;
 
 interface ReviewFormProps {
   productId: string;
   authorName: string;
 }
 
-export default function ReviewForm({ productId, authorName }: ReviewFormProps): ReactElement {
+export default function ReviewForm({
+  productId,
+  authorName,
+}: ReviewFormProps): ReactElement {
   const { t } = useTranslation('reviews');
   const localize = useLocalize();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const product = useGetProductQuery(productId).data;
-  const status = useGetReviewEligibilityQuery(productId).data?.status ?? 'eligible';
-  const [createReview, { error, isLoading, isSuccess }] = useCreateReviewMutation();
+  const status =
+    useGetReviewEligibilityQuery(productId).data?.status ?? 'eligible';
+  const [createReview, { error, isLoading, isSuccess }] =
+    useCreateReviewMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reviewInputSchema),
     defaultValues: { stars: 0, text: '' },
@@ -58,7 +66,11 @@ export default function ReviewForm({ productId, authorName }: ReviewFormProps): 
             <Button
               label={t('form.publish')}
               isLoading={isLoading}
-              onPress={() => void handleSubmit(values => createReview({ ...values, productId }))()}
+              onPress={() =>
+                void handleSubmit(values =>
+                  createReview({ ...values, productId }),
+                )()
+              }
             />
           </>
         ) : (
@@ -68,11 +80,23 @@ export default function ReviewForm({ productId, authorName }: ReviewFormProps): 
     >
       {product && (
         <ListSection>
-          <ListRow leading={<ProductImage url={product.images[0]} size={56} />} title={localize(product.name)} />
+          <ListRow
+            leading={<ProductImage url={product.images[0]} size={56} />}
+            title={localize(product.name)}
+          />
         </ListSection>
       )}
-      <ListSection isPadded footnote={t('form.authorNote', { name: authorName || t('unnamedAuthor') })}>
-        <StarInput value={stars.field.value} isInvalid={stars.fieldState.invalid} onChange={stars.field.onChange} />
+      <ListSection
+        isPadded
+        footnote={t('form.authorNote', {
+          name: authorName || t('unnamedAuthor'),
+        })}
+      >
+        <StarInput
+          value={stars.field.value}
+          isInvalid={stars.fieldState.invalid}
+          onChange={stars.field.onChange}
+        />
         <TextField
           control={control}
           name="text"

@@ -7,7 +7,10 @@ import { MAX_REVIEW_STARS } from '@avdar/domain';
 import FieldFrame from '@app/components/FieldFrame';
 import IconButton from '@app/components/IconButton';
 
-const STAR_COUNTS = Array.from({ length: MAX_REVIEW_STARS }, (_, index) => index + 1);
+const STAR_COUNTS = Array.from(
+  { length: MAX_REVIEW_STARS },
+  (_, index) => index + 1,
+);
 
 interface StarInputProps {
   value: number;
@@ -15,10 +18,17 @@ interface StarInputProps {
   onChange: (stars: number) => void;
 }
 
-export default function StarInput({ value, isInvalid, onChange }: StarInputProps): ReactElement {
+export default function StarInput({
+  value,
+  isInvalid,
+  onChange,
+}: StarInputProps): ReactElement {
   const { t } = useTranslation('reviews');
   return (
-    <FieldFrame label={t('form.stars')} error={isInvalid ? t('form.starsRequired') : undefined}>
+    <FieldFrame
+      label={t('form.stars')}
+      error={isInvalid ? t('form.starsRequired') : undefined}
+    >
       <View role="radiogroup" aria-label={t('form.stars')} style={styles.stars}>
         {STAR_COUNTS.map(count => (
           <IconButton

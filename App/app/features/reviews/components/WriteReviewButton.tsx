@@ -8,14 +8,25 @@ import { useAppNavigation } from '@app/navigation';
 import { useGetReviewEligibilityQuery } from '../api';
 
 /** Appears only for a customer who has received the product and not yet reviewed it. */
-export default function WriteReviewButton({ productId }: { productId: string }): ReactElement | null {
+export default function WriteReviewButton({
+  productId,
+}: {
+  productId: string;
+}): ReactElement | null {
   const { t } = useTranslation('reviews');
   const navigation = useAppNavigation();
   const user = useCurrentUser();
-  const { currentData } = useGetReviewEligibilityQuery(productId, { skip: !user });
+  const { currentData } = useGetReviewEligibilityQuery(productId, {
+    skip: !user,
+  });
 
   if (currentData?.status !== 'eligible') return null;
   return (
-    <Button variant="secondary" icon="pencil-outline" label={t('write')} onPress={() => navigation.navigate('WriteReview', { productId })} />
+    <Button
+      variant="secondary"
+      icon="pencil-outline"
+      label={t('write')}
+      onPress={() => navigation.navigate('WriteReview', { productId })}
+    />
   );
 }

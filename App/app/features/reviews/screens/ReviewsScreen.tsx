@@ -10,7 +10,9 @@ import { useGetReviewsInfiniteQuery } from '../api';
 import RatingSummary from '../components/RatingSummary';
 import ReviewCard from '../components/ReviewCard';
 
-export default function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactElement {
+export default function ReviewsScreen({
+  route,
+}: ScreenProps<'Reviews'>): ReactElement {
   const { productId } = route.params;
   const query = useGetReviewsInfiniteQuery(productId);
   const pages = query.currentData?.pages;
@@ -21,7 +23,9 @@ export default function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactE
         query={query}
         items={pages?.flatMap(page => page.items)}
         keyExtractor={review => review.id}
-        ListHeaderComponent={pages?.[0] && <RatingSummary productId={productId} page={pages[0]} />}
+        ListHeaderComponent={
+          pages?.[0] && <RatingSummary productId={productId} page={pages[0]} />
+        }
         // The summary already says that there are no reviews.
         emptyState={<View />}
         renderItem={({ item }) => (

@@ -7,7 +7,11 @@ import { useServices } from '@app/services';
 
 import { useWishlistItem } from '../hooks/useWishlistItem';
 
-export default function WishlistButton({ productId }: { productId: string }): ReactElement {
+export default function WishlistButton({
+  productId,
+}: {
+  productId: string;
+}): ReactElement {
   const { t } = useTranslation('wishlist');
   const { hapticService } = useServices();
   const requireSignIn = useRequireSignIn();

@@ -14,21 +14,33 @@ export function useWishlistItem(productId: string): WishlistItemState {
   const user = useCurrentUser();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const { currentData, fulfilledTimeStamp = 0, isFetching } = useGetWishlistQuery(undefined, { skip: !user });
+  const {
+    currentData,
+    fulfilledTimeStamp = 0,
+    isFetching,
+  } = useGetWishlistQuery(undefined, { skip: !user });
   const [setWishlistItem, mutation] = useSetWishlistItemMutation();
 
   // The requested state shows at once, and until the list has been fetched again.
   const isAwaitingList =
     mutation.isLoading ||
-    (mutation.isSuccess && isFetching && fulfilledTimeStamp <= mutation.fulfilledTimeStamp);
+    (mutation.isSuccess &&
+      isFetching &&
+      fulfilledTimeStamp <= mutation.fulfilledTimeStamp);
   const isListed = currentData?.some(item => item.productId === productId);
 
   return {
-    isSaved: Boolean(user && (isAwaitingList ? mutation.originalArgs?.isSaved : isListed)),
+    isSaved: Boolean(
+      user && (isAwaitingList ? mutation.originalArgs?.isSaved : isListed),
+    ),
     isSaving: mutation.isLoading,
     async setIsSaved(isSaved) {
       const { error } = await setWishlistItem({ productId, isSaved });
-      if (error) showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+      if (error)
+        showToast({
+          message: getErrorMessage(error),
+          icon: 'alert-circle-outline',
+        });
     },
   };
 }

@@ -1,0 +1,3 @@
+export default function ProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CartScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CategoriesScreen(): null {
+  return null;
+}

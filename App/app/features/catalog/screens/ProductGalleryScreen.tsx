@@ -1,0 +1,3 @@
+export default function ProductGalleryScreen(): null {
+  return null;
+}

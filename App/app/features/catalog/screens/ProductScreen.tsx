@@ -1,0 +1,3 @@
+export default function ProductScreen(): null {
+  return null;
+}

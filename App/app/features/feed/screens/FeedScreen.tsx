@@ -1,0 +1,3 @@
+export default function FeedScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NewPostScreen(): null {
+  return null;
+}

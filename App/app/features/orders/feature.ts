@@ -1,0 +1,3 @@
+import type { AppFeature } from '@app/redux';
+
+export const ordersFeature: AppFeature = {};

@@ -1,0 +1,3 @@
+export default function OrderLookupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function OrderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function OrdersScreen(): null {
+  return null;
+}

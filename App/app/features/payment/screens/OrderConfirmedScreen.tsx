@@ -1,0 +1,3 @@
+export default function OrderConfirmedScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PaymentScreen(): null {
+  return null;
+}

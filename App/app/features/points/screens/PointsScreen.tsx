@@ -1,0 +1,3 @@
+export default function PointsScreen(): null {
+  return null;
+}

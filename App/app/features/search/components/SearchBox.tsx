@@ -1,0 +1,3 @@
+export default function SearchBox(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CategoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function WarrantiesScreen(): null {
+  return null;
+}

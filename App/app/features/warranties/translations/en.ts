@@ -1,0 +1,3 @@
+import type mn from './mn';
+
+export default {} satisfies typeof mn;

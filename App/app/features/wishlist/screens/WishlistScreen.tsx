@@ -1,0 +1,3 @@
+export default function WishlistScreen(): null {
+  return null;
+}
