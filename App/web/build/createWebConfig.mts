@@ -23,12 +23,12 @@ export function createWebConfig(mode: string): UserConfig {
       ],
       extensions: EXTENSIONS,
     },
-    plugins: [react(), transformWorklets(), subsetFonts()],
+    plugins: [react(), transformWorklets(/\.(js|tsx?)$/), subsetFonts()],
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         transform: { define },
-        plugins: [transformWorklets()],
+        plugins: [transformWorklets(/\.js$/)],
       },
     },
     build: {

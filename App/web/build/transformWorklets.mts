@@ -5,13 +5,13 @@ import type { Plugin } from 'vite';
  * Reanimated tracks a worklet's inputs through the closure that its Babel plugin records.
  * Babel is slow, so it runs only on modules that call one of the hooks that read that closure.
  */
-export function transformWorklets(): Plugin {
+export function transformWorklets(include: RegExp): Plugin {
   return {
     name: 'transform-worklets',
     transform: {
       filter: {
         id: {
-          include: /\.(js|tsx?)$/,
+          include,
           exclude: /node_modules\/(react-native-reanimated|\.vite[^/]*)\//,
         },
         code: /\buse(Animated(Style|Props|Reaction|ScrollHandler)|DerivedValue|FrameCallback)\(/,
