@@ -1,1 +1,4 @@
 export * from './errors';
+export * from './media';
+export * from './newPost';
+export * from './post';

@@ -1,11 +1,5 @@
 import type { Feature } from '../../context';
 
+export { createDirectoryStorage, type MediaStorage } from './storage';
+
 export const registerMediaFeature: Feature = () => {};
-
-export interface MediaStorage {
-  directory: string;
-}
-
-export function createDirectoryStorage(directory: string): MediaStorage {
-  return { directory };
-}

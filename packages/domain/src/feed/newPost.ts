@@ -1,0 +1,82 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import * as z from 'zod';
+
+import { textSchema, uuidSchema } from '../common';
+
+export const MAX_POST_MEDIA_COUNT = 10;
+export const MAX_CAPTION_LENGTH = 2200;
+export const MAX_TEXT_POST_LENGTH = 500;
+// One character can carry any number of combining marks; the longest emoji has 15 code units.
+const MAX_CAPTION_CODE_UNITS = MAX_CAPTION_LENGTH * 15;
+const MAX_MEDIA_URL_LENGTH = 300;
+
+/** The backgrounds that the app offers for a text-only post. The API accepts any `#RRGGBB`. */
+export const POST_BACKGROUND_COLORS = {
+  orange: '#C2410C',
+  red: '#BE123C',
+  purple: '#6D28D9',
+  blue: '#1D4ED8',
+  teal: '#0F766E',
+  green: '#3F6212',
+  yellow: '#FACC15',
+  charcoal: '#27272A',
+} as const;
+
+/** Counts characters as users do: an emoji or a letter with combining marks is one. */
+export function countCharacters(text: string): number {
+  return countGraphemes(text);
+}
+
+export function getMaxCaptionLength(mediaCount: number): number {
+  return mediaCount === 0 ? MAX_TEXT_POST_LENGTH : MAX_CAPTION_LENGTH;
+}
+
+const postTextSchema = z.object({
+  caption: textSchema.trim().max(MAX_CAPTION_CODE_UNITS).default(''),
+  bgColor: z
+    .string()
+    .regex(/^#[0-9A-Fa-f]{6}$/, 'must be a color in the form #RRGGBB')
+    .nullable()
+    .default(null),
+});
+export type PostText = z.output<typeof postTextSchema>;
+
+function checkPostText(
+  { caption, bgColor }: PostText,
+  mediaCount: number,
+  context: z.RefinementCtx,
+): void {
+  const addIssue = (field: keyof PostText, message: string): void =>
+    context.addIssue({ code: 'custom', path: [field], message });
+  const maxLength = getMaxCaptionLength(mediaCount);
+  if (countCharacters(caption) > maxLength)
+    addIssue('caption', `must have at most ${maxLength} characters`);
+  if (mediaCount > 0) return;
+  if (!caption) addIssue('caption', 'is required in a post without media');
+  if (!bgColor) addIssue('bgColor', 'is required in a post without media');
+}
+
+/** The rules of `newPostSchema` for a form whose `mediaCount` items are not uploaded yet. */
+export function createPostTextSchema(mediaCount: number): typeof postTextSchema {
+  return postTextSchema.superRefine((text, context) =>
+    checkPostText(text, mediaCount, context),
+  );
+}
+
+export const newPostSchema = postTextSchema
+  .extend({
+    media: z
+      .array(z.object({ url: textSchema.max(MAX_MEDIA_URL_LENGTH) }))
+      .max(MAX_POST_MEDIA_COUNT)
+      .refine(
+        media => new Set(media.map(item => item.url)).size === media.length,
+        'must not repeat a url',
+      )
+      .default([]),
+    /** A repeated key returns the post that it first created. */
+    idempotencyKey: uuidSchema.optional(),
+  })
+  .superRefine((post, context) =>
+    checkPostText(post, post.media.length, context),
+  );
+export type NewPost = z.output<typeof newPostSchema>;
