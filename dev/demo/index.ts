@@ -1,11 +1,5 @@
-import type { Database } from '@avdar/database';
-
-export async function seedDemoData(_options: {
-  database: Database;
-  mediaDirectory: string;
-}): Promise<void> {}
-
-export function registerDemoPictures(
-  _root: unknown,
-  _mediaDirectory: string,
-): void {}
+export { type DemoCatalog, generateCatalog } from './catalog/generateCatalog';
+export type { DemoProduct } from './catalog/generateProduct';
+export { insertCatalog } from './catalog/insertCatalog';
+export { registerDemoPictures } from './pictures/registerDemoPictures';
+export { DEMO_CATALOG_OPTIONS, seedDemoData } from './seedDemoData';

@@ -1,0 +1,6 @@
+export * from './curved';
+export * from './details';
+export * from './flat';
+export * from './geometry';
+export * from './paint';
+export * from './prisms';
