@@ -10,7 +10,7 @@ async function createClient(handleRequest) {
   );
   onTestFinished(() => gateway.close());
   return createSmsGatewayClient({
-    url: await gateway.listen({ host: '127.0.0.1' }),
+    url: await gateway.listen({ host: '127.0.0.1', port: 0 }),
     token: 'secret',
   });
 }
