@@ -7,6 +7,7 @@ export const cartAdjustmentSchema = z.object({
   productId: z.string(),
   name: localizedTextSchema,
   requestedQty: z.int(),
+  /** 0 if the cart had no room for another line. */
   qty: z.int(),
 });
 export type CartAdjustment = z.infer<typeof cartAdjustmentSchema>;

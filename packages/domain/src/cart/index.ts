@@ -1,2 +1,6 @@
 export * from './adjustment';
+export * from './cart';
 export * from './errors';
+export * from './operation';
+export * from './storeCode';
+export * from './supply';
