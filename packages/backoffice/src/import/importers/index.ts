@@ -1,0 +1,3 @@
+export { productImporter } from './products';
+export * from './referenceTables';
+export { stockImporter } from './stock';

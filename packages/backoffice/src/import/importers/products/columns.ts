@@ -1,0 +1,33 @@
+import { parseBoolean } from '../../cells/choices';
+import { createIntegerParser, MAX_AMOUNT } from '../../cells/numbers';
+import { allowBlank, requireValue } from '../../cells/parser';
+import { createListParser, parseId, parseText } from '../../cells/text';
+
+const MAX_IMAGE_COUNT = 30;
+const MAX_SIMILAR_COUNT = 50;
+const MAX_WARRANTY_MONTHS = 600;
+
+export const PRODUCT_COLUMNS = {
+  id: requireValue(parseId),
+  name_mn: allowBlank(parseText),
+  name_en: parseText,
+  brand: allowBlank(parseText),
+  category_mn: parseText,
+  category_en: parseText,
+  parent_category_mn: parseText,
+  parent_category_en: parseText,
+  price: requireValue(createIntegerParser(1, MAX_AMOUNT)),
+  warranty_months: allowBlank(
+    createIntegerParser(0, MAX_WARRANTY_MONTHS, /(?:months?|сар)$/i),
+  ),
+  images: createListParser(parseText, MAX_IMAGE_COUNT),
+  similar_ids: createListParser(parseId, MAX_SIMILAR_COUNT),
+  promoted: allowBlank(parseBoolean, false),
+  active: allowBlank(parseBoolean),
+};
+
+export type ProductValues = {
+  [Name in keyof typeof PRODUCT_COLUMNS]: ReturnType<
+    (typeof PRODUCT_COLUMNS)[Name]
+  >;
+};

@@ -1,0 +1,109 @@
+import type { LocalizedText } from '@avdar/domain';
+
+import type { Diagnostics } from '../../diagnostics';
+import { defineImporter, type ImportRow } from '../../importer';
+import { upsertRows } from '../../writer/upsertRows';
+import { BrandResolver } from './BrandResolver';
+import { CategoryResolver } from './CategoryResolver';
+import { PRODUCT_COLUMNS, type ProductValues } from './columns';
+import { importImages } from './images';
+import { validateProducts } from './validation';
+
+const DEFAULT_BRAND_NAME = 'No brand';
+const DEFAULT_CATEGORY_NAME = { mn: 'Бусад', en: 'Other' };
+
+function combineNames(mn = '', en = ''): LocalizedText | undefined {
+  return mn || en ? { mn, en } : undefined;
+}
+
+/** `currentId` is undefined for a new product. */
+function resolveCategoryId(
+  { rowNumber, values }: ImportRow<ProductValues>,
+  currentId: string | undefined,
+  categories: CategoryResolver,
+  diagnostics: Diagnostics,
+): string | undefined {
+  const ownName = combineNames(values.category_mn, values.category_en);
+  if (!ownName && currentId) return undefined;
+  const parentName = combineNames(
+    values.parent_category_mn,
+    values.parent_category_en,
+  );
+  const name = ownName ?? parentName ?? DEFAULT_CATEGORY_NAME;
+  const id = categories.resolveId(name, parentName, currentId);
+  if (!id) {
+    const { mn, en } = parentName ?? name;
+    diagnostics.addIssue(
+      rowNumber,
+      'parent_category_mn',
+      `several categories are named "${mn || en}"; give a parent category whose name is unique`,
+    );
+  }
+  return id;
+}
+
+export const productImporter = defineImporter<ProductValues>({
+  keyColumns: ['id'],
+  columns: PRODUCT_COLUMNS,
+  hasSpecColumns: true,
+  async applyTable({ rows, specKeys }, context) {
+    const { transaction, diagnostics } = context;
+    const storedProducts = await transaction
+      .selectFrom('products')
+      .select(['id', 'categoryId'])
+      .execute();
+    const categoryIdByProduct = new Map(
+      storedProducts.map(({ id, categoryId }) => [id, categoryId]),
+    );
+    validateProducts(rows, new Set(categoryIdByProduct.keys()), diagnostics);
+
+    const imageUrls = await importImages(rows, context);
+    const brands = await BrandResolver.load(transaction);
+    const categories = await CategoryResolver.load(transaction);
+    const productRows = rows.map(row => {
+      const { values } = row;
+      const currentCategoryId = categoryIdByProduct.get(values.id!);
+      const isNew = currentCategoryId === undefined;
+      const brandName =
+        values.brand ?? (isNew ? DEFAULT_BRAND_NAME : undefined);
+      return {
+        rowNumber: row.rowNumber,
+        values: {
+          id: values.id,
+          name_mn: values.name_mn ?? (isNew ? values.name_en : undefined),
+          name_en: values.name_en,
+          brand_id: brandName && brands.resolveId(brandName),
+          category_id: resolveCategoryId(
+            row,
+            currentCategoryId,
+            categories,
+            diagnostics,
+          ),
+          price: values.price,
+          warranty_months: values.warranty_months,
+          specs: specKeys.length > 0 ? (row.specs ?? {}) : undefined,
+          images: values.images?.map(
+            reference => imageUrls.get(reference) ?? reference,
+          ),
+          similar_ids: values.similar_ids?.filter(id => id !== values.id),
+          promoted: values.promoted,
+          active: values.active,
+        },
+      };
+    });
+
+    if (!context.dryRun) {
+      await brands.saveChanges(transaction);
+      await categories.saveChanges(transaction);
+    }
+    return upsertRows(
+      {
+        name: 'products',
+        keyColumns: this.keyColumns,
+        partialColumn: { name: 'specs', keys: new Set(specKeys) },
+      },
+      productRows,
+      context,
+    );
+  },
+});

@@ -1,0 +1,84 @@
+import type { Database } from '@avdar/database';
+import { WAREHOUSE_ID } from '@avdar/domain';
+
+import { createIntegerParser } from '../cells/numbers';
+import { requireValue } from '../cells/parser';
+import { foldName, parseId } from '../cells/text';
+import { defineImporter } from '../importer';
+import { upsertRows } from '../writer/upsertRows';
+import { createLostZerosDetector } from './productIds';
+
+const MAX_STOCK_QTY = 10_000_000;
+
+/** Returns a function that lists the locations with a given id or name. */
+async function loadLocationLookup(
+  database: Database,
+): Promise<(idOrName: string) => string[]> {
+  const stores = await database
+    .selectFrom('stores')
+    .select(['id', 'nameMn', 'nameEn'])
+    .execute();
+  const idsByName = new Map<string, string[]>();
+  const locations = [
+    { id: WAREHOUSE_ID, nameMn: 'Агуулах', nameEn: '' },
+    ...stores,
+  ];
+  for (const { id, nameMn, nameEn } of locations) {
+    for (const name of new Set([id, nameMn, nameEn].map(foldName)))
+      idsByName.set(name, [...(idsByName.get(name) ?? []), id]);
+  }
+  for (const { id } of locations) idsByName.set(id, [id]);
+  return idOrName =>
+    idsByName.get(idOrName) ?? idsByName.get(foldName(idOrName)) ?? [];
+}
+
+export const stockImporter = defineImporter({
+  keyColumns: ['product_id', 'location_id'],
+  columns: {
+    product_id: requireValue(parseId),
+    location_id: requireValue(parseId),
+    qty: requireValue(
+      createIntegerParser(0, MAX_STOCK_QTY, /(?:pcs?|units?|ширхэг|шт?)\.?$/i),
+    ),
+  },
+  async applyTable({ rows }, context) {
+    const { transaction, diagnostics } = context;
+    const products = await transaction
+      .selectFrom('products')
+      .select('id')
+      .execute();
+    const productIds = new Set(products.map(product => product.id));
+    const detectLostZeros = createLostZerosDetector(productIds);
+    const findLocationIds = await loadLocationLookup(transaction);
+
+    for (const { rowNumber, values } of rows) {
+      const productId = values.product_id!;
+      if (!productIds.has(productId)) {
+        diagnostics.addIssue(
+          rowNumber,
+          'product_id',
+          detectLostZeros(productId) ??
+            `"${productId}" is not a product; import products first`,
+        );
+      }
+      const locationIds = findLocationIds(values.location_id!);
+      if (locationIds.length === 1) values.location_id = locationIds[0];
+      else {
+        const cause =
+          locationIds.length === 0
+            ? `is neither a store nor "${WAREHOUSE_ID}"; import stores first`
+            : `is ambiguous; use one of the ids ${locationIds.join(', ')}`;
+        diagnostics.addIssue(
+          rowNumber,
+          'location_id',
+          `"${values.location_id}" ${cause}`,
+        );
+      }
+    }
+    return upsertRows(
+      { name: 'stock', keyColumns: this.keyColumns },
+      rows,
+      context,
+    );
+  },
+});

@@ -1,0 +1,93 @@
+import { CsvError, type Options, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+
+import { ImportError } from '../diagnostics';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  type HeaderPredicate,
+  MAX_ROW_COUNT,
+  type Sheet,
+} from './sheet';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const PARSE_OPTIONS = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  // Title rows are narrower than the table.
+  relax_column_count: true,
+  // Names contain inch marks: 55" television.
+  relax_quotes: true,
+  ltrim: true,
+} satisfies Options;
+
+// Windows-1251 has no Ө or Ү, so Mongolian fonts and keyboard drivers use these code points.
+const MONGOLIAN_LETTERS: Record<string, string> = {
+  Є: 'Ө',
+  є: 'ө',
+  Ї: 'Ү',
+  ї: 'ү',
+};
+
+function decodeText(content: Buffer, encoding: string): string {
+  if (!iconv.encodingExists(encoding)) {
+    throw new ImportError(
+      `Unknown --encoding "${encoding}"; expected a name such as windows-1251 or utf-16le.`,
+    );
+  }
+  const text = iconv.decode(content, encoding);
+  return encoding.endsWith('1251')
+    ? text.replace(/[ЄєЇї]/g, letter => MONGOLIAN_LETTERS[letter]!)
+    : text;
+}
+
+function createQuoteError(rowNumber: number): ImportError {
+  return new ImportError(
+    `Row ${rowNumber} has a cell that opens a quote (") and does not close it.`,
+  );
+}
+
+function validateRecord(record: string[], rowIndex: number): void {
+  for (const cell of record) {
+    if (cell.includes('\ufffd')) {
+      throw new ImportError(
+        `Row ${rowIndex + 1} has undecodable characters. Save the file as "CSV UTF-8", or name its encoding, for example --encoding windows-1251.`,
+      );
+    }
+    // With relax_quotes, an unclosed quote consumes the following rows up to the next quote.
+    if (cell.startsWith('"') && /^"[^"]*[\r\n]/.test(cell))
+      throw createQuoteError(rowIndex + 1);
+  }
+}
+
+/** Parses delimited text, using the delimiter under which the file has a header. */
+export function parseCsv(
+  content: Buffer,
+  hasHeader: HeaderPredicate,
+  encoding?: string,
+): Sheet {
+  const input = encoding ? decodeText(content, encoding) : content;
+  const delimiter = DELIMITERS.find(candidate =>
+    hasHeader(
+      parse(input, {
+        ...PARSE_OPTIONS,
+        delimiter: candidate,
+        to: HEADER_SEARCH_ROW_COUNT,
+        skip_records_with_error: true,
+      }),
+    ),
+  );
+  try {
+    const records = parse(input, {
+      ...PARSE_OPTIONS,
+      delimiter,
+      to: delimiter ? MAX_ROW_COUNT + 1 : HEADER_SEARCH_ROW_COUNT,
+    });
+    records.forEach(validateRecord);
+    return records;
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw error.code === 'CSV_QUOTE_NOT_CLOSED'
+      ? createQuoteError(Number(error.records) + 1)
+      : new ImportError(error.message);
+  }
+}

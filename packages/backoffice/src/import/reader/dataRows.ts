@@ -1,0 +1,63 @@
+import { cleanText } from '../cells/text';
+import { type Diagnostics, ImportError } from '../diagnostics';
+import type { Cell, Sheet } from './sheet';
+
+const TOTAL_LABEL_PATTERN =
+  /^(?:(?:grand |sub)?totals?|sum|нийт(?: дүн)?|бүгд|дүн|итого|всего):?$/i;
+const TOTAL_VALUE_PATTERN = /^[\d\s.,₮]+$/;
+
+interface DataRow {
+  rowNumber: number;
+  cells: Cell[];
+}
+
+function hasText(cell: Cell): boolean {
+  return cleanText(String(cell)) !== '';
+}
+
+function isTotalsRow(cells: Cell[], labelIndex: number): boolean {
+  return (
+    TOTAL_LABEL_PATTERN.test(cleanText(String(cells[labelIndex]))) &&
+    cells
+      .slice(labelIndex + 1)
+      .every(cell => !hasText(cell) || TOTAL_VALUE_PATTERN.test(String(cell)))
+  );
+}
+
+/** Returns the rows below the header, without empty rows, totals and repeated headers. */
+export function selectDataRows(
+  sheet: Sheet,
+  headerIndex: number,
+  diagnostics: Diagnostics,
+): DataRow[] {
+  const header = sheet[headerIndex]!;
+  const rows: DataRow[] = [];
+  for (let index = headerIndex + 1; index < sheet.length; index++) {
+    const cells = sheet[index]!;
+    const firstTextIndex = cells.findIndex(hasText);
+    if (
+      firstTextIndex < 0 ||
+      header.every((title, columnIndex) => title === cells[columnIndex])
+    )
+      continue;
+    if (isTotalsRow(cells, firstTextIndex))
+      diagnostics.warnings.add(`Ignored the totals in row ${index + 1}.`);
+    else rows.push({ rowNumber: index + 1, cells });
+  }
+  if (rows.length === 0)
+    throw new ImportError('The file has no rows below its header.');
+
+  // An unquoted 1,299,900 shifts the cells after it, and would otherwise be read as 1.
+  const hasTrailingDelimiter = rows.every(
+    ({ cells }) => cells.length === header.length + 1 && cells.at(-1) === '',
+  );
+  return rows.filter(({ rowNumber, cells }) => {
+    if (hasTrailingDelimiter || cells.length <= header.length) return true;
+    diagnostics.addIssue(
+      rowNumber,
+      undefined,
+      `the row has ${cells.length} cells and the header ${header.length}; put quotes around a value that contains the separator`,
+    );
+    return false;
+  });
+}

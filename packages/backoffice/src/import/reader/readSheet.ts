@@ -1,0 +1,61 @@
+import { readFile, stat } from 'node:fs/promises';
+
+import { formatInteger } from '@avdar/domain';
+
+import { ImportError } from '../diagnostics';
+import { parseCsv } from './csv';
+import { type HeaderPredicate, MAX_ROW_COUNT, type Sheet } from './sheet';
+import { parseXlsx } from './xlsx';
+
+const MAX_CSV_MEGABYTES = 100;
+const MAX_XLSX_MEGABYTES = 25;
+// Other workbook formats go to the XLSX reader too, whose error says how to convert them.
+const WORKBOOK_PATH_PATTERN = /\.(?:xls[xmb]?|ods|numbers)$/i;
+
+export interface ReadOptions {
+  /** Of a CSV file that is neither UTF-8 nor marked by a BOM. */
+  encoding?: string;
+  sheet?: string;
+}
+
+export async function readBoundedFile(
+  filePath: string,
+  maxMegabytes: number,
+): Promise<Buffer> {
+  try {
+    if ((await stat(filePath)).size <= maxMegabytes * 2 ** 20)
+      return await readFile(filePath);
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw new ImportError(
+      `Cannot read ${filePath}: ${code === 'ENOENT' ? 'no such file' : message}.`,
+    );
+  }
+  throw new ImportError(
+    `${filePath} is larger than the limit of ${maxMegabytes} MB.`,
+  );
+}
+
+export async function readSheet(
+  filePath: string,
+  hasHeader: HeaderPredicate,
+  options: ReadOptions,
+): Promise<Sheet> {
+  const sheet = WORKBOOK_PATH_PATTERN.test(filePath)
+    ? await parseXlsx(
+        await readBoundedFile(filePath, MAX_XLSX_MEGABYTES),
+        hasHeader,
+        options.sheet,
+      )
+    : parseCsv(
+        await readBoundedFile(filePath, MAX_CSV_MEGABYTES),
+        hasHeader,
+        options.encoding,
+      );
+  if (sheet.length > MAX_ROW_COUNT) {
+    throw new ImportError(
+      `The file has more than the limit of ${formatInteger(MAX_ROW_COUNT)} rows.`,
+    );
+  }
+  return sheet;
+}

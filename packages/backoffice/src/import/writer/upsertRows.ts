@@ -1,0 +1,64 @@
+import type { ChangeSummary, ImportContext, ImportRow } from '../importer';
+import { processInBatches } from './batches';
+import { planChanges } from './planChanges';
+import {
+  insertRecords,
+  listColumns,
+  lockRecords,
+  type TableRecord,
+  type TargetTable,
+  updateRecords,
+} from './statements';
+
+function groupByColumns(records: TableRecord[]): Iterable<TableRecord[]> {
+  const groups = new Map<string, TableRecord[]>();
+  for (const record of records) {
+    const signature = listColumns([record]).join();
+    if (!groups.has(signature)) groups.set(signature, []);
+    groups.get(signature)!.push(record);
+  }
+  return groups.values();
+}
+
+/**
+ * Inserts new rows and updates those that differ, or throws if the import has any issue.
+ * Without a difference it runs no write statement, since even an empty one on a reference table reloads the search index.
+ */
+export async function upsertRows(
+  table: TargetTable,
+  rows: ImportRow<TableRecord>[],
+  context: ImportContext,
+): Promise<ChangeSummary> {
+  const { transaction, diagnostics, onProgress, dryRun } = context;
+  const { insertions, updates, ...counts } = await planChanges(
+    table,
+    rows,
+    context,
+  );
+  diagnostics.throwIfInvalid();
+
+  if (!dryRun) {
+    await processInBatches(
+      `Creating ${table.name}`,
+      insertions,
+      onProgress,
+      async batch => {
+        for (const records of groupByColumns(batch))
+          await insertRecords(transaction, table, records);
+      },
+    );
+    // Updates come last, so that sales wait for these locks as briefly as possible.
+    await lockRecords(transaction, table, updates);
+    await processInBatches(
+      `Updating ${table.name}`,
+      updates,
+      onProgress,
+      batch => updateRecords(transaction, table, batch),
+    );
+  }
+  return {
+    createdCount: insertions.length,
+    updatedCount: updates.length,
+    ...counts,
+  };
+}

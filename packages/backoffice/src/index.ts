@@ -1,0 +1,3 @@
+export * from './import/importers';
+export { importFile } from './import/importFile';
+export { storeProductImage } from './productImages';

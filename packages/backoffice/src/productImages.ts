@@ -1,0 +1,54 @@
+import { hash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import { PRODUCT_IMAGE_WIDTHS } from '@avdar/domain';
+
+const MAX_IMAGE_PIXELS = 120_000_000;
+const LARGEST_WIDTH = Math.max(...PRODUCT_IMAGE_WIDTHS);
+
+function getContentHash(image: Buffer): string {
+  return hash('sha256', image).slice(0, 24);
+}
+
+function getRenditionPath(contentHash: string, width = LARGEST_WIDTH): string {
+  return `products/${contentHash}-${width}.webp`;
+}
+
+function encodeRendition(image: Buffer, width: number): Promise<Buffer> {
+  return sharp(image, { autoOrient: true, limitInputPixels: MAX_IMAGE_PIXELS })
+    .resize(width, width, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: 82, effort: 2 })
+    .toBuffer();
+}
+
+/** Decodes `image` without writing anything, and returns the URL that `storeProductImage` would return. */
+export async function validateProductImage(image: Buffer): Promise<string> {
+  await encodeRendition(image, PRODUCT_IMAGE_WIDTHS[0]);
+  return `/media/${getRenditionPath(getContentHash(image))}`;
+}
+
+/** Stores `image` upright, without metadata, at every width, and returns the URL of the largest rendition. */
+export async function storeProductImage(
+  mediaDirectory: string,
+  image: Buffer,
+): Promise<string> {
+  const contentHash = getContentHash(image);
+  for (const width of PRODUCT_IMAGE_WIDTHS) {
+    const filePath = path.join(
+      mediaDirectory,
+      getRenditionPath(contentHash, width),
+    );
+    if (existsSync(filePath)) continue;
+    const rendition = await encodeRendition(image, width);
+    // Clients cache these URLs indefinitely, so a partly written file must never be served.
+    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(temporaryPath, rendition);
+    await rename(temporaryPath, filePath);
+  }
+  return `/media/${getRenditionPath(contentHash)}`;
+}

@@ -1,0 +1,57 @@
+import { Command, CommanderError } from 'commander';
+
+import { isConnectionError, withDatabase } from '@avdar/database';
+
+import type { CommandContext } from './commands/context';
+import { registerImportCommands } from './commands/imports';
+import { ImportError } from './import/diagnostics';
+import type { Terminal } from './terminal/Terminal';
+
+function createProgram(context: CommandContext): Command {
+  const { stdout, stderr } = context.terminal;
+  const program = new Command('backoffice')
+    .description('Staff operations on the database at DATABASE_URL.')
+    .configureOutput({
+      writeOut: text => stdout.write(text),
+      writeErr: text => stderr.write(text),
+    })
+    .exitOverride();
+  registerImportCommands(program, context);
+  return program;
+}
+
+/** Returns the lines that explain a refusal; rethrows any other error. */
+function describeRefusal(error: unknown): string[] {
+  if (error instanceof ImportError) {
+    return [
+      ...error.issues.map(
+        ({ rowNumber, column, cause }) =>
+          `Row ${rowNumber}${column ? `, column ${column}` : ''}: ${cause}`,
+      ),
+      `${error.message} Nothing was changed.`,
+    ];
+  }
+  const isDatabaseError = error instanceof Error && 'severity' in error;
+  if (isDatabaseError && !isConnectionError(error)) return [error.message];
+  throw error;
+}
+
+/** Runs one command line and returns its exit code. */
+export async function runCommand(
+  commandArguments: string[],
+  terminal: Terminal,
+  getDatabaseUrl: () => string,
+): Promise<number> {
+  const program = createProgram({
+    terminal,
+    withDatabase: operation => withDatabase(getDatabaseUrl(), operation),
+  });
+  try {
+    await program.parseAsync(commandArguments, { from: 'user' });
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    for (const line of describeRefusal(error)) terminal.printMessage(line);
+    return 1;
+  }
+}
