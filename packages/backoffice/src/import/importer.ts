@@ -50,8 +50,3 @@ export interface Importer<Values = Record<string, unknown>> {
     context: ImportContext,
   ): Promise<ChangeSummary>;
 }
-
-/** Infers the row type from `columns` for `applyTable`, and erases it for callers. */
-export function defineImporter<Values>(importer: Importer<Values>): Importer {
-  return importer as Importer;
-}

@@ -4,11 +4,13 @@ import { WAREHOUSE_ID } from '@avdar/domain';
 import { createIntegerParser } from '../cells/numbers';
 import { requireValue } from '../cells/parser';
 import { foldName, parseId } from '../cells/text';
-import { defineImporter } from '../importer';
+import type { Importer } from '../importer';
 import { upsertRows } from '../writer/upsertRows';
 import { createLostZerosDetector } from './productIds';
 
 const MAX_STOCK_QTY = 10_000_000;
+
+type StockValues = { product_id: string; location_id: string; qty: number };
 
 /** Returns a function that lists the locations with a given id or name. */
 async function loadLocationLookup(
@@ -32,7 +34,7 @@ async function loadLocationLookup(
     idsByName.get(idOrName) ?? idsByName.get(foldName(idOrName)) ?? [];
 }
 
-export const stockImporter = defineImporter({
+export const stockImporter: Importer<StockValues> = {
   keyColumns: ['product_id', 'location_id'],
   columns: {
     product_id: requireValue(parseId),
@@ -81,4 +83,4 @@ export const stockImporter = defineImporter({
       context,
     );
   },
-});
+};

@@ -1,7 +1,7 @@
 import type { LocalizedText } from '@avdar/domain';
 
 import type { Diagnostics } from '../../diagnostics';
-import { defineImporter, type ImportRow } from '../../importer';
+import type { Importer, ImportRow } from '../../importer';
 import { upsertRows } from '../../writer/upsertRows';
 import { BrandResolver } from './BrandResolver';
 import { CategoryResolver } from './CategoryResolver';
@@ -42,7 +42,7 @@ function resolveCategoryId(
   return id;
 }
 
-export const productImporter = defineImporter<ProductValues>({
+export const productImporter: Importer<ProductValues> = {
   keyColumns: ['id'],
   columns: PRODUCT_COLUMNS,
   hasSpecColumns: true,
@@ -106,4 +106,4 @@ export const productImporter = defineImporter<ProductValues>({
       context,
     );
   },
-});
+};
