@@ -1,5 +1,8 @@
 import {
-  blurMarkup,
+  addVectors,
+  createArc,
+  createRange,
+  fillPath,
   findHull,
   formatPath,
   INK,
@@ -7,7 +10,6 @@ import {
   type Projection,
   rotateVector,
   type Shape,
-  strokePath,
   type Vector,
 } from './primitives';
 
@@ -50,6 +52,44 @@ function rotateToCamera(vector: Vector, { yaw, pitch }: Camera): Vector {
   return rotateVector(rotateVector(vector, 'y', yaw), 'x', pitch);
 }
 
+/** Stacks translucent copies of `hulls`, each larger than the last. This renders several times faster than a blur filter. */
+function drawShadow(
+  hulls: Vector[][],
+  spread: number,
+  layerCount: number,
+  layerAlpha: string,
+): Markup {
+  return createRange(0, 1, layerCount).map(share => {
+    const paths = hulls.map(hull => {
+      const center: Vector = [
+        getBounds(hull, 0).center,
+        getBounds(hull, 1).center,
+        0,
+      ];
+      const offsets = createArc([0, 0], spread * share, 0, 360, 13);
+      const vertices = hull.map(vertex =>
+        addVectors(
+          center,
+          addVectors(vertex, center, -1),
+          0.68 + 0.32 * Math.sqrt(share),
+        ),
+      );
+      return formatPath(
+        findHull(
+          vertices.flatMap(([x, y]) =>
+            offsets.map(([offsetX, offsetY]): Vector => [
+              x + offsetX,
+              y + offsetY * 0.45,
+              0,
+            ]),
+          ),
+        ),
+      );
+    });
+    return paths.length > 0 && fillPath(paths.join('Z'), INK + layerAlpha);
+  });
+}
+
 /** Draws `shapes` and their shadows to fit `frame`. An animation passes a fixed `fitCamera` to keep the scale constant. */
 export function projectShapes(
   shapes: Shape[],
@@ -78,31 +118,21 @@ export function projectShapes(
   };
   const projectToFloor: Projection = ([x, , z]) => project([x, 0, z]);
 
-  const drawShadow = (
-    maxHeight: number,
-    blur: number,
-    opacity: number,
-  ): string =>
-    blurMarkup(
-      blur,
-      shapeVertices.map(vertices => {
-        const hull = findHull(
-          vertices.filter(([, y]) => y <= maxHeight).map(projectToFloor),
-        );
-        return (
-          hull.length > 0 &&
-          strokePath(`${formatPath(hull)}Z`, INK, blur * 1.6, INK)
-        );
-      }),
-      opacity,
-    );
+  const findFootprint = (vertices: Vector[]): Vector[] =>
+    findHull(vertices.map(projectToFloor));
+  const footprint = findFootprint(allVertices);
+  const contactAreas = shapeVertices
+    .map(vertices =>
+      findFootprint(vertices.filter(([, y]) => y <= vertical.size * 0.02)),
+    )
+    .filter(hull => hull.length > 0);
 
   return {
     markup: [
-      drawShadow(Infinity, 15, 0.2),
-      drawShadow(vertical.size * 0.03, 4, 0.35),
+      drawShadow([footprint], 44, 20, '03'),
+      drawShadow(contactAreas, 14, 6, '0c'),
       shapes.map(shape => shape(project).svg),
     ],
-    floorTop: getBounds(allVertices.map(projectToFloor), 1).min,
+    floorTop: getBounds(footprint, 1).min,
   };
 }

@@ -214,7 +214,7 @@ export const drawHeadphones: Drawing = ({ color, design }) => {
       }),
     ];
     return transformShapes(
-      [side * 5.8, 5, 0],
+      [side * 5.8, 5.8, 0],
       'z',
       -side * 10,
       side < 0 ? parts.toReversed() : parts,

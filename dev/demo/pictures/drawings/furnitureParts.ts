@@ -6,6 +6,7 @@ import {
   drawLathe,
   drawRect,
   drawSlab,
+  drawTube,
   drawWoodGrain,
   fillPath,
   LINEN,

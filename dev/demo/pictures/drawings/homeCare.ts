@@ -261,7 +261,7 @@ export const drawIron: Drawing = ({ color, design }) => {
     drawTube('13,11,0 20,14,-1 23,4,-3 19,0.4,-9 8,0.4,-12', 0.7, GRAPHITE),
     drawLayer(0.25, STEEL),
     drawLayer(0.7, STEEL),
-    ...createRange(1.2, 6.5, 40).map(y =>
+    ...createRange(1.2, 6.5, 24).map(y =>
       drawLayer(y, y < 2.6 ? shellColor : color),
     ),
     drawLathe([1.5, 6.7, 0], '2.4,0 2.2,0.9', STEEL),

@@ -35,8 +35,6 @@ import {
 import {
   drawCooker,
   drawDishwasher,
-  drawFreezer,
-  drawRefrigerator,
   drawWashingMachine,
 } from './majorAppliances';
 import {
@@ -47,6 +45,7 @@ import {
   drawPrinter,
   drawRouter,
 } from './peripherals';
+import { drawFreezer, drawRefrigerator } from './refrigeration';
 import {
   drawLaptop,
   drawMonitor,

@@ -1,6 +1,4 @@
 import {
-  blurMarkup,
-  clipMarkup,
   fillPath,
   joinMarkup,
   type Markup,
@@ -18,76 +16,7 @@ import {
   type Vector,
 } from './geometry';
 import { createGradient, createShading, shadeColor } from './paint';
-import { type Decals, drawBoxDecals, drawDecal, getShade } from './prisms';
-
-/** A box with every edge rounded: upholstery or moulded plastic. */
-export function drawCushion(
-  bottomCenter: Vector,
-  size: Vector,
-  color: string,
-  maxRadius: number,
-  decals: Decals = {},
-): Shape {
-  const [x, y, z] = bottomCenter;
-  const [width, height, depth] = size;
-  const radius = Math.min(maxRadius, ...size.map(length => length / 2));
-  return project => {
-    const projectCorners = (signs: string, inset: number): Vector[] =>
-      parsePoints<Vector>(signs).map(([signX, signY, signZ]) =>
-        project([
-          x + signX * (width / 2 - inset),
-          y + height / 2 + signY * (height / 2 - inset),
-          z + signZ * (depth / 2 - inset),
-        ]),
-      );
-    const canvasRadius = radius * getScale(project);
-    const corners =
-      '-1,-1,-1 1,-1,-1 -1,1,-1 1,1,-1 -1,-1,1 1,-1,1 -1,1,1 1,1,1';
-    const silhouette = formatPath(
-      findHull(
-        projectCorners(corners, radius).flatMap(([cornerX, cornerY]) =>
-          createArc([cornerX, cornerY], canvasRadius, 0, 360, 73).map(
-            (point): Vector => [...point, 0],
-          ),
-        ),
-      ),
-    );
-    const drawFace = (signs: string, normal: Vector): string =>
-      fillPath(
-        formatPath(projectCorners(signs, radius * 0.25)),
-        createShading(
-          'diagonal',
-          shadeColor(color, getShade(project, normal)),
-          0.08,
-          0,
-          -0.08,
-        ),
-      );
-    const faces = blurMarkup(canvasRadius * 0.36, [
-      drawFace('1,-1,-1 1,1,-1 1,1,1 1,-1,1', [1, 0, 0]),
-      drawFace('-1,1,-1 1,1,-1 1,1,1 -1,1,1', [0, 1, 0]),
-      drawFace('-1,-1,1 1,-1,1 1,1,1 -1,1,1', [0, 0, 1]),
-      strokePath(
-        formatPath(projectCorners('-0.9,1,1 1,1,1 1,1,-0.8', radius * 0.3)),
-        shadeColor(color, 0.26),
-        canvasRadius * 0.4,
-      ),
-    ]);
-    return {
-      svg: joinMarkup([
-        strokePath(
-          `${silhouette}Z`,
-          shadeColor(color, -0.24),
-          2,
-          createShading('down', color, -0.06, -0.16, -0.36),
-        ),
-        clipMarkup(fillPath(silhouette, color), faces),
-        drawBoxDecals(project, bottomCenter, size, decals),
-      ]),
-      vertices: projectCorners(corners, radius * 0.2),
-    };
-  };
-}
+import { drawDecal } from './prisms';
 
 /** From the left edge of a round body to its right edge. */
 const CYLINDER_SHADES = [-0.2, 0.02, 0.3, 0.12, 0, -0.08, -0.18, -0.3, -0.2];
@@ -102,7 +31,7 @@ export function drawLathe(
   const points = smoothPoints(parsePoints(profile));
   return project => {
     const rings = points.map(([radius, height]) =>
-      createArc([x, z], radius, 0, 360, 65).map(([ringX, ringZ]) =>
+      createArc([x, z], radius, 0, 360, 49).map(([ringX, ringZ]) =>
         project([ringX, y + height, ringZ]),
       ),
     );

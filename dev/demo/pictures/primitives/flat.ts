@@ -63,12 +63,3 @@ export function clipMarkup(mask: string, markup: Markup): string {
   const id = `clip-${createHash('sha1').update(mask).digest('hex')}`;
   return `<clipPath id="${id}">${mask}</clipPath><g clip-path="url(#${id})">${joinMarkup(markup)}</g>`;
 }
-
-export function blurMarkup(
-  deviation: number,
-  markup: Markup,
-  opacity = 1,
-): string {
-  const id = `blur-${Math.round(deviation * 10)}`;
-  return `<filter id="${id}" x="-30%" y="-150%" width="160%" height="400%" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${deviation}"/></filter><g filter="url(#${id})" opacity="${opacity}">${joinMarkup(markup)}</g>`;
-}

@@ -14,9 +14,11 @@ export function addVectors(
   right: Vector,
   rightFactor = 1,
 ): Vector {
-  return left.map(
-    (value, axis) => value + right[axis]! * rightFactor,
-  ) as Vector;
+  return [
+    left[0] + right[0] * rightFactor,
+    left[1] + right[1] * rightFactor,
+    left[2] + right[2] * rightFactor,
+  ];
 }
 
 export function projectDirection(
@@ -24,6 +26,14 @@ export function projectDirection(
   direction: Vector,
 ): Vector {
   return addVectors(project(direction), project([0, 0, 0]), -1);
+}
+
+export function getDotProduct(left: Vector, right: Vector): number {
+  return left[0] * right[0] + left[1] * right[1] + left[2] * right[2];
+}
+
+export function normalizeVector(vector: Vector): Vector {
+  return addVectors([0, 0, 0], vector, 1 / Math.hypot(...vector));
 }
 
 export function getScale(project: Projection): number {
@@ -177,5 +187,5 @@ export function findHull(vertices: Vector[]): Vector[] {
 }
 
 export function formatPath(points: (Point | Vector)[]): string {
-  return `M${points.map(([x, y]) => `${x.toFixed(2)},${y.toFixed(2)}`).join(' ')}`;
+  return `M${points.map(([x, y]) => `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`).join(' ')}`;
 }

@@ -1,4 +1,5 @@
 export * from './curved';
+export * from './cushion';
 export * from './details';
 export * from './flat';
 export * from './geometry';

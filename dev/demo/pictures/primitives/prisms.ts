@@ -3,6 +3,8 @@ import {
   addVectors,
   createRoundedOutline,
   formatPath,
+  getDotProduct,
+  normalizeVector,
   type Point,
   projectDirection,
   type Projection,
@@ -21,12 +23,26 @@ const FACES = {
 export type Face = keyof typeof FACES;
 export type Decals = Partial<Record<Face, Markup>>;
 
-/** The shade of a surface under a light above the viewer's left shoulder. */
-export function getShade(project: Projection, normal: Vector): number {
-  const [x, y, z] = projectDirection(project, normal);
-  const exposure =
-    (-0.45 * x - 0.65 * y + 0.6 * z) / Math.hypot(x, y, z) - 0.54;
+/** The unit vector towards the light, above the viewer's left shoulder, in canvas coordinates. */
+export const LIGHT: Vector = [-0.45, -0.66, 0.6];
+
+/** `cosine` is that of the angle between a surface's normal and `LIGHT`. */
+export function getShade(cosine: number): number {
+  const exposure = cosine - 0.54;
   return exposure * (exposure > 0 ? 0.55 : 0.32);
+}
+
+function shadeSurface(
+  color: string,
+  project: Projection,
+  normal: Vector,
+): string {
+  return shadeColor(
+    color,
+    getShade(
+      getDotProduct(normalizeVector(projectDirection(project, normal)), LIGHT),
+    ),
+  );
 }
 
 /** Draws flat markup in the plane of `face`. */
@@ -87,7 +103,7 @@ export function drawPrism(
       const [nextX, nextY] = outline[nextIndex]!;
       const wallNormal = toVector([0, 0, 0], [nextY - y, x - nextX]);
       if (projectDirection(project, wallNormal)[2] < 1e-6) return [];
-      const fill = shadeColor(color, getShade(project, wallNormal));
+      const fill = shadeSurface(color, project, wallNormal);
       const path = formatPath([
         near[index]!,
         near[nextIndex]!,
@@ -101,9 +117,10 @@ export function drawPrism(
       };
     });
     const isNearVisible = projectDirection(project, normal)[2] >= 0;
-    const capColor = shadeColor(
+    const capColor = shadeSurface(
       color,
-      getShade(project, addVectors([0, 0, 0], normal, isNearVisible ? 1 : -1)),
+      project,
+      addVectors([0, 0, 0], normal, isNearVisible ? 1 : -1),
     );
     const cap = strokePath(
       `${formatPath(isNearVisible ? near : far)}Z`,
