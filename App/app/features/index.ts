@@ -11,6 +11,7 @@ import { offlineCacheFeature } from './offline-cache/feature';
 import { ordersFeature } from './orders/feature';
 import { paymentFeature } from './payment/feature';
 import { pointsFeature } from './points/feature';
+import { pushFeature } from './push/feature';
 import { realtimeFeature } from './realtime/feature';
 import { reviewsFeature } from './reviews/feature';
 import { searchFeature } from './search/feature';
@@ -25,6 +26,7 @@ export const FEATURES: AppFeature[] = [
   connectivityFeature,
   languageFeature,
   realtimeFeature,
+  pushFeature,
   catalogFeature,
   searchFeature,
   cartFeature,

@@ -2,3 +2,4 @@ export * from './hooks';
 export * from './navigationRef';
 export type * from './types';
 export * from './useDiscardConfirmation';
+export * from './useFormDismissal';

@@ -1,1 +1,1 @@
-export { languageChosen } from './slice';
+export { default as LanguageSection } from './components/LanguageSection';

@@ -7,4 +7,5 @@ export {
   selectCurrentUser,
   selectToken,
   selectUserId,
+  signOutRequested,
 } from './slice';

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import type { CartAdjustment, GuestSession, User } from '@avdar/domain';
 
 import { sendHttpRequest } from '@app/api/sendHttpRequest';
@@ -72,8 +73,8 @@ export function saveSession(
 
 export function saveUser(user: User): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { token, userId } = getState().session;
-    if (token && userId === user.id)
+    const { token, user: savedUser } = getState().session;
+    if (token && savedUser?.id === user.id && !shallowEqual(savedUser, user))
       await dispatch(saveSession({ token, user }));
   };
 }

@@ -38,6 +38,8 @@ declare module '@app/redux/types' {
 /** Every slice that holds a shopper's data resets it on this action. */
 export const ownerChanged = createAction<OwnerChange>('session/ownerChanged');
 
+export const signOutRequested = createAction('session/signOutRequested');
+
 const initialState: SessionState = {
   token: null,
   user: null,

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -21,7 +21,7 @@ import RequestErrorNotice from '@app/components/RequestErrorNotice';
 import Screen from '@app/components/Screen';
 import SwitchRow from '@app/components/SwitchRow';
 import TextField from '@app/components/TextField';
-import { useAppNavigation, useDiscardConfirmation } from '@app/navigation';
+import { useFormDismissal } from '@app/navigation';
 
 import {
   useCreateAddressMutation,
@@ -41,7 +41,6 @@ export default function AddressForm({
   address,
 }: AddressFormProps): ReactElement {
   const { t } = useTranslation(['addresses', 'common']);
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const [id] = useState(() => address?.id ?? generateUuid());
   const creation = useCreateAddressMutation();
@@ -60,11 +59,7 @@ export default function AddressForm({
   });
   const defaultField = useController({ control, name: 'isDefault' }).field;
 
-  const isFinished = saving.isSuccess || deletion.isSuccess;
-  useDiscardConfirmation(formState.isDirty && !isFinished);
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+useFormDismissal({isDirty: formState.isDirty, isFinished: saving.isSuccess || deletion.isSuccess});
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await confirm({

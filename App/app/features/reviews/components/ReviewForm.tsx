@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -16,7 +16,7 @@ import Screen from '@app/components/Screen';
 import TextField from '@app/components/TextField';
 import { useGetProductQuery } from '@app/features/catalog';
 import { useLocalize } from '@app/i18n';
-import { useAppNavigation, useDiscardConfirmation } from '@app/navigation';
+import { useFormDismissal } from '@app/navigation';
 
 import { useCreateReviewMutation, useGetReviewEligibilityQuery } from '../api';
 import StarInput from './StarInput';
@@ -37,7 +37,6 @@ export default function ReviewForm({
 }: ReviewFormProps): ReactElement {
   const { t } = useTranslation('reviews');
   const localize = useLocalize();
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const product = useGetProductQuery(productId).data;
   const status =
@@ -50,12 +49,12 @@ export default function ReviewForm({
   });
   const stars = useController({ control, name: 'stars' });
 
-  useDiscardConfirmation(formState.isDirty && !isSuccess);
-  useEffect(() => {
-    if (!isSuccess) return;
-    showToast({ message: t('form.published'), icon: 'check-circle' });
-    navigation.goBack();
-  }, [isSuccess, navigation, showToast, t]);
+useFormDismissal({isDirty: formState.isDirty, isFinished: isSuccess});
+
+const publishReview = handleSubmit(async values => {
+const { data } = await createReview({ ...values, productId });
+if (data) showToast({ message: t('form.published'), icon: 'check-circle' });
+});
 
   return (
     <Screen
@@ -67,9 +66,7 @@ export default function ReviewForm({
               label={t('form.publish')}
               isLoading={isLoading}
               onPress={() =>
-                void handleSubmit(values =>
-                  createReview({ ...values, productId }),
-                )()
+                void publishReview()
               }
             />
           </>

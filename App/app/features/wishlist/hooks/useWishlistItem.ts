@@ -7,7 +7,8 @@ import { useGetWishlistQuery, useSetWishlistItemMutation } from '../api';
 interface WishlistItemState {
   isSaved: boolean;
   isSaving: boolean;
-  setIsSaved: (isSaved: boolean) => Promise<void>;
+  /** Resolves to whether the server accepted the change; a failure is shown to the user. */
+  setIsSaved: (isSaved: boolean) => Promise<boolean>;
 }
 
 export function useWishlistItem(productId: string): WishlistItemState {
@@ -41,6 +42,4 @@ export function useWishlistItem(productId: string): WishlistItemState {
           message: getErrorMessage(error),
           icon: 'alert-circle-outline',
         });
-    },
-  };
-}
+return !error;},};}

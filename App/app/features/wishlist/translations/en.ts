@@ -4,6 +4,7 @@ export default {
   add: 'Add to wishlist',
   remove: 'Remove from wishlist',
   moveToCart: 'Move to cart',
+  added: 'Added to your cart',
   moved: 'Moved to your cart',
   viewCart: 'View cart',
   removed: 'Removed from your wishlist',
