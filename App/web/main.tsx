@@ -11,4 +11,7 @@ const SERVICE_WORKER_DELAY_MS = 3000;
 renderWebsite(<App services={createBrowserServices()} />);
 
 // Service workers exist only on HTTPS and localhost.
-setTimeout(() => navigator.serviceWorker?.register('/sw.js'), SERVICE_WORKER_DELAY_MS);
+setTimeout(
+  () => navigator.serviceWorker?.register('/sw.js'),
+  SERVICE_WORKER_DELAY_MS,
+);

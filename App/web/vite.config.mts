@@ -8,7 +8,11 @@ import { generateServiceWorker } from './build/generateServiceWorker.mts';
 export default defineConfig(({ mode }) =>
   mergeConfig(createWebConfig(mode), {
     root: import.meta.dirname,
-    plugins: [checkTranslations(), generateServiceWorker(), compression({ include: /\.(js|css|svg)$/ })],
+    plugins: [
+      checkTranslations(),
+      generateServiceWorker(),
+      compression({ include: /\.(js|css|svg)$/ }),
+    ],
     build: { outDir: '../dist/web' },
   }),
 );

@@ -3,6 +3,8 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
 import type { Page } from '@avdar/domain';
 
+import type { AppDispatch } from '@app/redux';
+
 import { sendRequest } from './sendRequest';
 import type { Access, ApiError, ApiRequest } from './types';
 
@@ -36,7 +38,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, EndpointOptions> = (
       }),
     );
   }
-  return dispatch(sendRequest({ signal, ...request }));
+  return (dispatch as AppDispatch)(sendRequest({ signal, ...request }));
 };
 
 /** Features add their tags with `enhanceEndpoints` and their endpoints with `injectEndpoints`. */

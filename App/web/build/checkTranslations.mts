@@ -8,12 +8,16 @@ interface Resource {
 
 function listKeys(resource: Resource, prefix = ''): string[] {
   return Object.entries(resource).flatMap(([key, value]) =>
-    typeof value === 'string' ? prefix + key : listKeys(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? prefix + key
+      : listKeys(value, `${prefix}${key}.`),
   );
 }
 
 async function loadKeys(language: string): Promise<string[]> {
-  const resources = await importAppModule<{ default: Resource }>(`i18n/resources/${language}.ts`);
+  const resources = await importAppModule<{ default: Resource }>(
+    `i18n/resources/${language}.ts`,
+  );
   return listKeys(resources.default);
 }
 
@@ -22,9 +26,15 @@ export function checkTranslations(): Plugin {
   return {
     name: 'check-translations',
     async buildStart() {
-      const [mnKeys, enKeys] = await Promise.all([loadKeys('mn'), loadKeys('en')]);
-      const missingKeys = [...mnKeys, ...enKeys].filter(key => !mnKeys.includes(key) || !enKeys.includes(key));
-      if (missingKeys.length > 0) this.error(`Missing translations: ${missingKeys.join(', ')}`);
+      const [mnKeys, enKeys] = await Promise.all([
+        loadKeys('mn'),
+        loadKeys('en'),
+      ]);
+      const missingKeys = [...mnKeys, ...enKeys].filter(
+        key => !mnKeys.includes(key) || !enKeys.includes(key),
+      );
+      if (missingKeys.length > 0)
+        this.error(`Missing translations: ${missingKeys.join(', ')}`);
     },
   };
 }

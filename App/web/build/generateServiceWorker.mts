@@ -17,7 +17,8 @@ export function generateServiceWorker(): Plugin[] {
       runtimeCaching: [
         {
           urlPattern: ({ request, url }) =>
-            request.mode === 'navigate' && !/^\/(api|dev|media|\.well-known)(\/|$)/.test(url.pathname),
+            request.mode === 'navigate' &&
+            !/^\/(api|dev|media|\.well-known)(\/|$)/.test(url.pathname),
           handler: 'NetworkOnly',
           options: { precacheFallback: { fallbackURL: OFFLINE_PAGE_URL } },
         },

@@ -5,7 +5,10 @@ import type { AppFeature } from '@app/redux';
 export const pushFeature: AppFeature = {
   start({ startListening, services }) {
     void services.pushService.register(listener =>
-      startListening({ actionCreator: serverEventReceived, effect: ({ payload }) => listener(payload) }),
+      startListening({
+        actionCreator: serverEventReceived,
+        effect: ({ payload }) => listener(payload),
+      }),
     );
   },
 };

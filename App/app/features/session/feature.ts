@@ -10,6 +10,8 @@ export const sessionFeature: AppFeature = {
   start(context) {
     startUserRefresh(context);
     startSignOut(context);
-    return context.services.tokenStorage.onExternalChange?.(() => context.store.dispatch(reloadSession()));
+    return context.services.tokenStorage.onExternalChange?.(() =>
+      context.store.dispatch(reloadSession()),
+    );
   },
 };

@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+
 import type { CartAdjustment, GuestSession, User } from '@avdar/domain';
 
 import { sendHttpRequest } from '@app/api/sendHttpRequest';

@@ -12,7 +12,10 @@ export function startSignOut({ startListening }: FeatureContext): void {
   startListening({
     actionCreator: signOutRequested,
     async effect(_action, { dispatch, getState, condition }) {
-      const revokeToken = sendHttpRequest({ url: '/auth/sign-out', method: 'POST' }, selectToken(getState()));
+      const revokeToken = sendHttpRequest(
+        { url: '/auth/sign-out', method: 'POST' },
+        selectToken(getState()),
+      );
       await dispatch(saveSession(null));
       for (;;) {
         const { error } = await dispatch(revokeToken);

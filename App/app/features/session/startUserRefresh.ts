@@ -12,14 +12,18 @@ export function startUserRefresh({ startListening }: FeatureContext): void {
   startListening({
     predicate: action =>
       appStarted.match(action) ||
-      (serverEventReceived.match(action) && ['order_changed', 'resync'].includes(action.payload.type)),
+      (serverEventReceived.match(action) &&
+        ['order_changed', 'resync'].includes(action.payload.type)),
     async effect(_action, listener) {
       const { dispatch, getState, signal } = listener;
       listener.cancelActiveListeners();
       const user = selectCurrentUser(getState());
-      const { data } = await dispatch(sendRequest<User>({ url: '/me', access: 'customer', signal }));
+      const { data } = await dispatch(
+        sendRequest<User>({ url: '/me', access: 'customer', signal }),
+      );
       // A profile edit that finished during the request is newer than this response.
-      if (data && selectCurrentUser(getState()) === user) await dispatch(saveUser(data));
+      if (data && selectCurrentUser(getState()) === user)
+        await dispatch(saveUser(data));
     },
   });
 }

@@ -22,6 +22,8 @@ export default function AppBar({
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { gutter } = useContentFrame(maxWidth);
+  // Aligns the title, or the glyph inside a button, with the content.
+  const padding = gutter - SPACING.md;
   const canGoBack = Boolean(back) && options.headerBackVisible !== false;
   const leadingButton =
     options.headerLeft?.({ canGoBack }) ??
@@ -35,8 +37,7 @@ export default function AppBar({
 
   return (
     <Appbar.Header
-      style={styles.bar}
-      safeAreaInsets={{ left: gutter - SPACING.lg, right: gutter - SPACING.lg }}
+      style={[styles.bar, { paddingLeft: padding, paddingRight: padding }]}
     >
       {leadingButton}
       <Text

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import { CODE_RESEND_DELAY_SECONDS, codeVerificationSchema, formatPhone } from '@avdar/domain';
+import {
+  CODE_RESEND_DELAY_SECONDS,
+  codeVerificationSchema,
+  formatPhone,
+} from '@avdar/domain';
 
 import { createApiError, getErrorCode, isApiError } from '@app/api';
 import Button from '@app/components/Button';
@@ -26,7 +30,10 @@ interface CodeFormProps {
   onChangePhone: () => void;
 }
 
-export default function CodeForm({ phone, onChangePhone }: CodeFormProps): ReactElement {
+export default function CodeForm({
+  phone,
+  onChangePhone,
+}: CodeFormProps): ReactElement {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -40,10 +47,17 @@ export default function CodeForm({ phone, onChangePhone }: CodeFormProps): React
     defaultValues: { phone, code: '' },
   });
 
-  const wasLastAttempt = isApiError(verification.error) && verification.error.details.remainingAttempts === 0;
-  const error = wasLastAttempt ? createApiError('CODE_EXHAUSTED') : verification.error;
+  const wasLastAttempt =
+    isApiError(verification.error) &&
+    verification.error.details.remainingAttempts === 0;
+  const error = wasLastAttempt
+    ? createApiError('CODE_EXHAUSTED')
+    : verification.error;
   const errorCode = getErrorCode(error);
-  const canResend = resendSeconds === 0 || errorCode === 'CODE_EXHAUSTED' || errorCode === 'CODE_EXPIRED';
+  const canResend =
+    resendSeconds === 0 ||
+    errorCode === 'CODE_EXHAUSTED' ||
+    errorCode === 'CODE_EXPIRED';
 
   const submitCode = handleSubmit(async values => {
     if (verification.isLoading) return;
@@ -65,7 +79,10 @@ export default function CodeForm({ phone, onChangePhone }: CodeFormProps): React
 
   return (
     <Card>
-      <SignInHeading title={t('signIn.codeTitle')} message={t('signIn.codeMessage', { phone: formatPhone(phone) })} />
+      <SignInHeading
+        title={t('signIn.codeTitle')}
+        message={t('signIn.codeMessage', { phone: formatPhone(phone) })}
+      />
       <TextField
         control={control}
         name="code"
@@ -75,21 +92,35 @@ export default function CodeForm({ phone, onChangePhone }: CodeFormProps): React
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
         onChangeText={code => {
-          if (codeVerificationSchema.shape.code.safeParse(code).success) void submitCode();
+          if (codeVerificationSchema.shape.code.safeParse(code).success)
+            void submitCode();
         }}
         onSubmitEditing={() => void submitCode()}
       />
       <RequestErrorNotice error={resending.error ?? error} />
-      <Button label={t('signIn.verify')} isLoading={verification.isLoading} onPress={() => void submitCode()} />
+      <Button
+        label={t('signIn.verify')}
+        isLoading={verification.isLoading}
+        onPress={() => void submitCode()}
+      />
       <Button
         variant="neutral"
         size="small"
-        label={canResend ? t('signIn.resend') : t('signIn.resendIn', { time: formatDuration(resendSeconds) })}
+        label={
+          canResend
+            ? t('signIn.resend')
+            : t('signIn.resendIn', { time: formatDuration(resendSeconds) })
+        }
         disabled={!canResend}
         isLoading={resending.isLoading}
         onPress={resendCode}
       />
-      <Button variant="plain" size="small" label={t('signIn.changePhone')} onPress={onChangePhone} />
+      <Button
+        variant="plain"
+        size="small"
+        label={t('signIn.changePhone')}
+        onPress={onChangePhone}
+      />
     </Card>
   );
 }

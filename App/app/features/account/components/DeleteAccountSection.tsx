@@ -35,7 +35,13 @@ export default function DeleteAccountSection(): ReactElement {
   return (
     <>
       <ListSection>
-        <ListRow variant="destructive" icon="account-remove-outline" title={t('deletion.action')} disabled={isLoading} onPress={confirmDeletion} />
+        <ListRow
+          variant="destructive"
+          icon="account-remove-outline"
+          title={t('deletion.action')}
+          disabled={isLoading}
+          onPress={confirmDeletion}
+        />
       </ListSection>
       <RequestErrorNotice error={error} />
     </>

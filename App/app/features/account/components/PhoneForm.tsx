@@ -18,7 +18,10 @@ interface PhoneFormProps {
   onCodeSent: (phone: string) => void;
 }
 
-export default function PhoneForm({ initialPhone, onCodeSent }: PhoneFormProps): ReactElement {
+export default function PhoneForm({
+  initialPhone,
+  onCodeSent,
+}: PhoneFormProps): ReactElement {
   const { t } = useTranslation('account');
   const [requestCode, { error, isLoading }] = useRequestCodeMutation();
   const { control, handleSubmit } = useForm({
@@ -34,10 +37,24 @@ export default function PhoneForm({ initialPhone, onCodeSent }: PhoneFormProps):
 
   return (
     <Card>
-      <SignInHeading title={t('signIn.phoneTitle')} message={t('signIn.phoneMessage')} />
-      <PhoneField control={control} name="phone" label={t('phone')} autoFocus enterKeyHint="send" onSubmitEditing={() => void submitPhone()} />
+      <SignInHeading
+        title={t('signIn.phoneTitle')}
+        message={t('signIn.phoneMessage')}
+      />
+      <PhoneField
+        control={control}
+        name="phone"
+        label={t('phone')}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={() => void submitPhone()}
+      />
       <RequestErrorNotice error={error} />
-      <Button label={t('signIn.sendCode')} isLoading={isLoading} onPress={() => void submitPhone()} />
+      <Button
+        label={t('signIn.sendCode')}
+        isLoading={isLoading}
+        onPress={() => void submitPhone()}
+      />
     </Card>
   );
 }

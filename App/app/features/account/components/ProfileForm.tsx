@@ -3,7 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import { MAX_DISPLAY_NAME_LENGTH, type User, userUpdateSchema } from '@avdar/domain';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  type User,
+  userUpdateSchema,
+} from '@avdar/domain';
 
 import Button from '@app/components/Button';
 import Card from '@app/components/Card';
@@ -37,13 +41,19 @@ export default function ProfileForm({ user }: { user: User }): ReactElement {
         name="displayName"
         label={t('profile.displayName')}
         hint={t('profile.displayNameHint')}
-        errorMessage={t('profile.invalidDisplayName', { maxLength: MAX_DISPLAY_NAME_LENGTH })}
+        errorMessage={t('profile.invalidDisplayName', {
+          maxLength: MAX_DISPLAY_NAME_LENGTH,
+        })}
         autoComplete="name"
         autoCapitalize="words"
         onSubmitEditing={() => void saveProfile()}
       />
       <RequestErrorNotice error={error} />
-      <Button label={t('common:actions.save')} isLoading={isLoading} onPress={() => void saveProfile()} />
+      <Button
+        label={t('common:actions.save')}
+        isLoading={isLoading}
+        onPress={() => void saveProfile()}
+      />
     </Card>
   );
 }

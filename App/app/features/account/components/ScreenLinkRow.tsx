@@ -9,7 +9,10 @@ interface ScreenLinkRowProps extends Partial<ListRowProps> {
   screen: ScreenName;
 }
 
-export default function ScreenLinkRow({ screen, ...rowProps }: ScreenLinkRowProps): ReactElement {
+export default function ScreenLinkRow({
+  screen,
+  ...rowProps
+}: ScreenLinkRowProps): ReactElement {
   const { t } = useTranslation('app');
   const link = useScreenLink(screen);
   return <ListRow title={t(`titles.${screen}`)} {...link} {...rowProps} />;

@@ -10,12 +10,19 @@ interface SignInHeadingProps {
   message: string;
 }
 
-export default function SignInHeading({ title, message }: SignInHeadingProps): ReactElement {
+export default function SignInHeading({
+  title,
+  message,
+}: SignInHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <Logo size={56} hasWordmark={false} />
-      <Text variant="heading" headingLevel={2} align="center">{title}</Text>
-      <Text variant="callout" color="secondaryText" align="center">{message}</Text>
+      <Text variant="heading" headingLevel={2} align="center">
+        {title}
+      </Text>
+      <Text variant="callout" color="secondaryText" align="center">
+        {message}
+      </Text>
     </View>
   );
 }

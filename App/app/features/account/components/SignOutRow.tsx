@@ -16,12 +16,22 @@ export default function SignOutRow(): ReactElement {
   const confirmSignOut = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: t('signOut.question'),
-      message: unsentCount > 0 ? t('signOut.unsentEdits', { count: unsentCount }) : t('signOut.message'),
+      message:
+        unsentCount > 0
+          ? t('signOut.unsentEdits', { count: unsentCount })
+          : t('signOut.message'),
       confirmLabel: t('signOut.action'),
       isDestructive: true,
     });
     if (isConfirmed) dispatch(signOutRequested());
   };
 
-  return <ListRow variant="destructive" icon="logout" title={t('signOut.action')} onPress={confirmSignOut} />;
+  return (
+    <ListRow
+      variant="destructive"
+      icon="logout"
+      title={t('signOut.action')}
+      onPress={confirmSignOut}
+    />
+  );
 }

@@ -16,7 +16,9 @@ import ScreenLinkRow from '../components/ScreenLinkRow';
 import SignInHeading from '../components/SignInHeading';
 import SignOutRow from '../components/SignOutRow';
 
-export default function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+export default function AccountScreen({
+  navigation,
+}: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation('account');
   const user = useCurrentUser();
 
@@ -30,17 +32,29 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>): R
             title={user.displayName || t('profile.addName')}
             subtitle={formatPhone(user.phone)}
           />
-          <ScreenLinkRow screen="Points" icon="star-circle-outline" value={formatInteger(user.pointsBalance)} />
+          <ScreenLinkRow
+            screen="Points"
+            icon="star-circle-outline"
+            value={formatInteger(user.pointsBalance)}
+          />
         </ListSection>
       ) : (
         <Card>
-          <SignInHeading title={t('welcome.title')} message={t('welcome.message')} />
-          <Button label={t('signIn.action')} onPress={() => navigation.navigate('SignIn')} />
+          <SignInHeading
+            title={t('welcome.title')}
+            message={t('welcome.message')}
+          />
+          <Button
+            label={t('signIn.action')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
         </Card>
       )}
       <ListSection title={t('sections.purchases')}>
         <ScreenLinkRow screen="Orders" icon="package-variant-closed" />
-        {user && <ScreenLinkRow screen="Warranties" icon="shield-check-outline" />}
+        {user && (
+          <ScreenLinkRow screen="Warranties" icon="shield-check-outline" />
+        )}
         <ScreenLinkRow screen="OrderLookup" icon="text-box-search-outline" />
       </ListSection>
       {user && (

@@ -7,9 +7,14 @@ import type { ScreenProps } from '@app/navigation';
 import CodeForm from '../components/CodeForm';
 import PhoneForm from '../components/PhoneForm';
 
-export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+export default function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
   const isSignedIn = useCurrentUser() !== null;
-  const [{ phone, isCodeSent }, setProgress] = useState({ phone: '', isCodeSent: false });
+  const [{ phone, isCodeSent }, setProgress] = useState({
+    phone: '',
+    isCodeSent: false,
+  });
 
   useEffect(() => {
     if (isSignedIn) navigation.goBack();
@@ -18,9 +23,17 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   return (
     <Screen>
       {isCodeSent ? (
-        <CodeForm phone={phone} onChangePhone={() => setProgress({ phone, isCodeSent: false })} />
+        <CodeForm
+          phone={phone}
+          onChangePhone={() => setProgress({ phone, isCodeSent: false })}
+        />
       ) : (
-        <PhoneForm initialPhone={phone} onCodeSent={recipient => setProgress({ phone: recipient, isCodeSent: true })} />
+        <PhoneForm
+          initialPhone={phone}
+          onCodeSent={recipient =>
+            setProgress({ phone: recipient, isCodeSent: true })
+          }
+        />
       )}
     </Screen>
   );

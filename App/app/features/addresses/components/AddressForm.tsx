@@ -59,7 +59,10 @@ export default function AddressForm({
   });
   const defaultField = useController({ control, name: 'isDefault' }).field;
 
-useFormDismissal({isDirty: formState.isDirty, isFinished: saving.isSuccess || deletion.isSuccess});
+  useFormDismissal({
+    isDirty: formState.isDirty,
+    isFinished: saving.isSuccess || deletion.isSuccess,
+  });
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await confirm({

@@ -11,7 +11,10 @@ import { useAppDispatch } from '@app/redux';
 import { languageChosen } from '../slice';
 
 // Not translated, so that a reader of either language finds their own.
-const LANGUAGE_NAMES: Record<Language, string> = { mn: 'Монгол', en: 'English' };
+const LANGUAGE_NAMES: Record<Language, string> = {
+  mn: 'Монгол',
+  en: 'English',
+};
 
 export default function LanguageSection(): ReactElement {
   const { t } = useTranslation('account');

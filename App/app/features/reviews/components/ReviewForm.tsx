@@ -49,12 +49,12 @@ export default function ReviewForm({
   });
   const stars = useController({ control, name: 'stars' });
 
-useFormDismissal({isDirty: formState.isDirty, isFinished: isSuccess});
+  useFormDismissal({ isDirty: formState.isDirty, isFinished: isSuccess });
 
-const publishReview = handleSubmit(async values => {
-const { data } = await createReview({ ...values, productId });
-if (data) showToast({ message: t('form.published'), icon: 'check-circle' });
-});
+  const publishReview = handleSubmit(async values => {
+    const { data } = await createReview({ ...values, productId });
+    if (data) showToast({ message: t('form.published'), icon: 'check-circle' });
+  });
 
   return (
     <Screen
@@ -65,9 +65,7 @@ if (data) showToast({ message: t('form.published'), icon: 'check-circle' });
             <Button
               label={t('form.publish')}
               isLoading={isLoading}
-              onPress={() =>
-                void publishReview()
-              }
+              onPress={() => void publishReview()}
             />
           </>
         ) : (

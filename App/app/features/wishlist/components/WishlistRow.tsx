@@ -14,7 +14,11 @@ import { useOpenTab } from '@app/navigation';
 
 import { useWishlistItem } from '../hooks/useWishlistItem';
 
-export default function WishlistRow({ product }: { product: ProductSummary }): ReactElement {
+export default function WishlistRow({
+  product,
+}: {
+  product: ProductSummary;
+}): ReactElement {
   const { t } = useTranslation(['wishlist', 'common']);
   const showToast = useToast();
   const openTab = useOpenTab();
@@ -23,7 +27,13 @@ export default function WishlistRow({ product }: { product: ProductSummary }): R
 
   const removeItem = async (): Promise<void> => {
     if (!(await setIsSaved(false))) return;
-    showToast({ message: t('removed'), action: { label: t('common:actions.undo'), onPress: () => setIsSaved(true) } });
+    showToast({
+      message: t('removed'),
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => setIsSaved(true),
+      },
+    });
   };
 
   // The cart accepts the item offline too; the wishlist then keeps it.
@@ -41,10 +51,25 @@ export default function WishlistRow({ product }: { product: ProductSummary }): R
       productId={product.id}
       name={product.name}
       imageUrl={product.images[0]}
-      trailing={<IconButton icon="trash-can-outline" color="secondaryText" label={t('remove')} disabled={!isSaved} onPress={removeItem} />}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          color="secondaryText"
+          label={t('remove')}
+          disabled={!isSaved}
+          onPress={removeItem}
+        />
+      }
       footer={
         product.availability !== 'sold_out' && (
-          <Button variant="secondary" size="small" icon="cart-plus" label={t('moveToCart')} disabled={!isSaved} onPress={moveToCart} />
+          <Button
+            variant="secondary"
+            size="small"
+            icon="cart-plus"
+            label={t('moveToCart')}
+            disabled={!isSaved}
+            onPress={moveToCart}
+          />
         )
       }
     >

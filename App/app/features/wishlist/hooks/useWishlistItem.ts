@@ -42,4 +42,7 @@ export function useWishlistItem(productId: string): WishlistItemState {
           message: getErrorMessage(error),
           icon: 'alert-circle-outline',
         });
-return !error;},};}
+      return !error;
+    },
+  };
+}

@@ -19,7 +19,9 @@ export default function WishlistScreen(): ReactElement {
 function Wishlist(): ReactElement {
   const { t } = useTranslation('wishlist');
   const openTab = useOpenTab();
-  const query = useGetWishlistQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useGetWishlistQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
   useWatchedProducts(query.data?.map(item => item.productId) ?? []);
 
   return (
@@ -28,12 +30,19 @@ function Wishlist(): ReactElement {
         query={query}
         isEmpty={items => items.length === 0}
         emptyState={
-          <EmptyState icon="heart-outline" title={t('emptyTitle')} message={t('emptyMessage')} action={{ label: t('browse'), onPress: () => openTab('Home') }} />
+          <EmptyState
+            icon="heart-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={{ label: t('browse'), onPress: () => openTab('Home') }}
+          />
         }
       >
         {items => (
           <ListSection>
-            {items.map(({ product }) => <WishlistRow key={product.id} product={product} />)}
+            {items.map(({ product }) => (
+              <WishlistRow key={product.id} product={product} />
+            ))}
           </ListSection>
         )}
       </QueryBoundary>
