@@ -1,3 +1,4 @@
+export * from './characters';
 export * from './errors';
 export * from './media';
 export * from './newPost';

@@ -1,7 +1,7 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 
 import { textSchema, uuidSchema } from '../common';
+import { countCharacters } from './characters';
 
 export const MAX_POST_MEDIA_COUNT = 10;
 export const MAX_CAPTION_LENGTH = 2200;
@@ -21,11 +21,6 @@ export const POST_BACKGROUND_COLORS = {
   yellow: '#FACC15',
   charcoal: '#27272A',
 } as const;
-
-/** Counts characters as users do: an emoji or a letter with combining marks is one. */
-export function countCharacters(text: string): number {
-  return countGraphemes(text);
-}
 
 export function getMaxCaptionLength(mediaCount: number): number {
   return mediaCount === 0 ? MAX_TEXT_POST_LENGTH : MAX_CAPTION_LENGTH;
@@ -57,7 +52,9 @@ function checkPostText(
 }
 
 /** The rules of `newPostSchema` for a form whose `mediaCount` items are not uploaded yet. */
-export function createPostTextSchema(mediaCount: number): typeof postTextSchema {
+export function createPostTextSchema(
+  mediaCount: number,
+): typeof postTextSchema {
   return postTextSchema.superRefine((text, context) =>
     checkPostText(text, mediaCount, context),
   );

@@ -1,3 +1,20 @@
-import type { Feature } from '../../context';
+import { uuidSchema } from '@avdar/domain';
 
-export const registerFeedFeature: Feature = () => {};
+import type { Feature } from '../../context';
+import { registerLikeRoutes } from './likeRoutes';
+import { renderOpenGraphTags } from './openGraph';
+import { registerPostRoutes } from './postRoutes';
+import { findPost } from './readPosts';
+import { registerReportRoute } from './reportRoute';
+
+export const registerFeedFeature: Feature = (api, context) => {
+  registerPostRoutes(api, context);
+  registerLikeRoutes(api, context);
+  registerReportRoute(api, context);
+
+  context.pages.setHeadRenderer('Post', async params => {
+    const postId = uuidSchema.safeParse(params.postId).data;
+    const post = postId && (await findPost(context.database, null, postId));
+    return post ? renderOpenGraphTags(post, context.settings.publicUrl) : null;
+  });
+};
