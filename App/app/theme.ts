@@ -84,6 +84,7 @@ export type Tone = keyof typeof TONES;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { sm: 4, md: 8, lg: 16, full: 999 };
+export const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.14)';
 export const MIN_TARGET_SIZE = 44;
 export const CONTENT_WIDTHS = { narrow: 640, medium: 960, wide: 1200 };
 export type ContentWidth = keyof typeof CONTENT_WIDTHS;

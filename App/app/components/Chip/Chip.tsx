@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import Icon, { type IconName } from '@app/components/Icon';
@@ -15,6 +15,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   isSelected?: boolean;
   icon?: IconName;
+  leading?: ReactNode;
   trailingIcon?: IconName;
 }
 
@@ -22,6 +23,7 @@ export default function Chip({
   label,
   isSelected = false,
   icon,
+  leading,
   trailingIcon,
   ...touchableProps
 }: ChipProps): ReactElement {
@@ -30,6 +32,7 @@ export default function Chip({
   return (
     <Touchable {...touchableProps} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        {leading}
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text
           variant="callout"

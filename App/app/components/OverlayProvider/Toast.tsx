@@ -9,6 +9,7 @@ import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
 import {
   createThemedStyles,
+  FLOATING_SHADOW,
   MIN_TARGET_SIZE,
   RADIUS,
   SPACING,
@@ -94,7 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.md,
     backgroundColor: colors.inverse,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1, paddingVertical: SPACING.md },
   action: {

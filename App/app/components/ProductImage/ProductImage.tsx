@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useReducer, useState } from 'react';
 import {
   Image,
   PixelRatio,
   type StyleProp,
+  StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -16,6 +17,8 @@ import { BRAND_COLORS, createThemedStyles, RADIUS, SPACING } from '@app/theme';
 
 /** A third device pixel per point is not visible in a photo, and would select a rendition six times larger. */
 const MAX_PIXEL_RATIO = 2;
+/** Lists have already cached this rendition, so it stands in until a larger one loads. */
+const PREVIEW_WIDTH = 480;
 
 interface ProductImageProps {
   /** Usually `product.images[0]`. */
@@ -35,26 +38,40 @@ export default function ProductImage({
 }: ProductImageProps): ReactElement {
   const styles = useStyles();
   const resolveMediaUrl = useResolveMediaUrl();
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const [loadedUri, setLoadedUri] = useState<string | null>(null);
+  const [failedUris, addFailedUri] = useReducer(
+    (uris: string[], failedUri: string) => [...uris.slice(-1), failedUri],
+    [],
+  );
+
   const pixelWidth = size * Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
-  const uri = url && resolveMediaUrl(getProductImageUrl(url, pixelWidth));
+  const [previewUri, uri] = [
+    Math.min(pixelWidth, PREVIEW_WIDTH),
+    pixelWidth,
+  ].map(width => url && resolveMediaUrl(getProductImageUrl(url, width)));
+  const hasPreview = previewUri !== uri && loadedUri !== uri;
+  const layerUris = (hasPreview ? [previewUri, uri] : [uri]).filter(
+    (layerUri): layerUri is string =>
+      !!layerUri && !failedUris.includes(layerUri),
+  );
 
   return (
     <View
-      aria-hidden={!label}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       style={[styles.tile, { width: size, height: size }, style]}
     >
-      {uri && uri !== failedUri ? (
-        // The key stops a recycled list cell from showing the previous product's photo.
-        <Image
-          key={uri}
-          source={{ uri }}
-          aria-label={label}
-          resizeMode="contain"
-          onError={() => setFailedUri(uri)}
-          style={styles.image}
+      {/* The key also stops a recycled list cell from showing the previous product's photo. */}
+      {layerUris.map(layerUri => (
+        <ImageLayer
+          key={layerUri}
+          uri={layerUri}
+          onLoad={layerUri === previewUri ? undefined : setLoadedUri}
+          onError={addFailedUri}
         />
-      ) : (
+      ))}
+      {layerUris.length === 0 && (
         <View style={styles.fallback}>
           <Icon
             name="package-variant-closed"
@@ -72,13 +89,35 @@ export default function ProductImage({
   );
 }
 
+interface ImageLayerProps {
+  uri: string;
+  onLoad?: (uri: string) => void;
+  onError: (uri: string) => void;
+}
+
+// Memoized, because react-native-web restarts the load whenever a handler's identity changes.
+const ImageLayer = memo(function ImageLayer({
+  uri,
+  onLoad,
+  onError,
+}: ImageLayerProps) {
+  return (
+    <Image
+      source={{ uri }}
+      resizeMode="contain"
+      onLoad={() => onLoad?.(uri)}
+      onError={() => onError(uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
 const useStyles = createThemedStyles(colors => ({
   tile: {
     overflow: 'hidden',
     borderRadius: RADIUS.md,
     backgroundColor: colors.imageTile,
   },
-  image: { width: '100%', height: '100%' },
   fallback: {
     flex: 1,
     alignItems: 'center',

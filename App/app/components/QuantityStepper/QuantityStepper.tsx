@@ -13,6 +13,8 @@ interface QuantityStepperProps {
   /** Receives a typed quantity, clamped to the range, and also each step unless `onStep` is given. */
   onChange: (value: number) => void;
   onStep?: (delta: 1 | -1) => void;
+  /** Receives the quantity on each keystroke: on a phone, pressing a button does not blur the input. */
+  onType?: (value: number) => void;
   disabled?: boolean;
 }
 
@@ -22,17 +24,30 @@ export default function QuantityStepper({
   max,
   onChange,
   onStep = delta => onChange(value + delta),
+  onType,
   disabled = false,
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const [draft, setDraft] = useState<string | null>(null);
 
+  const parseQuantity = (text: string): number =>
+    Math.min(max, Math.max(min, Number(text)));
+
+  const changeDraft = (text: string): void => {
+    if (!/^\d*$/.test(text)) return;
+    setDraft(text);
+    if (text) onType?.(parseQuantity(text));
+  };
+
   const commitDraft = (): void => {
     setDraft(null);
-    if (!draft) return;
-    const typedValue = Math.min(max, Math.max(min, Number(draft)));
-    if (typedValue !== value) onChange(typedValue);
+    if (draft && parseQuantity(draft) !== value) onChange(parseQuantity(draft));
+  };
+
+  const stepBy = (delta: 1 | -1): void => {
+    setDraft(null);
+    onStep(delta);
   };
 
   return (
@@ -43,7 +58,7 @@ export default function QuantityStepper({
         label={t('quantity.decrease')}
         activeColor="separator"
         disabled={disabled || value <= min}
-        onPress={() => onStep(-1)}
+        onPress={() => stepBy(-1)}
         style={styles.button}
       />
       <BareInput
@@ -54,7 +69,7 @@ export default function QuantityStepper({
         readOnly={disabled}
         maxFontSizeMultiplier={1.3}
         value={draft ?? String(value)}
-        onChangeText={text => /^\d*$/.test(text) && setDraft(text)}
+        onChangeText={changeDraft}
         onBlur={commitDraft}
         style={styles.input}
       />
@@ -64,7 +79,7 @@ export default function QuantityStepper({
         label={t('quantity.increase')}
         activeColor="separator"
         disabled={disabled || value >= max}
-        onPress={() => onStep(1)}
+        onPress={() => stepBy(1)}
         style={styles.button}
       />
     </View>

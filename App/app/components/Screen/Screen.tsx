@@ -23,7 +23,7 @@ import { useContentFrame } from '@app/hooks/useContentFrame';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { type ContentWidth, createThemedStyles, SPACING } from '@app/theme';
 
-interface ScreenProps {
+export interface ScreenFrameProps {
   children: ReactNode;
   /** Pass false when the content scrolls by itself; it then fills the screen without padding. */
   isScrollable?: boolean;
@@ -32,6 +32,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Covers the content, which stays mounted and keeps its scroll position. */
+  overlay?: ReactNode;
   onRefresh?: () => unknown;
   scrollRef?: Ref<ScrollView>;
 }
@@ -42,9 +44,10 @@ export default function Screen({
   maxWidth = 'narrow',
   header,
   footer,
+  overlay,
   onRefresh,
   scrollRef,
-}: ScreenProps): ReactElement {
+}: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useContentFrame(maxWidth);
@@ -68,37 +71,55 @@ export default function Screen({
       behavior="padding"
       keyboardVerticalOffset={screenTop}
       onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}
-      style={[styles.screen, !hasTopBar && { paddingTop: insets.top }]}
+      style={styles.screen}
     >
-      {header}
-      {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          contentInsetAdjustmentBehavior="automatic"
-          keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-          stickyHeaderIndices={[0]}
-          contentContainerStyle={styles.scrollContent}
+      {(!!header || !hasTopBar) && (
+        <View
+          style={[
+            !!header && styles.header,
+            !hasTopBar && { paddingTop: insets.top },
+          ]}
         >
-          <View>
-            <OfflineBanner />
-          </View>
-          <View
-            style={[
-              styles.content,
-              { paddingHorizontal: gutter },
-              !footer && { marginBottom: bottomInset },
-            ]}
-          >
-            {children}
-          </View>
-        </ScrollView>
-      ) : (
-        <>
-          <OfflineBanner />
-          <View style={styles.fixedContent}>{children}</View>
-        </>
+          {header}
+        </View>
       )}
+      <View style={styles.fixedContent}>
+        <View
+          aria-hidden={!!overlay}
+          {...(!!overlay && { inert: true })}
+          style={styles.fixedContent}
+        >
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollRef}
+              contentInsetAdjustmentBehavior="automatic"
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+              stickyHeaderIndices={[0]}
+              contentContainerStyle={styles.scrollContent}
+            >
+              <View>
+                <OfflineBanner />
+              </View>
+              <View
+                style={[
+                  styles.content,
+                  { paddingHorizontal: gutter },
+                  !footer && { marginBottom: bottomInset },
+                ]}
+              >
+                {children}
+              </View>
+            </ScrollView>
+          ) : (
+            <>
+              <OfflineBanner />
+              <View style={styles.fixedContent}>{children}</View>
+            </>
+          )}
+        </View>
+        {!!overlay && <View style={styles.overlay}>{overlay}</View>}
+      </View>
       {footer ? (
         <View
           style={[
@@ -118,6 +139,8 @@ export default function Screen({
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  header: { backgroundColor: colors.card },
+  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.card },
   scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,

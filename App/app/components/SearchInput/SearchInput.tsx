@@ -9,7 +9,7 @@ import IconButton from '@app/components/IconButton';
 import { useFocusState } from '@app/hooks/useFocusState';
 import { createThemedStyles, MIN_TARGET_SIZE } from '@app/theme';
 
-interface SearchInputProps extends BareInputProps {
+export interface SearchInputProps extends BareInputProps {
   label: string;
   onClear: () => void;
 }

@@ -1,1 +1,1 @@
-export { default } from './SearchInput';
+export { default, type SearchInputProps } from './SearchInput';

@@ -1,3 +1,25 @@
-import type { AppFeature } from '@app/redux';
+import { serverEventReceived } from '@app/features/realtime';
+import { type AppFeature, persistSlice } from '@app/redux';
 
-export const catalogFeature: AppFeature = {};
+import { catalogApi } from './api';
+import { catalogSlice } from './slice';
+
+export const catalogFeature: AppFeature = {
+  slices: [persistSlice(catalogSlice, { version: 1, fields: ['region'] })],
+  start({ startListening }) {
+    startListening({
+      actionCreator: serverEventReceived,
+      effect({ payload: event }, { dispatch }) {
+        const { invalidateTags } = catalogApi.util;
+        if (event.type === 'resync') dispatch(invalidateTags(['Product']));
+        if (event.type === 'products_changed') {
+          dispatch(
+            invalidateTags(
+              event.productIds.map(id => ({ type: 'Product', id })),
+            ),
+          );
+        }
+      },
+    });
+  },
+};

@@ -1,3 +1,9 @@
-import type { AppFeature } from '@app/redux';
+import { type AppFeature, persistSlice } from '@app/redux';
 
-export const searchFeature: AppFeature = {};
+import { searchSlice } from './slice';
+
+export const searchFeature: AppFeature = {
+  slices: [
+    persistSlice(searchSlice, { version: 1, fields: ['recentSearches'] }),
+  ],
+};

@@ -1,3 +1,75 @@
 import type mn from './mn';
 
-export default {} satisfies typeof mn;
+export default {
+  home: {
+    title: 'Home',
+    headline: 'Everything your home needs, in one chest',
+    tagline: 'Electronics, appliances and furniture',
+    browse: 'Browse the catalog',
+    promoted: 'Featured',
+    feedTitle: 'See what people are sharing',
+    feedMessage: 'Photos and videos from our customers',
+    emptyTitle: 'Products are on their way',
+    emptyMessage: 'The shop has no products yet. Please come back soon.',
+  },
+  services: {
+    delivery: {
+      title: 'Delivery nationwide',
+      message: 'Ulaanbaatar and all 21 provinces',
+    },
+    pickup: {
+      title: 'Free store pickup',
+      message: 'See each store’s stock before you go',
+    },
+    payment: {
+      title: 'Pay with QPay',
+      message: 'From your bank app, no account needed',
+    },
+  },
+  categories: { title: 'Categories', breadcrumbs: 'Breadcrumbs' },
+  itemCount_one: '{{formattedCount}} item',
+  itemCount_other: '{{formattedCount}} items',
+  product: {
+    code: 'Code: {{id}}',
+    reviewCount_one: '{{count}} review',
+    reviewCount_other: '{{count}} reviews',
+    vatIncluded: 'VAT included',
+    warranty: '{{months}}-month warranty',
+    specifications: 'Specifications',
+    brand: 'Brand',
+    similar: 'Similar items',
+    addToCart: 'Add to cart',
+    addedToCart: 'Added to cart',
+    viewCart: 'View cart',
+    discontinued: 'This item is no longer sold. See the similar items below.',
+    notFoundTitle: 'Item not found',
+    notFoundMessage: 'The link is wrong, or the item has been removed.',
+  },
+  photos: {
+    label: 'Photo {{number}} of {{total}}',
+    open: 'View photo {{number}} full screen',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  delivery: {
+    title: 'Delivery',
+    region: 'Deliver to',
+    days_one: 'Arrives in {{count}} day',
+    days_other: 'Arrives in {{count}} days',
+    sameDay: 'Arrives the same day',
+    free: 'Free delivery',
+    fee: 'Fee {{fee}}',
+    feeWithThreshold: 'Fee {{fee}}, free from {{freeOver}}',
+    noZone: 'No delivery to this region yet',
+    unavailable: 'Not available for delivery',
+  },
+  stock: {
+    title: 'Stock in stores',
+    available: '{{qty}} in stock',
+    low: 'Only {{qty}} left',
+    none: 'None left',
+    showAll: 'Show all {{total}} stores',
+  },
+} satisfies typeof mn;

@@ -1,3 +1,49 @@
-export default function CategoryScreen(): null {
-  return null;
+import { type ReactElement, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Screen from '@app/components/Screen';
+import { useGetCategoriesQuery } from '@app/features/catalog/api';
+import Breadcrumbs from '@app/features/catalog/components/Breadcrumbs';
+import SubcategoryStrip from '@app/features/catalog/components/SubcategoryStrip';
+import {
+  getCategoryPath,
+  listChildCategories,
+} from '@app/features/catalog/utils/categoryTree';
+import { useLocalize } from '@app/i18n';
+import type { ScreenProps } from '@app/navigation';
+
+import ProductListing from '../components/results/ProductListing';
+import { parseRouteParams } from '../utils/listingParams';
+
+export default function CategoryScreen({
+  navigation,
+  route,
+}: ScreenProps<'Category'>): ReactElement {
+  const { categoryId } = route.params;
+  const { t } = useTranslation('search');
+  const localize = useLocalize();
+  const { data: categories = [] } = useGetCategoriesQuery();
+  const path = getCategoryPath(categories, categoryId);
+  const category = path.at(-1);
+  const title = category ? localize(category.name) : t('filters.category');
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Screen isScrollable={false}>
+      <ProductListing
+        key={categoryId}
+        title={title}
+        categoryId={categoryId}
+        breadcrumbs={<Breadcrumbs path={path.slice(0, -1)} />}
+        subcategories={
+          <SubcategoryStrip
+            categories={listChildCategories(categories, categoryId)}
+          />
+        }
+        params={parseRouteParams({ ...route.params, category: undefined })}
+        onChange={params => navigation.replaceParams({ ...params, categoryId })}
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,53 @@
 import type mn from './mn';
 
-export default {} satisfies typeof mn;
+export default {
+  placeholder: 'Search products',
+  allProducts: 'All products',
+  resultsTitle: 'Results for “{{text}}”',
+  suggestions: {
+    title: 'Suggestions',
+    recent: 'Recent searches',
+    category: 'Category',
+    brand: 'Brand',
+    searchFor: 'Search for “{{text}}”',
+    hint: 'Type in Mongolian or English, in either alphabet: fridge, hurgugch, samsung 55',
+  },
+  notices: {
+    corrected: 'Showing results for “{{text}}”.',
+    dropped: 'Nothing matches “{{text}}”, so we searched without it.',
+    partialTitle: 'Partial matches',
+    partialMessage: 'These items match some of your words.',
+  },
+  empty: {
+    title: 'No items match',
+    filtered: 'Try fewer filters.',
+    unfiltered: 'Try other words, or browse the categories.',
+    browse: 'Browse categories',
+  },
+  sort: {
+    title: 'Sort',
+    relevance: 'Relevance',
+    price_asc: 'Lowest price',
+    price_desc: 'Highest price',
+    rating: 'Top rated',
+  },
+  filters: {
+    title: 'Filters',
+    clear: 'Clear filters',
+    remove: 'Remove filter: {{label}}',
+    apply: 'Show items',
+    applyCount: 'Show {{itemCount}}',
+    category: 'Category',
+    brand: 'Brand',
+    price: 'Price',
+    inStock: 'In stock',
+    store: 'In stock at a store',
+    showAll: 'Show all ({{total}})',
+    min: 'Min',
+    max: 'Max',
+    atLeast: '{{label}} from {{value}}',
+    atMost: '{{label}} up to {{value}}',
+    invalidNumber: 'Enter a number',
+    invertedRange: 'Below the minimum',
+  },
+} satisfies typeof mn;

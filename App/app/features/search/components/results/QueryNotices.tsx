@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProductPage } from '@avdar/domain';
+
+import Notice from '@app/components/Notice';
+
+export default function QueryNotices({
+  page,
+}: {
+  page: ProductPage;
+}): ReactElement | null {
+  const { t } = useTranslation('search');
+  if (page.totalCount === 0) return null;
+  return (
+    <>
+      {!!page.correctedQuery && (
+        <Notice
+          icon="text-box-search-outline"
+          message={t('notices.corrected', { text: page.correctedQuery })}
+        />
+      )}
+      {page.droppedWords.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('notices.dropped', { text: page.droppedWords.join(', ') })}
+        />
+      )}
+    </>
+  );
+}
