@@ -6,7 +6,7 @@ import type {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 /** The query parameters of `GET /products`, as they appear in the URL. */
-type ListingParams = Record<string, string | undefined>;
+type ListingParams = Record<string, string | string[] | undefined>;
 
 /** Every tab has this stack, so these screens open inside the current tab. */
 export type TabStackParamList = {
