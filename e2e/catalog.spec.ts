@@ -1,0 +1,195 @@
+import {
+  insertProduct,
+  insertStore,
+  setDeliveryZone,
+  setStock,
+} from '@avdar/dev/testing/index';
+
+import { getProductCards, readProductCards } from './support/catalog';
+import { expect, test } from './support/fixtures';
+import { setNetworkMode } from './support/network';
+
+async function openNewProduct(page, shop, overrides) {
+  const productId = await insertProduct(shop.database, overrides);
+  await expect
+    .poll(async () => (await shop.api.get(`/products/${productId}`)).status)
+    .toBe(200);
+  await page.goto(`/products/${productId}`);
+  return productId;
+}
+
+test('a list pages as it scrolls and keeps its position after Back', async ({
+  page,
+}) => {
+  await page.goto('/categories');
+  await page.getByRole('link', { name: /^Televisions/ }).click();
+  const list = page.getByTestId('results');
+  // The first page is about 6,000 px high.
+  await expect
+    .poll(() =>
+      list.evaluate(element => ((element.scrollTop = 9000), element.scrollTop)),
+    )
+    .toBe(9000);
+  const findCardInView = async () =>
+    (await readProductCards(page)).find(({ top }) => top > 110 && top < 500);
+  await expect.poll(findCardInView).toBeDefined();
+  const card = await findCardInView();
+
+  await page.mouse.click(100, card.top + 60);
+  await expect(page).toHaveURL(card.path);
+  await expect(
+    page.getByRole('heading', { name: 'Specifications' }),
+  ).toBeVisible();
+  await page.goBack();
+  await expect.poll(findCardInView).toEqual(card);
+});
+
+test('a product opens with what the list knows, before its details arrive', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/categories/sofas');
+  const card = getProductCards(page).first();
+  const price = await card.getByTestId('product-price').innerText();
+  await context.route('**/api/products/**', () => {});
+  await card.click();
+  await expect(page.getByTestId('product-heading')).toContainText(price);
+  await expect(page.getByRole('button', { name: 'Add to cart' })).toBeEnabled();
+});
+
+test('price and stock change on the open page', async ({ page, shop }) => {
+  const productId = await openNewProduct(page, shop, {
+    price: 250_000,
+    stock: { warehouse: 9 },
+  });
+  await expect(page.getByTestId('delivery-stock')).toContainText('9 in stock');
+
+  await shop.database
+    .updateTable('products')
+    .set({ price: 199_900 })
+    .where('id', '=', productId)
+    .execute();
+  await expect(page.getByTestId('product-heading')).toContainText('199,900₮');
+
+  await setStock(shop.database, productId, { warehouse: 0, 'ub-central': 2 });
+  await expect(page.getByTestId('product-heading')).toContainText(
+    'In stores only',
+  );
+  await expect(page.getByTestId('store-stock').first()).toContainText(
+    'Only 2 left',
+  );
+
+  await setStock(shop.database, productId, { 'ub-central': 0 });
+  await expect(page.getByRole('button', { name: 'Sold out' })).toBeDisabled();
+});
+
+test('the region is remembered, with its fee, days and stores first', async ({
+  page,
+  shop,
+}) => {
+  await setDeliveryZone(shop.database, {
+    province: 'MN-064',
+    fee: 37_000,
+    freeOver: 900_000,
+    etaDays: 4,
+  });
+  await insertStore(shop.database, {
+    province: 'MN-064',
+    nameEn: 'Choir store',
+  });
+  await openNewProduct(page, shop, {});
+  await page.getByRole('button', { name: 'Deliver to' }).click();
+  await page.getByRole('searchbox').fill('говьсумбэр');
+  await page.getByRole('radio').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.reload();
+  await expect(page.getByTestId('delivery-stock')).toContainText(
+    'Arrives in 4 days',
+  );
+  await expect(page.getByTestId('delivery-stock')).toContainText(
+    'Fee 37,000₮, free from 900,000₮',
+  );
+  await expect(page.getByTestId('store-stock').first()).toContainText(
+    'Choir store',
+  );
+});
+
+test('a typed and stepped quantity reaches the cart', async ({ page }) => {
+  await page.goto('/products/AV100001');
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('2');
+  await page.getByRole('button', { name: 'Increase quantity' }).click();
+  await page.getByRole('button', { name: 'Add to cart' }).click();
+  await page.getByRole('button', { name: 'View cart' }).click();
+  await expect(page).toHaveURL('/cart');
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue(
+    '3',
+  );
+});
+
+test('a swipe shows the next photo, and a tap opens it full screen', async ({
+  page,
+}) => {
+  await page.goto('/products/AV100001');
+  await page
+    .getByRole('img', { name: 'Photo 1 of 3' })
+    .hover({ position: { x: 330, y: 150 } });
+  await page.mouse.down();
+  await page.mouse.move(40, 220, { steps: 12 });
+  await page.mouse.up();
+  await expect(
+    page.getByRole('tab', { name: 'Photo 2 of 3', selected: true }),
+  ).toBeVisible();
+
+  await page.getByRole('img', { name: 'Photo 2 of 3' }).click();
+  const gallery = page.getByTestId('product-gallery');
+  const photo = gallery.getByRole('img', { name: 'Photo 2 of 3' });
+  await expect(photo).toBeInViewport({ ratio: 0.99 });
+  await gallery.getByRole('button', { name: 'Zoom in' }).click();
+  await expect
+    .poll(async () => (await photo.boundingBox())?.width)
+    .toBeGreaterThan(900);
+  await gallery.getByRole('button', { name: 'Close' }).click();
+  await expect(page).toHaveURL('/products/AV100001');
+  await expect(page.getByRole('img', { name: 'Photo 2 of 3' })).toBeInViewport({
+    ratio: 0.99,
+  });
+});
+
+test('an unknown product leads back to the catalog', async ({ page }) => {
+  await page.goto('/products/unknown');
+  await expect(page.getByText('Item not found')).toBeVisible();
+  await page.getByRole('button', { name: 'Browse the catalog' }).click();
+  await expect(page).toHaveURL('/categories');
+});
+
+test('what was browsed stays readable offline after a restart', async ({
+  page,
+}) => {
+  await page.goto('/categories/kettles');
+  const productPath = await getProductCards(page).first().getAttribute('href');
+  await getProductCards(page).first().click();
+  await expect(page.getByTestId('store-stock').first()).toBeVisible();
+  await expect(page.getByText('Brand', { exact: true })).toBeVisible();
+  const heading = await page.getByTestId('product-heading').textContent();
+  await setNetworkMode(page, 'Offline');
+
+  await page.reload();
+  await expect(
+    page.getByRole('status').getByText('You are offline'),
+  ).toBeVisible();
+  await expect(page.getByTestId('product-heading')).toHaveText(heading);
+  await expect(page.getByTestId('store-stock').first()).toBeVisible();
+  await page.goto('/categories/kettles');
+  await expect(getProductCards(page).first()).toHaveAttribute(
+    'href',
+    productPath,
+  );
+
+  await page.goto('/categories/sofas');
+  await expect(
+    page.getByRole('heading', { name: 'No connection' }),
+  ).toBeVisible();
+  await setNetworkMode(page, 'Wi-Fi');
+  await expect(getProductCards(page).first()).toContainText(/sofa/i);
+});
