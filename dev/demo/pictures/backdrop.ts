@@ -103,7 +103,7 @@ export function drawRoom(options: BackdropOptions): Markup {
   );
   return [
     drawWall(options),
-    transformMarkup(`translate(${width * 0.8} ${horizon * 0.3})`, [
+    transformMarkup(`translate(${Math.min(width * 0.8, 860)} ${horizon * 0.3})`, [
       drawRect(5, 7, 196, 146, '#0000001c', 4),
       drawRect(0, 0, 196, 146, OAK, 2),
       drawRect(0, 0, 184, 134, LINEN),

@@ -108,18 +108,18 @@ export function projectShapes(
     frame.width / horizontal.size,
     frame.height / vertical.size,
   );
-  const project: Projection = vector => {
-    const [x, y, z] = rotateToCamera(vector, camera);
+  const projectFrom = (viewpoint: Camera, vector: Vector): Vector => {
+    const [x, y, z] = rotateToCamera(vector, viewpoint);
     return [
       frame.x + (x - horizontal.center) * scale,
       frame.y - (y - vertical.center) * scale,
       z * scale,
     ];
   };
-  const projectToFloor: Projection = ([x, , z]) => project([x, 0, z]);
+  const project: Projection = vector => projectFrom(camera, vector);
 
-  const findFootprint = (vertices: Vector[]): Vector[] =>
-    findHull(vertices.map(projectToFloor));
+  const findFootprint = (vertices: Vector[], viewpoint = camera): Vector[] =>
+    findHull(vertices.map(([x, , z]) => projectFrom(viewpoint, [x, 0, z])));
   const footprint = findFootprint(allVertices);
   const contactAreas = shapeVertices
     .map(vertices =>
@@ -133,6 +133,6 @@ export function projectShapes(
       drawShadow(contactAreas, 14, 6, '0c'),
       shapes.map(shape => shape(project).svg),
     ],
-    floorTop: getBounds(footprint, 1).min,
+    floorTop: getBounds(findFootprint(allVertices, fitCamera), 1).min,
   };
 }

@@ -1,36 +1,4 @@
-import {
-  BRASS,
-  CHROME,
-  createArc,
-  createGradient,
-  createShading,
-  DARK_GLASS,
-  drawBar,
-  drawBox,
-  drawCircle,
-  drawCushion,
-  drawDisplay,
-  drawGrid,
-  drawKnob,
-  drawLathe,
-  drawPerforation,
-  drawPrism,
-  drawRect,
-  drawSlab,
-  drawSlats,
-  drawTube,
-  GRAPHITE,
-  INK,
-  LINEN,
-  type Markup,
-  SEAM,
-  shadeColor,
-  type Shape,
-  STEEL,
-  strokePath,
-  transformMarkup,
-  transformShapes,
-} from '../primitives';
+import { BRASS, CHROME, createArc, createGradient, createShading, DARK_GLASS, drawBar, drawBox, drawCircle, drawCushion, drawDisplay, drawGrid, drawKnob, drawLathe, drawPerforation, drawPrism, drawRect, drawSlab, drawSlats, drawTube, GRAPHITE, INK, LINEN, type Markup, parsePoints, type Point, SEAM, shadeColor, type Shape, smoothPoints, STEEL, strokePath, transformMarkup, transformShapes } from '../primitives';
 import type { Drawing } from './drawing';
 
 function drawDriver(y: number, radius: number, rimFill = CHROME): Markup {
@@ -159,7 +127,8 @@ export const drawSpeaker: Drawing = ({ color, design, palette }) => {
 
 export const drawHeadphones: Drawing = ({ color, design }) => {
   const trim = [color, STEEL, BRASS][design]!;
-  const cupDepth = [7.6, 9.2, 7.2][design]!;
+  const padColor = shadeColor(color, -0.14);
+  const cupDepth = [8, 9.4, 7.6][design]!;
   const cupRadius = design === 2 ? 2.6 : 5;
   const drawBand = (
     radius: number,
@@ -184,34 +153,14 @@ export const drawHeadphones: Drawing = ({ color, design }) => {
       fill,
     );
   const drawCup = (side: number): Shape[] => {
+    // Thin layers, from the ear outwards, follow the curve of the pad and of the shell.
+    const drawLayer = ([offset, inset]: Point, fill: string, decal?: Markup): Shape =>
+      drawBar([side * offset, inset - 4.8, 0], [0.3, 9.6 - inset * 2, cupDepth - inset * 2], fill, cupRadius, { side: decal });
     const parts = [
-      drawBar(
-        [-side * 1.7, -4.8, 0],
-        [2, 9.6, cupDepth + 0.4],
-        shadeColor(color, -0.14),
-        cupRadius,
-        {
-          side: drawRect(
-            0,
-            0,
-            cupDepth - 3.2,
-            5.8,
-            createShading('right', color, -0.75, -0.5),
-            cupRadius,
-          ),
-        },
-      ),
-      drawBar([0, -4.6, 0], [1.5, 9.2, cupDepth], color, cupRadius),
-      drawBar([side, -3.7, 0], [0.6, 7.4, cupDepth - 1.8], trim, cupRadius, {
-        side: drawRect(
-          0,
-          0,
-          cupDepth - 2.3,
-          6.9,
-          createShading('diagonal', color, 0.22, -0.22),
-          cupRadius,
-        ),
-      }),
+      drawLayer([-2.6, 0.7], padColor, drawRect(0, 0, cupDepth - 3.8, 5.6, createShading('right', color, -0.75, -0.5), cupRadius)),
+      ...smoothPoints(parsePoints('-2.6,0.6 -2.3,0 -1.2,0 -0.9,0.5'), 2).map(layer => drawLayer(layer, padColor)),
+      drawLayer([-0.6, 0.1], trim),
+      ...smoothPoints(parsePoints('-0.3,0.1 0.2,0.1 0.8,0.4 1.1,1.1'), 2).map(layer => drawLayer(layer, color)),
     ];
     return transformShapes(
       [side * 5.8, 5.8, 0],
@@ -261,7 +210,7 @@ export const drawEarbuds: Drawing = ({ color, design }) => {
     drawCushion([0, 0, 0], [width, 3.9, 2.6], color, 1.25, {
       front: [
         strokePath(
-          `M${0.62 - width / 2},-0.95q0.2,0.3 0.7,0.3H${width / 2 - 0.4}q0.8,0 1.1,-0.3`,
+          `M${0.62 - width / 2},-0.95q0.2,0.3 0.7,0.3H${width / 2 - 0.8}q0.6,0 0.75,-0.15`,
           design === 2 ? BRASS : SEAM,
           0.06,
         ),

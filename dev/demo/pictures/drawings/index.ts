@@ -128,17 +128,12 @@ export function isFloorStanding(categoryId: string): boolean {
   return categoryId in FLOOR_DRAWINGS;
 }
 
-export function drawProduct({
-  categoryId,
-  colorId,
-  design,
-  paletteIndex,
-}: Appearance): Shape[] {
+export function getDrawing(categoryId: string): Drawing {
   const drawing = FLOOR_DRAWINGS[categoryId] ?? COUNTER_DRAWINGS[categoryId];
   if (!drawing) throw new Error(`No drawing for categoryId "${categoryId}".`);
-  return drawing({
-    color: COLORS[colorId].hex,
-    design,
-    palette: PALETTES[paletteIndex]!,
-  });
+  return drawing;
+}
+
+export function drawProduct({ categoryId, colorId, design, paletteIndex }: Appearance): Shape[] {
+  return getDrawing(categoryId)({ color: COLORS[colorId].hex, design, palette: PALETTES[paletteIndex]! });
 }

@@ -1,0 +1,93 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database } from '@avdar/database';
+
+import { generateCatalog } from './catalog/generateCatalog';
+import { insertCatalog } from './catalog/insertCatalog';
+import { GIVEN_NAMES } from './customers/seedUsers';
+import { insertReviews } from './orders/insertReviews';
+import { getStatusTime, insertPlannedOrders } from './orders/plannedOrders';
+
+/** Customers have consecutive phone numbers, from this one. */
+export const FIRST_CUSTOMER_PHONE_NUMBER = 61_000_000;
+const REVIEWED_SHARE = 0.2;
+
+export interface LargeDataOptions { database: Database; productCount: number; customerCount: number; orderCount: number }
+
+/** One order in ten is a guest's, and the first customers have the most orders. */
+function planOrders(customerCount: number, orderCount: number): RawBuilder<unknown> {
+  return sql`
+    WITH draws AS MATERIALIZED (
+      SELECT index, random() AS outcome, 2 + random() * 1000 AS age_days, 1 + floor(random() ^ 3 * 3)::integer AS line_count,
+        '+976' || ${sql.lit(FIRST_CUSTOMER_PHONE_NUMBER)} + floor(random() ^ 1.5 * ${sql.lit(customerCount)})::integer AS phone,
+        -- An index past the end gives null, which is a delivery.
+        (ARRAY(SELECT id::text FROM stores))[1 + floor(random() * 30)] AS store_id
+      FROM generate_series(1, ${sql.lit(orderCount)}) AS index
+    )
+    SELECT gen_random_uuid() AS id, users.id AS user_id, CASE WHEN users.id IS NULL THEN draws.phone END AS guest_phone,
+      CASE WHEN store_id IS NOT NULL AND users.id IS NOT NULL AND outcome > 0.6 THEN 'store' ELSE 'online' END AS channel,
+      CASE
+        WHEN outcome < 0.002 THEN 'paid'
+        WHEN outcome < 0.004 THEN 'processing'
+        WHEN outcome < 0.01 THEN CASE WHEN store_id IS NULL THEN 'shipped' ELSE 'ready_for_pickup' END
+        WHEN outcome < 0.03 THEN 'cancelled'
+        WHEN outcome < 0.15 THEN 'expired'
+        ELSE CASE WHEN store_id IS NULL THEN 'delivered' ELSE 'picked_up' END
+      END AS status,
+      now() - CASE WHEN outcome < 0.01 THEN 1 + age_days / 200 ELSE age_days END * interval '1 day' AS created_at,
+      store_id, line_count
+    FROM draws LEFT JOIN users ON users.phone = draws.phone AND index % 10 > 0`;
+}
+
+/** The set-based equivalent of the status trigger, which handles one order at a time. */
+async function insertStatusEffects(transaction: Database): Promise<void> {
+  const finalTime = getStatusTime(sql.ref('orders.status'));
+  await sql`
+    INSERT INTO order_status_history (order_id, status, at)
+    SELECT id, step, ${getStatusTime(sql.ref('step'))}
+    FROM orders, list_fulfilment_statuses(fulfilment) AS path, unnest(CASE status
+      WHEN 'expired' THEN path[:1] || status
+      WHEN 'cancelled' THEN path[:2] || status
+      ELSE path[:array_position(path, status)]
+    END) AS step;
+
+    INSERT INTO refunds (order_id, payment_id, amount, reason, created_at, settled_at)
+    SELECT order_id, payments.id, amount, 'order_cancelled', ${finalTime},
+      CASE WHEN orders.created_at < now() - interval '30 days' THEN orders.created_at + interval '2 days' END
+    FROM orders JOIN payments ON order_id = orders.id WHERE status = 'cancelled';
+
+    INSERT INTO points_entries (user_id, order_id, delta, reason, at)
+    SELECT user_id, id, points_earned, 'earn', ${finalTime} FROM orders WHERE points_earned > 0;
+    UPDATE users SET points_balance = balance
+    FROM (SELECT user_id, sum(delta) AS balance FROM points_entries GROUP BY 1) AS balances WHERE user_id = id;
+
+    INSERT INTO warranties (order_id, product_id, qty, starts_at, ends_at)
+    SELECT id, product_id, qty, start_date, start_date + make_interval(months => warranty_months)
+    FROM orders JOIN order_lines ON order_id = id, get_shop_date(${finalTime}) AS start_date
+    WHERE status IN ('delivered', 'picked_up');
+
+    INSERT INTO stock (product_id, location_id, qty, reserved_qty)
+    SELECT product_id, location_id, sum(qty), sum(qty) FROM orders JOIN order_lines ON order_id = id
+    WHERE status IN ('paid', 'processing', 'ready_for_pickup') GROUP BY 1, 2
+    ON CONFLICT (product_id, location_id) DO UPDATE SET qty = stock.qty + excluded.qty, reserved_qty = excluded.reserved_qty
+  `.execute(transaction);
+}
+
+/** Fills an empty database for benchmarks. It suspends triggers, which requires a superuser. */
+export async function seedLargeData({ database, productCount, customerCount, orderCount }: LargeDataOptions): Promise<void> {
+  const catalog = generateCatalog({ productCount, seed: 1 });
+  await database.transaction().execute(async transaction => {
+    await sql`SET LOCAL session_replication_role = replica; SET LOCAL work_mem = '128MB'`.execute(transaction);
+    await insertCatalog(transaction, catalog);
+    await sql`
+      INSERT INTO users (phone, display_name)
+      SELECT '+976' || ${FIRST_CUSTOMER_PHONE_NUMBER} + index, (${GIVEN_NAMES}::text[])[1 + index % ${GIVEN_NAMES.length}]
+      FROM generate_series(0, ${customerCount - 1}) AS index
+    `.execute(transaction);
+    await insertPlannedOrders(transaction, planOrders(customerCount, orderCount));
+    await insertStatusEffects(transaction);
+    await sql`SET LOCAL session_replication_role = DEFAULT`.execute(transaction);
+    await insertReviews(transaction, REVIEWED_SHARE);
+  });
+  await sql`VACUUM ANALYZE`.execute(database);
+}
