@@ -1,3 +1,9 @@
 import type { AppFeature } from '@app/redux';
 
-export const cartFeature: AppFeature = {};
+import { cartSlice } from './slice';
+import { startCartSync } from './sync/startCartSync';
+
+export const cartFeature: AppFeature = {
+  slices: [cartSlice],
+  start: startCartSync,
+};

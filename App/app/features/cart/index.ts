@@ -1,5 +1,6 @@
-export const useCartItemCount = (): number => 0;
-export const usePendingOperationCount = (): number => 0;
-export const useCartActions = (): {
-  addItem(product: unknown, qty: number): void;
-} => ({ addItem() {} });
+export * from './hooks/useCart';
+export * from './hooks/useCartActions';
+export * from './hooks/useLiveCart';
+export { type DisplayedCart, selectCart } from './selectors';
+export type { DisplayedLine } from './sync/applyPendingOperations';
+export { syncCart } from './sync/startCartSync';
