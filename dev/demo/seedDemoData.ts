@@ -2,25 +2,17 @@ import type { Database } from '@avdar/database';
 
 import { generateCatalog } from './catalog/generateCatalog';
 import { insertCatalog } from './catalog/insertCatalog';
-import { seedUsers } from './customers/seedUsers';
-import { seedFeed } from './feed/seedFeed';
-import {seedReviewerOrders} from './orders/seedReviewerOrders';
-import {backdateOrders} from './orders/backdateOrders';
-import {seedDemoCustomer} from './customers/seedDemoCustomer';
-import { createRandom } from './random';
 
 export const DEMO_CATALOG_OPTIONS = { productCount: 5200, seed: 1 };
 
 /** Fills an empty database in one transaction, so an interrupted start leaves it empty. */
-export async function seedDemoData({ database, mediaDirectory }: { database: Database; mediaDirectory: string }): Promise<void> {
-  const catalog = generateCatalog(DEMO_CATALOG_OPTIONS);
-  const random = createRandom(DEMO_CATALOG_OPTIONS.seed);
+export async function seedDemoData({
+  database,
+}: {
+  database: Database;
+  mediaDirectory: string;
+}): Promise<void> {
   await database.transaction().execute(async transaction => {
-    await insertCatalog(transaction, catalog);
-    const users = await seedUsers(transaction);
-    await seedReviewerOrders(transaction, users.reviewerIds);
- await seedDemoCustomer(transaction, users.demoCustomerId, catalog);
- await backdateOrders(transaction);
-    await seedFeed(transaction, mediaDirectory, users, random);
+    await insertCatalog(transaction, generateCatalog(DEMO_CATALOG_OPTIONS));
   });
 }
