@@ -1,0 +1,153 @@
+import * as z from 'zod';
+
+import {
+  categorySchema,
+  createPageSchema,
+  deliveryZoneSchema,
+  keySchema,
+  type Page,
+  productSchema,
+  type ProductSummary,
+  productSummarySchema,
+  stockLevelSchema,
+  storeSchema,
+} from '@avdar/domain';
+
+import type { Feature } from '../../context';
+import { ApiError } from '../../http/errors';
+import { listCategories } from './categoryList';
+import { listDeliveryZones, listStockLevels, listStores } from './locations';
+import { renderProductHead } from './productPageHead';
+import { createProductDetails, createProductSummary } from './productViews';
+import { listPromotedProducts } from './promotedProducts';
+import type { ProductRecord } from './queries';
+import { findSimilarProducts } from './similarProducts';
+
+const config = { access: 'public' } as const;
+const params = z.object({ productId: keySchema });
+
+function createSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}
+
+function rejectUnknownProduct(productId: string): never {
+  throw new ApiError('NOT_FOUND', `product ${productId} does not exist`);
+}
+
+export const registerCatalogFeature: Feature = (
+  api,
+  { catalog, database, pages, settings },
+) => {
+  const getProduct = (productId: string): ProductRecord =>
+    catalog.getProduct(productId) ?? rejectUnknownProduct(productId);
+
+  function createSummaryPage(products: ProductRecord[]): Page<ProductSummary> {
+    const { definitions } = catalog.getIndex();
+    return createSinglePage(
+      products.map(product => createProductSummary(product, definitions)),
+    );
+  }
+
+  pages.setHeadRenderer('Product', async ({ productId = '' }) => {
+    const product = catalog.getProduct(productId);
+    return product ? renderProductHead(product, settings.publicUrl) : null;
+  });
+
+  api.get(
+    '/products/:productId',
+    {
+      config,
+      schema: {
+        summary: 'Get a product, active or not',
+        params,
+        response: { 200: productSchema },
+      },
+    },
+    async request =>
+      createProductDetails(
+        getProduct(request.params.productId),
+        catalog.getIndex().definitions,
+      ),
+  );
+
+  api.get(
+    '/products/:productId/stock',
+    {
+      config,
+      schema: {
+        summary: 'List the unreserved quantity at each location',
+        params,
+        response: { 200: createPageSchema(stockLevelSchema) },
+      },
+    },
+    async ({ params: { productId } }) => {
+      const stockLevels = await listStockLevels(database, productId);
+      if (stockLevels.length === 0) rejectUnknownProduct(productId);
+      return createSinglePage(stockLevels);
+    },
+  );
+
+  api.get(
+    '/products/:productId/similar',
+    {
+      config,
+      schema: {
+        summary: 'List similar products',
+        params,
+        response: { 200: createPageSchema(productSummarySchema) },
+      },
+    },
+    async request =>
+      createSummaryPage(
+        findSimilarProducts(catalog, getProduct(request.params.productId)),
+      ),
+  );
+
+  api.get(
+    '/promoted-products',
+    {
+      config,
+      schema: {
+        summary: 'List the products for the home screen',
+        response: { 200: createPageSchema(productSummarySchema) },
+      },
+    },
+    async () => createSummaryPage(listPromotedProducts(catalog.getIndex())),
+  );
+
+  api.get(
+    '/categories',
+    {
+      config,
+      schema: {
+        summary: 'List the category tree, depth first',
+        response: { 200: createPageSchema(categorySchema) },
+      },
+    },
+    async () => createSinglePage(listCategories(catalog.getIndex())),
+  );
+
+  api.get(
+    '/stores',
+    {
+      config,
+      schema: {
+        summary: 'List the active stores',
+        response: { 200: createPageSchema(storeSchema) },
+      },
+    },
+    async () => createSinglePage(await listStores(database)),
+  );
+
+  api.get(
+    '/delivery-zones',
+    {
+      config,
+      schema: {
+        summary: 'List the delivery fee and days of each province',
+        response: { 200: createPageSchema(deliveryZoneSchema) },
+      },
+    },
+    async () => createSinglePage(await listDeliveryZones(database)),
+  );
+};

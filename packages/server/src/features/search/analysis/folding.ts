@@ -1,0 +1,100 @@
+import { createLetterReplacer, isCyrillic } from './letters';
+
+const replaceCyrillicLetters = createLetterReplacer(
+  'абвгдеёжзийклмноөпрстуүфхцчшщъыьэюя',
+  'a,b,v,g,d,e,yo,j,z,i,i,k,l,m,n,o,o,p,r,s,t,u,u,f,h,ts,ch,sh,sh,,i,,e,yu,ya'.split(
+    ',',
+  ),
+);
+
+/** `C` and `S` stand for ч and ш, so that each counts as one edit. */
+const LATIN_SOUNDS: Record<string, string> = {
+  shch: 'S',
+  sch: 'S',
+  sh: 'S',
+  tch: 'C',
+  ch: 'C',
+  kh: 'h',
+  zh: 'j',
+  dj: 'j',
+  dz: 'z',
+  ph: 'f',
+  vv: 'uu',
+  c: 'ts',
+  x: 'h',
+  w: 'v',
+  q: 'u',
+  o: 'u',
+  y: 'i',
+};
+const LATIN_SOUND_PATTERN = new RegExp(
+  Object.keys(LATIN_SOUNDS).join('|'),
+  'g',
+);
+// The consonant в always touches a vowel, so any other v stands for ү.
+const VOWEL_V_PATTERN = /(?<![aeiu])v(?![aeiu])/g;
+
+type Rewrite = [pattern: RegExp, replacement: string];
+
+const AMBIGUOUS_SPELLINGS: Rewrite[] = [
+  [/(?<![aeiou])v(?=[iy])/g, 'u'],
+  [/[vw]/g, 'u'],
+  [/[ou]e/g, 'u'],
+  [/c(?!h)/g, 'k'],
+  [/c(?!h)|q/g, 'ch'],
+  [/tz|tc/g, 'ts'],
+  [/w/g, 'sh'],
+];
+
+const ENGLISH_PRONUNCIATIONS: Rewrite[] = [
+  [/c(?=[eiy])/g, 's'],
+  [/ck|c(?!h)|q(?!u)/g, 'k'],
+  [/qu/g, 'kv'],
+  [/x/g, 'ks'],
+  [/th/g, 't'],
+  [/e[ea]/g, 'i'],
+  [/(?<=[aeiou][^aeiou]+)e$/, ''],
+];
+
+export function transliterateWord(word: string): string {
+  return replaceCyrillicLetters(word) + (word.endsWith('ь') ? 'i' : '');
+}
+
+/** Maps Cyrillic and its Latin spellings to one alphabet, in which о, ө, у and ү are equal. */
+export function foldLetters(word: string): string {
+  return (isCyrillic(word) ? transliterateWord(word) : word)
+    .replace(LATIN_SOUND_PATTERN, spelling => LATIN_SOUNDS[spelling]!)
+    .replace(VOWEL_V_PATTERN, 'u');
+}
+
+/** Shortens long vowels and double consonants, which shoppers type either way. */
+export function collapseLetters(foldedWord: string): string {
+  return foldedWord.replace(/(.)\1/g, '$1').replaceAll('ie', 'e');
+}
+
+/** Returns the key that all spellings of `word` share. */
+export function foldWord(word: string): string {
+  return collapseLetters(foldLetters(word));
+}
+
+/** Returns a Mongolian word in Latin letters, and its less common readings. */
+export function listAmbiguousSpellings(word: string): string[] {
+  const spellings = new Set([word]);
+  for (const [pattern, replacement] of AMBIGUOUS_SPELLINGS) {
+    for (const spelling of [...spellings]) {
+      spellings.add(spelling.replace(pattern, replacement));
+    }
+  }
+  return [...spellings];
+}
+
+/** Returns the key of an English word as Cyrillic would spell it: `galaxy` meets `галакси`. */
+export function foldEnglishPronunciation(word: string): string {
+  return foldWord(
+    ENGLISH_PRONUNCIATIONS.reduce(
+      (spelling, [pattern, replacement]) =>
+        spelling.replace(pattern, replacement),
+      word,
+    ),
+  );
+}

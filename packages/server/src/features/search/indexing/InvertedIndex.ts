@@ -1,0 +1,87 @@
+import {
+  copyMatches,
+  MATCH_SIZE,
+  type MatchList,
+  NO_MATCHES,
+  POSITIONS_OFFSET,
+  SCORE_OFFSET,
+} from './matchList';
+import { ensureCapacity } from './typedArrays';
+
+interface PostingList {
+  data: Int32Array;
+  end: number;
+  /** The value of `removedCount` when removed documents were last purged from `data`. */
+  purgedCount: number;
+}
+
+/** Maps keys to the documents that contain them. Documents must be added in ascending order. */
+export class InvertedIndex {
+  private readonly postingLists = new Map<object, PostingList>();
+  private readonly derivedLists = new Map<object, MatchList>();
+  private removedFlags = new Int32Array(0);
+  private removedCount = 0;
+
+  addPosting(
+    key: object,
+    document: number,
+    positions: number,
+    weight: number,
+  ): void {
+    let list = this.postingLists.get(key);
+    if (!list) {
+      list = { data: NO_MATCHES.data, end: 0, purgedCount: this.removedCount };
+      this.postingLists.set(key, list);
+    }
+    list.data = ensureCapacity(list.data, list.end + MATCH_SIZE);
+    list.data[list.end++] = document;
+    list.data[list.end++] = positions;
+    list.data[list.end++] = weight;
+    if (this.derivedLists.size > 0) this.derivedLists.clear();
+  }
+
+  removeDocument(document: number): void {
+    this.removedFlags = ensureCapacity(this.removedFlags, document + 1);
+    this.removedFlags[document] = 1;
+    this.removedCount++;
+    this.derivedLists.clear();
+  }
+
+  getMatches(key: object | undefined): MatchList {
+    const list = key && this.getPostingList(key);
+    return list
+      ? { data: list.data, start: 0, end: list.end, scale: 1 }
+      : NO_MATCHES;
+  }
+
+  countDocuments(key: object): number {
+    return (this.getPostingList(key)?.end ?? 0) / MATCH_SIZE;
+  }
+
+  /** Returns a posting list that is computed from others, and keeps it until the index changes. */
+  getDerivedMatches(key: object, computeMatches: () => MatchList): MatchList {
+    let matches = this.derivedLists.get(key);
+    if (!matches) {
+      matches = copyMatches(computeMatches());
+      this.derivedLists.set(key, matches);
+    }
+    return matches;
+  }
+
+  /** Purges on read, so that a removal costs the same however long the document's lists are. */
+  private getPostingList(key: object): PostingList | undefined {
+    const list = this.postingLists.get(key);
+    if (!list || list.purgedCount === this.removedCount) return list;
+    const { data } = list;
+    let end = 0;
+    for (let offset = 0; offset < list.end; offset += MATCH_SIZE) {
+      if (this.removedFlags[data[offset]!]) continue;
+      data[end++] = data[offset]!;
+      data[end++] = data[offset + POSITIONS_OFFSET]!;
+      data[end++] = data[offset + SCORE_OFFSET]!;
+    }
+    list.end = end;
+    list.purgedCount = this.removedCount;
+    return list;
+  }
+}

@@ -1,0 +1,66 @@
+import type { CategoryNode } from '../../catalog/categoryTree';
+import type { Definitions } from '../../catalog/Definitions';
+import { tokenizeText } from '../analysis/tokenizer';
+import { splitCategoryName } from './categoryNames';
+import { BASE_WEIGHT } from './fields';
+import { InvertedIndex } from './InvertedIndex';
+import type { Term, Vocabulary } from './Vocabulary';
+
+const MAX_LABEL_WORDS = 30;
+
+/** A brand's name, or one product type that a category's name lists. */
+export interface Label {
+  /** A category, or a brand's id. */
+  subject: CategoryNode | string;
+  wordCount: number;
+  /** The position bit of the noun that names the type: "stand" in "television stand". */
+  headPosition: number;
+}
+
+/** A small index whose documents are labels. It tells which product type or brand a query names. */
+export class LabelIndex {
+  readonly postings = new InvertedIndex();
+  readonly labels: Label[] = [];
+
+  constructor(vocabulary: Vocabulary, definitions: Definitions) {
+    for (const category of definitions.categories.values()) {
+      const { mn, en } = category.name;
+      for (const text of new Set([mn, en].flatMap(splitCategoryName))) {
+        this.addLabel(vocabulary, category, text);
+      }
+    }
+    for (const [id, name] of definitions.brandNames) {
+      this.addLabel(vocabulary, id, name);
+    }
+  }
+
+  private addLabel(
+    vocabulary: Vocabulary,
+    subject: Label['subject'],
+    text: string,
+  ): void {
+    const tokens = tokenizeText(text).slice(0, MAX_LABEL_WORDS);
+    const positionsByTerm = new Map<Term, number>();
+    tokens.forEach((token, index) => {
+      const term = vocabulary.addToken(token);
+      positionsByTerm.set(
+        term,
+        (positionsByTerm.get(term) ?? 0) | (1 << index),
+      );
+    });
+    for (const [term, positions] of positionsByTerm) {
+      this.postings.addPosting(
+        term,
+        this.labels.length,
+        positions,
+        BASE_WEIGHT,
+      );
+    }
+    const headIndex = tokens.findLastIndex(token => !token.followsPreposition);
+    this.labels.push({
+      subject,
+      wordCount: tokens.length,
+      headPosition: 1 << headIndex,
+    });
+  }
+}

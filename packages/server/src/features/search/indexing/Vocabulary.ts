@@ -1,0 +1,101 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { foldEnglishPronunciation, foldWord } from '../analysis/folding';
+import { isCyrillic } from '../analysis/letters';
+import { getEnglishStems, getMongolianStems } from '../analysis/stemming';
+import type { Token } from '../analysis/tokenizer';
+import { convertAmount, type Unit } from '../analysis/units';
+import { appendToGroup } from './groups';
+
+/** A distinct word, number, quantity or part of a model code. Posting lists are keyed by its identity. */
+export interface Term {
+  text: string;
+  kind: 'word' | 'number' | 'code';
+}
+
+const formatQuantityKey = (digits: string, unit: Unit): string =>
+  `${convertAmount(Number(digits), unit)} ${unit.baseSymbol.en}`;
+
+/** The terms of products, labels and synonyms, under each key that a query looks them up by. */
+export class Vocabulary {
+  readonly wordsByText = new Map<string, Term>();
+  readonly wordsByFoldedKey = new Map<string, Term[]>();
+  readonly wordsByMongolianStem = new Map<string, Term[]>();
+  readonly wordsByEnglishStem = new Map<string, Term[]>();
+  /** Radix trees over the first two maps, for prefix and fuzzy lookup. */
+  readonly textTree = new SearchableMap<Term>();
+  readonly foldedKeyTree = new SearchableMap<Term[]>();
+  readonly codeTree = new SearchableMap<Term>();
+
+  private readonly codesByText = new Map<string, Term>();
+  private readonly numbersByText = new Map<string, Term>();
+  private readonly numbersByValue = new Map<string, Term[]>();
+
+  addToken({ text, isNumber, unit, isCodePart }: Token): Term {
+    if (isCodePart && !unit) {
+      return this.codesByText.get(text) ?? this.addCode(text);
+    }
+    if (isNumber)
+      return this.addNumber(text, unit, isCodePart ? 'code' : 'number');
+    return this.wordsByText.get(text) ?? this.addWord(text);
+  }
+
+  findCode(text: string): Term | undefined {
+    return this.codesByText.get(text);
+  }
+
+  /** A number without a unit equals that number in any unit; a quantity equals its conversions. */
+  findNumbers(digits: string, unit: Unit | undefined): Term[] {
+    const key = unit ? formatQuantityKey(digits, unit) : digits;
+    return this.numbersByValue.get(key) ?? [];
+  }
+
+  private addCode(text: string): Term {
+    const term: Term = { text, kind: 'code' };
+    this.codesByText.set(text, term);
+    this.codeTree.set(text, term);
+    return term;
+  }
+
+  /** The end of a model code can look like a quantity, as in AC-1453CM; its `kind` stays 'code'. */
+  private addNumber(
+    digits: string,
+    unit: Unit | undefined,
+    kind: Term['kind'],
+  ): Term {
+    const text = unit ? `${digits} ${unit.symbol.en} ${kind}` : digits;
+    let term = this.numbersByText.get(text);
+    if (term) return term;
+    term = { text: digits, kind };
+    this.numbersByText.set(text, term);
+    appendToGroup(this.numbersByValue, digits, term);
+    if (unit) {
+      appendToGroup(this.numbersByValue, formatQuantityKey(digits, unit), term);
+    }
+    return term;
+  }
+
+  private addWord(text: string): Term {
+    const term: Term = { text, kind: 'word' };
+    this.wordsByText.set(text, term);
+    this.textTree.set(text, term);
+    const foldedKeys = new Set([foldWord(text)]);
+    if (!isCyrillic(text)) {
+      foldedKeys.add(foldEnglishPronunciation(text));
+      for (const stem of getEnglishStems(text)) {
+        appendToGroup(this.wordsByEnglishStem, stem, term);
+      }
+    }
+    for (const key of foldedKeys) {
+      this.foldedKeyTree.set(
+        key,
+        appendToGroup(this.wordsByFoldedKey, key, term),
+      );
+    }
+    // A Latin word in the catalog is a name or English, so only its uninflected stem applies.
+    for (const stem of getMongolianStems(text, isCyrillic(text))) {
+      appendToGroup(this.wordsByMongolianStem, stem, term);
+    }
+    return term;
+  }
+}

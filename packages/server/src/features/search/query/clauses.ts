@@ -1,0 +1,191 @@
+import { foldWord } from '../analysis/folding';
+import type { Token } from '../analysis/tokenizer';
+import {
+  countMatches,
+  hasMatches,
+  type MatchList,
+} from '../indexing/matchList';
+import type { SearchIndex } from '../indexing/SearchIndex';
+import type { Term } from '../indexing/Vocabulary';
+import { type Alternative, matchAlternative } from './alternatives';
+import { findCodeParts, matchToken, matchTokenLoosely } from './tokenMatching';
+import { matchWord, QUALITY, type TermMatches } from './wordMatching';
+
+const MIN_JOINED_LENGTH = 4;
+
+/** One word of the query. A phrase is an alternative of each word that it spans. */
+export interface Clause {
+  token: Token;
+  terms: TermMatches;
+  /** Whether `terms` includes completions and loose matches. */
+  isLoose: boolean;
+  /** Whether the token matches a product without them. */
+  isStrictMatch: boolean;
+  alternatives: Alternative[];
+  /** The products of each alternative that has any. */
+  matchLists: MatchList[];
+}
+
+export interface ClauseOptions {
+  /** Indexes of the tokens to match loosely even if they match strictly. */
+  looseIndexes: number[];
+  maxCompletions?: number;
+}
+
+export function isMatched(clause: Clause): boolean {
+  return clause.matchLists.length > 0;
+}
+
+/** The document frequency of the clause's most common alternative. */
+export function estimateDocumentCount({ matchLists }: Clause): number {
+  return matchLists.reduce(
+    (count, list) => Math.max(count, countMatches(list)),
+    0,
+  );
+}
+
+function addAlternative(
+  clauses: Clause[],
+  start: number,
+  end: number,
+  alternative: Alternative,
+): void {
+  for (let index = start; index < end; index++) {
+    const { alternatives } = clauses[index]!;
+    const duplicateIndex = alternatives.findIndex(
+      ({ target }) => target === alternative.target,
+    );
+    if (duplicateIndex < 0) alternatives.push(alternative);
+    else if (alternative.quality > alternatives[duplicateIndex]!.quality) {
+      alternatives[duplicateIndex] = alternative;
+    }
+  }
+}
+
+function getContinuationQuality(
+  clause: Clause | undefined,
+  term: Term,
+): number {
+  if (!clause) return 0;
+  const isPrefix =
+    clause.isLoose &&
+    foldWord(term.text).startsWith(foldWord(clause.token.text));
+  return clause.terms.get(term) ?? (isPrefix ? QUALITY.prefix : 0);
+}
+
+/** Adds the terms that the clauses from `start` to `end` spell, and the synonym phrases that begin with them. */
+function addTerms(
+  index: SearchIndex,
+  clauses: Clause[],
+  start: number,
+  end: number,
+  terms: TermMatches,
+): void {
+  terms.forEach((termQuality, term) => {
+    addAlternative(clauses, start, end, {
+      type: 'term',
+      target: term,
+      quality: termQuality,
+    });
+    for (const phrase of index.synonyms.phrasesByFirstTerm.get(term) ?? []) {
+      let quality = termQuality;
+      for (
+        let offset = 1;
+        offset < phrase.terms.length && quality > 0;
+        offset++
+      ) {
+        quality = Math.min(
+          quality,
+          getContinuationQuality(
+            clauses[end + offset - 1],
+            phrase.terms[offset]!,
+          ),
+        );
+      }
+      if (quality === 0) continue;
+      addAlternative(clauses, start, end + phrase.terms.length - 1, {
+        type: 'synonyms',
+        target: phrase.group,
+        quality: quality * QUALITY.synonym,
+      });
+    }
+  });
+}
+
+/** Adds the readings of two neighbouring tokens as one word ("dish washer") or one model code ("wv 9496"). */
+function addJoinedTokens(
+  index: SearchIndex,
+  clauses: Clause[],
+  start: number,
+): void {
+  const { vocabulary } = index;
+  const pair = clauses.slice(start, start + 2) as [Clause, Clause];
+  const [{ token: left }, { token: right }] = pair;
+  if (!left.isNumber && !right.isNumber) {
+    const word = left.text + right.text;
+    if (word.length < MIN_JOINED_LENGTH) return;
+    addTerms(index, clauses, start, start + 2, matchWord(vocabulary, word));
+  } else if (left.isNumber !== right.isNumber) {
+    const [leftTerms, rightTerms] = pair.map(({ token, terms }) =>
+      token.isNumber
+        ? [...terms.keys()].filter(term => term.kind === 'code')
+        : findCodeParts(vocabulary, token),
+    );
+    for (const leftTerm of leftTerms!) {
+      for (const rightTerm of rightTerms!) {
+        addAlternative(clauses, start, start + 2, {
+          type: 'phrase',
+          target: [leftTerm, rightTerm],
+          quality: QUALITY.exact,
+        });
+      }
+    }
+  }
+}
+
+function resolveAlternatives(index: SearchIndex, clauses: Clause[]): void {
+  clauses.forEach((clause, start) => {
+    addTerms(index, clauses, start, start + 1, clause.terms);
+    if (start + 1 < clauses.length) addJoinedTokens(index, clauses, start);
+  });
+  for (const clause of clauses) {
+    clause.matchLists = clause.alternatives
+      .map(alternative =>
+        matchAlternative(index.postings, index.vocabulary, alternative),
+      )
+      .filter(hasMatches);
+  }
+}
+
+/** Builds one clause per token. A token that matches no product strictly is matched loosely. */
+export function buildClauses(
+  index: SearchIndex,
+  tokens: Token[],
+  { looseIndexes, maxCompletions }: ClauseOptions,
+): Clause[] {
+  const clauses = tokens.map((token): Clause => ({
+    token,
+    terms: matchToken(index.vocabulary, token),
+    isLoose: false,
+    isStrictMatch: false,
+    alternatives: [],
+    matchLists: [],
+  }));
+  resolveAlternatives(index, clauses);
+
+  clauses.forEach((clause, tokenIndex) => {
+    clause.isStrictMatch = isMatched(clause);
+    clause.isLoose = !clause.isStrictMatch || looseIndexes.includes(tokenIndex);
+    if (clause.isLoose) {
+      clause.terms = matchTokenLoosely(
+        index,
+        clause.token,
+        clause.terms,
+        maxCompletions,
+      );
+    }
+  });
+  if (clauses.some(clause => clause.isLoose))
+    resolveAlternatives(index, clauses);
+  return clauses;
+}

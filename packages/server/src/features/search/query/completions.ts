@@ -1,0 +1,74 @@
+import { foldWord } from '../analysis/folding';
+import { isCyrillic } from '../analysis/letters';
+import type { SearchIndex } from '../indexing/SearchIndex';
+import type { Term } from '../indexing/Vocabulary';
+
+const LABEL_IMPORTANCE_FACTOR = 20;
+const SYNONYM_IMPORTANCE = 0.5;
+
+/** How likely a shopper is to mean `term`: frequent words first, above all those of categories and brands. */
+export function measureImportance(index: SearchIndex, term: Term): number {
+  const documentCount = index.postings.countDocuments(term);
+  if (index.isLabelTerm(term))
+    return (documentCount + 1) * LABEL_IMPORTANCE_FACTOR;
+  return (
+    documentCount || (index.synonyms.terms.has(term) ? SYNONYM_IMPORTANCE : 0)
+  );
+}
+
+/** Returns the terms that are in use, most important first. */
+export function sortByImportance(
+  index: SearchIndex,
+  terms: Iterable<Term>,
+): Term[] {
+  return Array.from(terms, term => ({
+    term,
+    importance: measureImportance(index, term),
+  }))
+    .filter(({ importance }) => importance > 0)
+    .sort(
+      (a, b) =>
+        b.importance - a.importance || (a.term.text < b.term.text ? -1 : 1),
+    )
+    .map(({ term }) => term);
+}
+
+/** A final Latin letter may be the first half of kh, ts, ch, sh or zh, or a v whose vowel is yet to come. */
+const UNFINISHED_LETTERS: Record<string, string> = {
+  k: 'h',
+  c: 'C',
+  s: 'S',
+  z: 'j',
+  v: 'v',
+  w: 'v',
+};
+
+/** Returns the folded keys that a word starting with `prefix` can start with. */
+export function foldPrefix(prefix: string): string[] {
+  const key = foldWord(prefix);
+  const finishedLetter = UNFINISHED_LETTERS[prefix.at(-1)!];
+  const otherKey =
+    finishedLetter && foldWord(prefix.slice(0, -1)) + finishedLetter;
+  return otherKey && otherKey !== key ? [key, otherKey] : [key];
+}
+
+/** Finds the words that start with `prefix` in any spelling, most important first. */
+export function findCompletions(index: SearchIndex, prefix: string): Term[] {
+  const { textTree, foldedKeyTree } = index.vocabulary;
+  const terms = new Set(textTree.atPrefix(prefix).values());
+  const isLatin = !isCyrillic(prefix);
+  for (const key of foldPrefix(prefix)) {
+    // A doubled letter folds to a single one, which would start too many words.
+    if (key.length < Math.min(prefix.length, 2)) continue;
+    for (const foldedTerms of foldedKeyTree.atPrefix(key).values()) {
+      for (const term of foldedTerms) {
+        if (!isLatin || isCyrillic(term.text)) terms.add(term);
+      }
+    }
+  }
+  const completions = sortByImportance(index, terms);
+  const catalogWords = completions.filter(
+    term => measureImportance(index, term) > SYNONYM_IMPORTANCE,
+  );
+  return catalogWords.length > 0 ? catalogWords : completions;
+}

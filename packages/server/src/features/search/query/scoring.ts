@@ -1,0 +1,142 @@
+import { BASE_WEIGHT } from '../indexing/fields';
+import {
+  countMatches,
+  hasMatches,
+  intersectMatches,
+  type MatchList,
+  NO_MATCHES,
+  scaleMatches,
+  subtractMatches,
+  uniteMatches,
+} from '../indexing/matchList';
+import type { SearchIndex } from '../indexing/SearchIndex';
+import { type Clause, estimateDocumentCount } from './clauses';
+
+const IDF_SCALE = 10;
+export const MAX_CLAUSE_WEIGHT = 300;
+/** The bonus for two adjacent words, as a share of their average score. */
+const ADJACENCY_SHARE = 0.3;
+
+/** A clause that matches some product. */
+export interface WeightedClause {
+  clause: Clause;
+  /** The inverse document frequency, as an integer that a cursor can carry. */
+  weight: number;
+}
+
+/** `fixedWeights` come from a cursor: they keep scores stable while the catalog changes between pages. */
+export function weighClauses(
+  index: SearchIndex,
+  clauses: Clause[],
+  fixedWeights: number[] = [],
+): WeightedClause[] {
+  const productCount = countMatches(index.getAllMatches());
+  return clauses.map((clause, clauseIndex) => ({
+    clause,
+    weight:
+      fixedWeights.length === clauses.length
+        ? fixedWeights[clauseIndex]!
+        : Math.round(
+            IDF_SCALE *
+              Math.log(1 + productCount / estimateDocumentCount(clause)),
+          ),
+  }));
+}
+
+function getWeightedLists({ clause, weight }: WeightedClause): MatchList[] {
+  return clause.matchLists.map(list => scaleMatches(list, weight));
+}
+
+function getAdjacencyBonus(
+  left: WeightedClause,
+  right: WeightedClause,
+): number {
+  return Math.round(
+    (ADJACENCY_SHARE * BASE_WEIGHT * (left.weight + right.weight)) / 2,
+  );
+}
+
+/** Returns the products that match every clause. */
+export function findFullMatches(clauses: WeightedClause[]): MatchList {
+  if (clauses.length === 0) return NO_MATCHES;
+  // Growing outwards from the rarest clause keeps each intermediate list short and word order intact.
+  const rarestIndex = clauses.reduce(
+    (best, { weight }, index) =>
+      weight > clauses[best]!.weight ? index : best,
+    0,
+  );
+  let matches = uniteMatches(getWeightedLists(clauses[rarestIndex]!));
+  for (let index = rarestIndex + 1; index < clauses.length; index++) {
+    const bonus = getAdjacencyBonus(clauses[index - 1]!, clauses[index]!);
+    matches = uniteMatches(
+      getWeightedLists(clauses[index]!).map(list =>
+        intersectMatches(matches, list, bonus),
+      ),
+    );
+  }
+  for (let index = rarestIndex - 1; index >= 0; index--) {
+    const bonus = getAdjacencyBonus(clauses[index]!, clauses[index + 1]!);
+    matches = uniteMatches(
+      getWeightedLists(clauses[index]!).map(list =>
+        intersectMatches(list, matches, bonus),
+      ),
+    );
+  }
+  return matches;
+}
+
+/** A number or a part of a model code says nothing without the rest of the query. */
+export function isSignificant(
+  index: SearchIndex,
+  { token, alternatives }: Clause,
+): boolean {
+  return (
+    !token.isNumber &&
+    !token.isCodePart &&
+    token.text.length > 1 &&
+    alternatives.some(
+      ({ type, target }) =>
+        type === 'synonyms' ||
+        (type === 'term' &&
+          target.kind === 'word' &&
+          index.postings.countDocuments(target) > 0),
+    )
+  );
+}
+
+/** Returns the products that match a significant clause but not every clause. */
+export function findPartialMatches(
+  index: SearchIndex,
+  clauses: WeightedClause[],
+  fullMatches: MatchList,
+): MatchList {
+  let matches = NO_MATCHES;
+  const significantLists: MatchList[] = [];
+  const excludedLists = [fullMatches];
+  clauses.forEach((weightedClause, clauseIndex) => {
+    const { clause } = weightedClause;
+    const list = uniteMatches(getWeightedLists(weightedClause));
+    const bonus = getAdjacencyBonus(
+      clauses[clauseIndex - 1] ?? weightedClause,
+      weightedClause,
+    );
+    matches = uniteMatches([
+      matches,
+      list,
+      intersectMatches(matches, list, bonus),
+    ]);
+    if (isSignificant(index, clause))
+      significantLists.push(scaleMatches(list, 0));
+    // Once the requested size exists, a product of another size is no near miss.
+    if (clause.token.unit && hasMatches(fullMatches)) {
+      const sameDimension = index.postings.getMatches(
+        clause.token.unit.baseSymbol,
+      );
+      excludedLists.push(subtractMatches(sameDimension, list));
+    }
+  });
+  return excludedLists.reduce(
+    subtractMatches,
+    intersectMatches(matches, uniteMatches(significantLists), 0),
+  );
+}

@@ -1,0 +1,103 @@
+import { foldWord } from '../analysis/folding';
+import { isCyrillic } from '../analysis/letters';
+import { isStopWord } from '../analysis/stopWords';
+import type { SearchIndex } from '../indexing/SearchIndex';
+import type { Term } from '../indexing/Vocabulary';
+import { sortByImportance } from './completions';
+import { matchWord } from './wordMatching';
+
+export const MIN_CORRECTED_LENGTH = 3;
+const MIN_FOLDED_EDIT_LENGTH = 5;
+const MIN_TWO_EDIT_LENGTH = 8;
+const MAX_CORRECTED_LENGTH = 35;
+const MIN_PART_LENGTH = 2;
+const MAX_PART_COUNT = 3;
+
+export function isKnownWord(index: SearchIndex, word: string): boolean {
+  return [...matchWord(index.vocabulary, word).keys()].some(term =>
+    index.isInUse(term),
+  );
+}
+
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) +
+      word[index + 1] +
+      word[index] +
+      word.slice(index + 2),
+  );
+}
+
+/** Finds the ways to read `word` as several known words, longest first word first. */
+function splitWord(
+  index: SearchIndex,
+  word: string,
+  partCount: number,
+): string[] {
+  const { wordsByText, wordsByFoldedKey } = index.vocabulary;
+  const splits: string[] = [];
+  for (let end = word.length - MIN_PART_LENGTH; end >= MIN_PART_LENGTH; end--) {
+    const [head, tail] = [word.slice(0, end), word.slice(end)];
+    if (!wordsByText.has(head) && !wordsByFoldedKey.has(foldWord(head)))
+      continue;
+    if (isStopWord(head) || isStopWord(tail) || !isKnownWord(index, head))
+      continue;
+    if (isKnownWord(index, tail)) splits.push(`${head} ${tail}`);
+    else if (partCount > 2) {
+      splits.push(
+        ...splitWord(index, tail, partCount - 1).map(rest => `${head} ${rest}`),
+      );
+    }
+  }
+  return splits;
+}
+
+/** Yields what `word` may be a misspelling of, closest first. Costlier lookups run only when reached. */
+export function* generateCorrections(
+  index: SearchIndex,
+  word: string,
+): Generator<string> {
+  if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH)
+    return;
+  const { wordsByText, wordsByFoldedKey, textTree, foldedKeyTree } =
+    index.vocabulary;
+  const key = foldWord(word);
+  const transpositions = listTranspositions(word);
+  const seenTexts = new Set([word]);
+
+  // Most three-letter strings are one edit from some word, so only category and brand words qualify.
+  const isPlausible = (term: Term): boolean =>
+    word.length > MIN_CORRECTED_LENGTH ||
+    (term.text[0] === word[0] && index.isLabelTerm(term));
+  const rankTerms = (terms: Term[]): string[] =>
+    sortByImportance(index, terms.filter(isPlausible))
+      .map(term => term.text)
+      .filter(text => !seenTexts.has(text) && seenTexts.add(text));
+  const findByText = (distance: number): Term[] =>
+    [...textTree.fuzzyGet(word, distance).values()].map(([term]) => term);
+  // Edits of a folded key are too coarse between two English words.
+  const findByKey = (distance: number): Term[] =>
+    [...foldedKeyTree.fuzzyGet(key, distance).values()]
+      .flatMap(([terms]) => terms)
+      .concat(
+        transpositions.flatMap(
+          text => wordsByFoldedKey.get(foldWord(text)) ?? [],
+        ),
+      )
+      .filter(term => isCyrillic(word + term.text));
+
+  yield* rankTerms([
+    ...findByText(1),
+    ...transpositions.flatMap(text => wordsByText.get(text) ?? []),
+    ...(key.length >= MIN_FOLDED_EDIT_LENGTH
+      ? (wordsByFoldedKey.get(key) ?? [])
+      : []),
+  ]);
+  if (word.length < MIN_FOLDED_EDIT_LENGTH) return;
+  yield* splitWord(index, word, MAX_PART_COUNT);
+  if (key.length > MIN_CORRECTED_LENGTH) yield* rankTerms(findByKey(1));
+  if (word.length >= MIN_TWO_EDIT_LENGTH) yield* rankTerms(findByText(2));
+  if (key.length >= MIN_TWO_EDIT_LENGTH) yield* rankTerms(findByKey(2));
+}

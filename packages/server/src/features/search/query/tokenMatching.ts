@@ -1,0 +1,73 @@
+import { transliterateWord } from '../analysis/folding';
+import { isCyrillic, replaceCyrillicHomoglyphs } from '../analysis/letters';
+import { MAX_CODE_LETTERS, type Token } from '../analysis/tokenizer';
+import type { SearchIndex } from '../indexing/SearchIndex';
+import type { Term, Vocabulary } from '../indexing/Vocabulary';
+import { findCompletions, sortByImportance } from './completions';
+import {
+  addTermMatch,
+  matchWord,
+  matchWordLoosely,
+  QUALITY,
+  type TermMatches,
+} from './wordMatching';
+
+const MAX_WORD_COMPLETIONS = 24;
+const MAX_CODE_COMPLETIONS = 128;
+
+/** Finds `token` as a part of a model code, whose Latin letters shoppers also type in Cyrillic. */
+export function findCodeParts(
+  vocabulary: Vocabulary,
+  { text, isNumber }: Token,
+): Term[] {
+  if (!isNumber && text.length > MAX_CODE_LETTERS) return [];
+  const spellings = isCyrillic(text)
+    ? [text, replaceCyrillicHomoglyphs(text), transliterateWord(text)]
+    : [text];
+  return spellings.flatMap(spelling => vocabulary.findCode(spelling) ?? []);
+}
+
+/** Finds the terms that `token` plainly means. Digits are never approximate. */
+export function matchToken(vocabulary: Vocabulary, token: Token): TermMatches {
+  if (!token.isNumber && !token.isCodePart)
+    return matchWord(vocabulary, token.text);
+  const matches: TermMatches = new Map(
+    token.isNumber
+      ? vocabulary
+          .findNumbers(token.text, token.unit)
+          .map(term => [term, QUALITY.exact])
+      : matchWord(vocabulary, token.text),
+  );
+  for (const term of token.unit ? [] : findCodeParts(vocabulary, token)) {
+    matches.set(term, token.isCodePart ? QUALITY.exact : QUALITY.codePart);
+  }
+  return matches;
+}
+
+/** Extends `strictMatches` with completions of `token` and with its loose matches. */
+export function matchTokenLoosely(
+  index: SearchIndex,
+  token: Token,
+  strictMatches: TermMatches,
+  maxCompletions = MAX_WORD_COMPLETIONS,
+): TermMatches {
+  const { vocabulary } = index;
+  const matches = new Map(strictMatches);
+  const addTerms = (terms: Term[], quality: number): void => {
+    for (const term of terms) addTermMatch(matches, term, quality);
+  };
+  if (!token.unit || token.isCodePart)
+    addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
+  if (token.isCodePart) {
+    const codeParts = vocabulary.codeTree.atPrefix(token.text).values();
+    addTerms(
+      sortByImportance(index, codeParts).slice(0, MAX_CODE_COMPLETIONS),
+      QUALITY.loose,
+    );
+  } else if (!token.isNumber) {
+    const completions = findCompletions(index, token.text);
+    addTerms(completions.slice(0, maxCompletions), QUALITY.prefix);
+    addTerms(matchWordLoosely(vocabulary, token.text), QUALITY.loose);
+  }
+  return matches;
+}
