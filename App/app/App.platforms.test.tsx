@@ -14,9 +14,13 @@ beforeAll(preloadScreens);
 test('every screen renders', async () => {
   await renderApp({ user: CUSTOMER });
   for (const [name, pattern] of Object.entries(PAGE_PATHS)) {
-    await act(async () => navigationRef.resetRoot(parsePath(pattern.replace(/:\w+/g, CUSTOMER.id))));
+    await act(async () =>
+      navigationRef.resetRoot(parsePath(pattern.replace(/:\w+/g, CUSTOMER.id))),
+    );
     // The sign-in screen closes itself for a customer.
-    expect(navigationRef.getCurrentRoute().name).toBe(name === 'SignIn' ? 'Account' : name);
+    expect(navigationRef.getCurrentRoute().name).toBe(
+      name === 'SignIn' ? 'Account' : name,
+    );
     expect(screen.queryByText('This page could not be opened')).toBeNull();
   }
 });
@@ -26,17 +30,33 @@ test('a guest signs in from a deep link and returns to its screen', async () => 
     path: '/addresses',
     routes: {
       'POST /auth/request-code': {},
-      'POST /auth/verify': { token: 'customer-token', user: CUSTOMER, cartAdjustments: [] },
+      'POST /auth/verify': {
+        token: 'customer-token',
+        user: CUSTOMER,
+        cartAdjustments: [],
+      },
       'GET /addresses': { items: [], nextCursor: null },
     },
   });
   fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
-  fireEvent.changeText(await screen.findByLabelText('Phone number'), '+976 9911-2233');
+  fireEvent.changeText(
+    await screen.findByLabelText('Phone number'),
+    '+976 9911-2233',
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Get code' }));
-  fireEvent.changeText(await screen.findByLabelText('Verification code'), '123 456');
+  fireEvent.changeText(
+    await screen.findByLabelText('Verification code'),
+    '123 456',
+  );
 
   expect(await screen.findByText('No saved addresses')).toBeVisible();
-  expect(server.listRequests('POST /auth/verify')).toMatchObject([{ token: 'guest-token', body: { phone: CUSTOMER.phone, code: '123456' } }]);
-  expect(JSON.parse(await services.tokenStorage.read()).token).toBe('customer-token');
-  expect([...services.storage.rows.values()].join()).not.toContain('customer-token');
+  expect(server.listRequests('POST /auth/verify')).toMatchObject([
+    { token: 'guest-token', body: { phone: CUSTOMER.phone, code: '123456' } },
+  ]);
+  expect(JSON.parse(await services.tokenStorage.read()).token).toBe(
+    'customer-token',
+  );
+  expect([...services.storage.rows.values()].join()).not.toContain(
+    'customer-token',
+  );
 });

@@ -3,15 +3,21 @@ import { PAGE_PATHS } from '@avdar/domain';
 import { formatPath, parsePath } from './linking';
 
 function listRouteNames(state) {
-  return state.routes.flatMap(route => [route.name, ...(route.state ? listRouteNames(route.state) : [])]);
+  return state.routes.flatMap(route => [
+    route.name,
+    ...(route.state ? listRouteNames(route.state) : []),
+  ]);
 }
 
-test.each(Object.entries(PAGE_PATHS))('the URL of %s opens it and is rebuilt unchanged', (name, pattern) => {
-  const path = pattern.replace(/:\w+/g, encodeURIComponent('TV/55 №1%'));
-  const state = parsePath(path);
-  expect(listRouteNames(state).at(-1)).toBe(name);
-  expect(formatPath(state)).toBe(path);
-});
+test.each(Object.entries(PAGE_PATHS))(
+  'the URL of %s opens it and is rebuilt unchanged',
+  (name, pattern) => {
+    const path = pattern.replace(/:\w+/g, encodeURIComponent('TV/55 №1%'));
+    const state = parsePath(path);
+    expect(listRouteNames(state).at(-1)).toBe(name);
+    expect(formatPath(state)).toBe(path);
+  },
+);
 
 test.each([
   ['/cart', 'Tabs CartTab Cart'],
@@ -30,5 +36,14 @@ test('search filters survive in the query string', () => {
 
 test('a tab that has not rendered yet has the URL of its target screen', () => {
   expect(formatPath({ routes: [{ name: 'FeedTab' }] })).toBe('/feed');
-  expect(formatPath({ routes: [{ name: 'SearchTab', params: { screen: 'Search', params: { q: 'tv' } } }] })).toBe('/search?q=tv');
+  expect(
+    formatPath({
+      routes: [
+        {
+          name: 'SearchTab',
+          params: { screen: 'Search', params: { q: 'tv' } },
+        },
+      ],
+    }),
+  ).toBe('/search?q=tv');
 });

@@ -2,7 +2,11 @@ import { waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@app/i18n';
 
-import { createFakeServices, createMemoryStorage, CUSTOMER } from '../../../jest/createFakeServices';
+import {
+  createFakeServices,
+  createMemoryStorage,
+  CUSTOMER,
+} from '../../../jest/createFakeServices';
 import { startTestStore } from '../../../jest/startTestStore';
 import { languageFeature } from './feature';
 import { languageChosen } from './slice';
@@ -13,10 +17,16 @@ test.each([
   ['en', 'mn-MN', 'en'],
   [null, 'ru-RU', 'mn'],
   ['mn', 'en-US', 'mn'],
-])('account language %s on a %s device gives %s', async (language, deviceLocale, expected) => {
-  await startTestStore(createFakeServices({ deviceLocale, user: { ...CUSTOMER, language } }), [languageFeature]);
-  expect(i18n.language).toBe(expected);
-});
+])(
+  'account language %s on a %s device gives %s',
+  async (language, deviceLocale, expected) => {
+    await startTestStore(
+      createFakeServices({ deviceLocale, user: { ...CUSTOMER, language } }),
+      [languageFeature],
+    );
+    expect(i18n.language).toBe(expected);
+  },
+);
 
 test('a choice made offline survives a restart and then reaches the account', async () => {
   const services = createFakeServices({
@@ -30,7 +40,9 @@ test('a choice made offline survives a restart and then reaches the account', as
 
   services.server.isReachable = true;
   const { store } = await startTestStore(services, [languageFeature]);
-  await waitFor(() => expect(store.getState().session.user.language).toBe('mn'));
+  await waitFor(() =>
+    expect(store.getState().session.user.language).toBe('mn'),
+  );
   expect(i18n.language).toBe('mn');
 });
 

@@ -1,5 +1,10 @@
 import { createMemoryStorage } from '../../../jest/createFakeServices';
-import { createBoundedCache, MAX_ROW_COUNT, MAX_ROW_LENGTH, MAX_TOTAL_LENGTH } from './boundedCache';
+import {
+  createBoundedCache,
+  MAX_ROW_COUNT,
+  MAX_ROW_LENGTH,
+  MAX_TOTAL_LENGTH,
+} from './boundedCache';
 
 let storage;
 let cache;
@@ -16,13 +21,21 @@ test('a rewritten key keeps one row, whatever characters it has', async () => {
 
 test.each([
   ['row count', 'x', MAX_ROW_COUNT],
-  ['total length', 'x'.repeat(MAX_ROW_LENGTH - 2), MAX_TOTAL_LENGTH / MAX_ROW_LENGTH],
-])('the oldest row is evicted beyond the %s', async (_limit, value, capacity) => {
-  for (let index = 0; index <= capacity; index++) await cache.write(`key${index}`, value);
-  expect(storage.rows.size).toBe(capacity);
-  expect(await cache.read('key0')).toBeUndefined();
-  expect(await cache.read('key1')).toBe(value);
-});
+  [
+    'total length',
+    'x'.repeat(MAX_ROW_LENGTH - 2),
+    MAX_TOTAL_LENGTH / MAX_ROW_LENGTH,
+  ],
+])(
+  'the oldest row is evicted beyond the %s',
+  async (_limit, value, capacity) => {
+    for (let index = 0; index <= capacity; index++)
+      await cache.write(`key${index}`, value);
+    expect(storage.rows.size).toBe(capacity);
+    expect(await cache.read('key0')).toBeUndefined();
+    expect(await cache.read('key1')).toBe(value);
+  },
+);
 
 test('an oversized value is not stored and removes the outdated one', async () => {
   await cache.write('key', 'small');
@@ -33,7 +46,10 @@ test('an oversized value is not stored and removes the outdated one', async () =
 test('corrupt rows, rows of another version and storage failures are cache misses', async () => {
   await cache.write('key', 123);
   storage.rows.set([...storage.rows.keys()][0], '{"a').set('0|1|1|old', '1');
-  expect([await cache.read('key'), await cache.read('old')]).toEqual([undefined, undefined]);
+  expect([await cache.read('key'), await cache.read('old')]).toEqual([
+    undefined,
+    undefined,
+  ]);
 
   jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
   await cache.write('key', 1);

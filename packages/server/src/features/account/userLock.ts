@@ -14,7 +14,9 @@ export function runWithUserLock<Result>(
       .select('id')
       .where('id', '=', userId)
       .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => new ApiError('UNAUTHENTICATED', 'the account was deleted'));
+      .executeTakeFirstOrThrow(
+        () => new ApiError('UNAUTHENTICATED', 'the account was deleted'),
+      );
     return task(transaction);
   });
 }

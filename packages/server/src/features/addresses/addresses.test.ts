@@ -5,7 +5,13 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '@avdar/dev/testing/index';
 import { MAX_ADDRESS_COUNT } from '@avdar/domain';
 
-const ADDRESS = { province: 'MN-1', district: 'Баянзүрх', khoroo: '15', detail: '12-р байр, 34 тоот', phone: '+97699112233' };
+const ADDRESS = {
+  province: 'MN-1',
+  district: 'Баянзүрх',
+  khoroo: '15',
+  detail: '12-р байр, 34 тоот',
+  phone: '+97699112233',
+};
 
 let server;
 beforeAll(async () => {
@@ -13,23 +19,41 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const createAddress = async (customer, fields) => (await customer.post('/addresses', { ...ADDRESS, ...fields })).body;
-const listAddresses = async customer => (await customer.get('/addresses')).body.items;
+const createAddress = async (customer, fields) =>
+  (await customer.post('/addresses', { ...ADDRESS, ...fields })).body;
+const listAddresses = async customer =>
+  (await customer.get('/addresses')).body.items;
 const listDefaultLabels = async customer =>
-  (await listAddresses(customer)).filter(({ isDefault }) => isDefault).map(({ label }) => label);
+  (await listAddresses(customer))
+    .filter(({ isDefault }) => isDefault)
+    .map(({ label }) => label);
 
 test('an address is stored in its canonical form', async () => {
   const customer = await server.signIn();
-  await createAddress(customer, { label: ' Гэр ', province: 'ulaanbaatar', district: 'Bayanzurkh', khoroo: '15-р хороо', phone: '9911-2233' });
-  expect(await listAddresses(customer)).toMatchObject([{ ...ADDRESS, label: 'Гэр', isDefault: true }]);
+  await createAddress(customer, {
+    label: ' Гэр ',
+    province: 'ulaanbaatar',
+    district: 'Bayanzurkh',
+    khoroo: '15-р хороо',
+    phone: '9911-2233',
+  });
+  expect(await listAddresses(customer)).toMatchObject([
+    { ...ADDRESS, label: 'Гэр', isDefault: true },
+  ]);
 });
 
-test.each([{ province: 'Atlantis' }, { province: 'MN-035' }, { khoroo: '99' }, { detail: '  ' }, { phone: '1234' }, { label: 'a\0b' }])(
-  'an address with %j is refused',
-  async fields => {
-    expect((await createAddress(await server.signIn(), fields)).error.code).toBe('INVALID_REQUEST');
-  },
-);
+test.each([
+  { province: 'Atlantis' },
+  { province: 'MN-035' },
+  { khoroo: '99' },
+  { detail: '  ' },
+  { phone: '1234' },
+  { label: 'a\0b' },
+])('an address with %j is refused', async fields => {
+  expect((await createAddress(await server.signIn(), fields)).error.code).toBe(
+    'INVALID_REQUEST',
+  );
+});
 
 test('exactly one address is the default through additions, edits and deletions', async () => {
   const customer = await server.signIn();
@@ -49,18 +73,28 @@ test('exactly one address is the default through additions, edits and deletions'
 test('parallel requests keep one default and respect the limit', async () => {
   const customer = await server.signIn();
   const results = await Promise.all(
-    Array.from({ length: MAX_ADDRESS_COUNT + 2 }, () => createAddress(customer, { isDefault: true })),
+    Array.from({ length: MAX_ADDRESS_COUNT + 2 }, () =>
+      createAddress(customer, { isDefault: true }),
+    ),
   );
-  expect(results.flatMap(({ error }) => error?.code ?? [])).toEqual(['ADDRESS_LIMIT_REACHED', 'ADDRESS_LIMIT_REACHED']);
+  expect(results.flatMap(({ error }) => error?.code ?? [])).toEqual([
+    'ADDRESS_LIMIT_REACHED',
+    'ADDRESS_LIMIT_REACHED',
+  ]);
   expect(await listDefaultLabels(customer)).toHaveLength(1);
   const [address] = await listAddresses(customer);
-  expect((await customer.put(`/addresses/${address.id}`, address)).status).toBe(200);
+  expect((await customer.put(`/addresses/${address.id}`, address)).status).toBe(
+    200,
+  );
 });
 
 test('a repeated request with an id saves one address', async () => {
   const customer = await server.signIn();
   const id = randomUUID();
-  await Promise.all([createAddress(customer, { id }), createAddress(customer, { id })]);
+  await Promise.all([
+    createAddress(customer, { id }),
+    createAddress(customer, { id }),
+  ]);
   expect(await listAddresses(customer)).toHaveLength(1);
 });
 
@@ -69,8 +103,14 @@ test("a customer cannot read, replace or delete another's address", async () => 
   const address = await createAddress(owner, { label: 'home' });
 
   expect(await listAddresses(stranger)).toEqual([]);
-  expect((await stranger.put(`/addresses/${address.id}`, ADDRESS)).status).toBe(404);
+  expect((await stranger.put(`/addresses/${address.id}`, ADDRESS)).status).toBe(
+    404,
+  );
   expect((await stranger.delete(`/addresses/${address.id}`)).status).toBe(404);
-  await createAddress(stranger, { id: address.id, userId: owner.ownerKey, label: 'replaced' });
+  await createAddress(stranger, {
+    id: address.id,
+    userId: owner.ownerKey,
+    label: 'replaced',
+  });
   expect(await listAddresses(owner)).toEqual([address]);
 });

@@ -1,6 +1,13 @@
 import * as z from 'zod';
 
-import { keySchema, pageQuerySchema, reviewEligibilitySchema, reviewInputSchema, reviewPageSchema, reviewSchema } from '@avdar/domain';
+import {
+  keySchema,
+  pageQuerySchema,
+  reviewEligibilitySchema,
+  reviewInputSchema,
+  reviewPageSchema,
+  reviewSchema,
+} from '@avdar/domain';
 
 import type { Feature } from '../../context';
 import { getUserId } from '../../http/access';
@@ -14,7 +21,12 @@ export const registerReviewsFeature: Feature = (api, { database }) => {
     '/products/:id/reviews',
     {
       config: { access: 'public' },
-      schema: { summary: "List a product's reviews, newest first", params, querystring: pageQuerySchema, response: { 200: reviewPageSchema } },
+      schema: {
+        summary: "List a product's reviews, newest first",
+        params,
+        querystring: pageQuerySchema,
+        response: { 200: reviewPageSchema },
+      },
     },
     request => listReviews(database, request.params.id, request.query),
   );
@@ -23,17 +35,33 @@ export const registerReviewsFeature: Feature = (api, { database }) => {
     '/products/:id/reviews/eligibility',
     {
       config: { access: 'customer' },
-      schema: { summary: 'Check whether the customer may review a product', params, response: { 200: reviewEligibilitySchema } },
+      schema: {
+        summary: 'Check whether the customer may review a product',
+        params,
+        response: { 200: reviewEligibilitySchema },
+      },
     },
-    request => getReviewEligibility(database, getUserId(request), request.params.id),
+    request =>
+      getReviewEligibility(database, getUserId(request), request.params.id),
   );
 
   api.post(
     '/products/:id/reviews',
     {
       config: { access: 'customer' },
-      schema: { summary: 'Review a delivered or picked-up product', params, body: reviewInputSchema, response: { 200: reviewSchema } },
+      schema: {
+        summary: 'Review a delivered or picked-up product',
+        params,
+        body: reviewInputSchema,
+        response: { 200: reviewSchema },
+      },
     },
-    request => createReview(database, getUserId(request), request.params.id, request.body),
+    request =>
+      createReview(
+        database,
+        getUserId(request),
+        request.params.id,
+        request.body,
+      ),
   );
 };

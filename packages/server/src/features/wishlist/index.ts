@@ -4,17 +4,31 @@ import { createPageSchema, keySchema, wishlistItemSchema } from '@avdar/domain';
 
 import type { Feature } from '../../context';
 import { getUserId } from '../../http/access';
-import { addWishlistItem, listWishlistItems, removeWishlistItem } from './wishlist';
+import {
+  addWishlistItem,
+  listWishlistItems,
+  removeWishlistItem,
+} from './wishlist';
 
 const config = { access: 'customer' } as const;
-const itemRouteSchema = { params: z.object({ productId: keySchema }), response: { 200: z.object({}) } };
+const itemRouteSchema = {
+  params: z.object({ productId: keySchema }),
+  response: { 200: z.object({}) },
+};
 
-export const registerWishlistFeature: Feature = (api, { catalog, database }) => {
+export const registerWishlistFeature: Feature = (
+  api,
+  { catalog, database },
+) => {
   api.get(
     '/wishlist',
     {
       config,
-      schema: { summary: 'List saved products with their current price and availability', response: { 200: createPageSchema(wishlistItemSchema) } },
+      schema: {
+        summary:
+          'List saved products with their current price and availability',
+        response: { 200: createPageSchema(wishlistItemSchema) },
+      },
     },
     async request => {
       const rows = await listWishlistItems(database, getUserId(request));
@@ -26,13 +40,38 @@ export const registerWishlistFeature: Feature = (api, { catalog, database }) => 
     },
   );
 
-  api.put('/wishlist/:productId', { config, schema: { ...itemRouteSchema, summary: 'Add a product to the wishlist' } }, async request => {
-    await addWishlistItem(database, getUserId(request), request.params.productId);
-    return {};
-  });
+  api.put(
+    '/wishlist/:productId',
+    {
+      config,
+      schema: { ...itemRouteSchema, summary: 'Add a product to the wishlist' },
+    },
+    async request => {
+      await addWishlistItem(
+        database,
+        getUserId(request),
+        request.params.productId,
+      );
+      return {};
+    },
+  );
 
-  api.delete('/wishlist/:productId', { config, schema: { ...itemRouteSchema, summary: 'Remove a product from the wishlist' } }, async request => {
-    await removeWishlistItem(database, getUserId(request), request.params.productId);
-    return {};
-  });
+  api.delete(
+    '/wishlist/:productId',
+    {
+      config,
+      schema: {
+        ...itemRouteSchema,
+        summary: 'Remove a product from the wishlist',
+      },
+    },
+    async request => {
+      await removeWishlistItem(
+        database,
+        getUserId(request),
+        request.params.productId,
+      );
+      return {};
+    },
+  );
 };
