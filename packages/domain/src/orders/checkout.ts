@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { MAX_CART_LINES } from '../cart';
 import {
   amountSchema,
   keySchema,
@@ -12,7 +13,6 @@ import { orderAmountsSchema, orderLineSchema } from './order';
 import { fulfilmentSchema } from './status';
 
 export const MAX_GUEST_NAME_LENGTH = 100;
-const MAX_ORDER_LINES = 500;
 
 export const guestContactSchema = z.object({
   guestName: textSchema.trim().min(1).max(MAX_GUEST_NAME_LENGTH),
@@ -27,7 +27,7 @@ const checkoutSchema = z.object({
   /** Clamped to what the buyer may spend. */
   pointsUsed: amountSchema.default(0),
   /** Orders only these lines of the cart. */
-  productIds: z.array(keySchema).min(1).max(MAX_ORDER_LINES).nullish(),
+  productIds: z.array(keySchema).min(1).max(MAX_CART_LINES).nullish(),
 });
 
 export const quoteRequestSchema = checkoutSchema.extend({

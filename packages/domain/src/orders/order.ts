@@ -19,7 +19,7 @@ import { warrantySchema } from './warranty';
 export const orderLineSchema = z.object({
   productId: z.string(),
   name: localizedTextSchema,
-  image: z.string().nullable(),
+  imageUrl: z.string().nullable(),
   qty: z.int(),
   unitPrice: amountSchema,
 });

@@ -8,7 +8,7 @@ export const warrantySchema = z.object({
   orderId: z.string(),
   productId: z.string(),
   name: localizedTextSchema,
-  image: z.string().nullable(),
+  imageUrl: z.string().nullable(),
   serial: z.string().nullable(),
   qty: z.int(),
   startsAt: z.iso.date(),

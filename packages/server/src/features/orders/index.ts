@@ -1,3 +1,12 @@
 import type { Feature } from '../../context';
+import { registerCheckoutRoutes } from './checkoutRoutes';
+import { registerLookupRoute } from './lookupRoute';
+import { registerOrderRoutes } from './orderRoutes';
 
-export const registerOrdersFeature: Feature = () => {};
+export { isBeforeCursor } from './timeCursor';
+
+export const registerOrdersFeature: Feature = (api, context) => {
+  registerCheckoutRoutes(api, context);
+  registerOrderRoutes(api, context);
+  registerLookupRoute(api, context);
+};

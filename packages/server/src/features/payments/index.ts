@@ -1,15 +1,24 @@
-import type { Database } from '@avdar/database';
-
 import type { Feature } from '../../context';
-import type { Settings } from '../../settings';
+import { registerCallbackRoute } from './callbackRoute';
+import { startPaymentWorker } from './paymentWorker';
 
-export type PaymentGateway = object;
+export { checkPaymentOnRequest, checkPaymentWhilePolled } from './buyerChecks';
+export {
+  createInvoice,
+  ensureInvoice,
+  type InvoiceAttempt,
+  recordInvoiceAttempt,
+} from './invoiceCreation';
+export {
+  cancelInvoice,
+  type IssuedInvoice,
+  verifyPayments,
+} from './invoiceSettlement';
+export { expireOrder, OPEN_INVOICE } from './orderExpiry';
+export type { PaymentGateway } from './paymentGateway';
+export { createQpayClient } from './qpay/qpayClient';
 
-export function createQpayClient(
-  _credentials: Settings['qpay'],
-  _database: Database,
-): PaymentGateway {
-  return {};
-}
-
-export const registerPaymentsFeature: Feature = () => {};
+export const registerPaymentsFeature: Feature = (api, context) => {
+  registerCallbackRoute(api, context);
+  api.addHook('onClose', startPaymentWorker(context));
+};

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Order, OrderRequest, Quote } from '@avdar/domain';
+
+import type { ApiClient, ApiResponse } from './apiClient';
+import { TEST_ADDRESS } from './orders';
+
+function getBodyOrThrow<Body>({ status, body }: ApiResponse<Body>): Body {
+  if (status !== 200)
+    throw new Error(`request returned ${status}: ${JSON.stringify(body)}`);
+  return body;
+}
+
+/** Quotes the client's cart and returns the request that orders it: for pickup if `storeId` is given, else for delivery. */
+export async function createOrderRequest(
+  client: ApiClient,
+  overrides: Partial<OrderRequest> = {},
+): Promise<OrderRequest> {
+  const request = {
+    fulfilment: overrides.storeId ? ('pickup' as const) : ('delivery' as const),
+    address: overrides.storeId || overrides.addressId ? null : TEST_ADDRESS,
+    pointsUsed: 0,
+    guestName: 'Бат',
+    guestPhone: TEST_ADDRESS.phone,
+    ...overrides,
+  };
+  const quote = getBodyOrThrow(
+    await client.post<Quote>('/checkout/quote', request),
+  );
+  return {
+    idempotencyKey: randomUUID(),
+    cartVersion: quote.cartVersion,
+    expectedTotal: quote.total,
+    ...request,
+  };
+}
+
+/** Orders the client's cart through the API. */
+export async function placeOrder(
+  client: ApiClient,
+  overrides?: Partial<OrderRequest>,
+): Promise<Order> {
+  return getBodyOrThrow(
+    await client.post<Order>(
+      '/orders',
+      await createOrderRequest(client, overrides),
+    ),
+  );
+}
+
+export async function fetchOrder(
+  client: ApiClient,
+  orderId: string,
+): Promise<Order> {
+  return getBodyOrThrow(await client.get<Order>(`/orders/${orderId}`));
+}

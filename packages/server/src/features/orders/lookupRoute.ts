@@ -1,0 +1,56 @@
+import { orderLookupSchema, orderSchema } from '@avdar/domain';
+
+import type { Api, ServerContext } from '../../context';
+import { getClientKey } from '../../http/clientRateLimit';
+import { getGuestOrder } from './orderQueries';
+
+const WINDOW_SECONDS = 15 * 60;
+const MAX_FAILURES_PER_PHONE = 10;
+// One carrier address can serve many customers, so this limit scales with the operator's general one.
+const CLIENT_FAILURES_PER_REQUEST_LIMIT = 1 / 100;
+
+export function registerLookupRoute(
+  api: Api,
+  { createRateLimiter, database, settings }: ServerContext,
+): void {
+  const phoneLimiter = createRateLimiter({
+    name: 'failed_lookups_per_phone',
+    maxCount: MAX_FAILURES_PER_PHONE,
+    windowSeconds: WINDOW_SECONDS,
+  });
+  const clientLimiter = createRateLimiter({
+    name: 'failed_lookups_per_client',
+    maxCount: Math.max(
+      MAX_FAILURES_PER_PHONE,
+      Math.ceil(
+        settings.rateLimitPerMinute * CLIENT_FAILURES_PER_REQUEST_LIMIT,
+      ),
+    ),
+    windowSeconds: WINDOW_SECONDS,
+  });
+
+  // POST keeps the phone number out of proxy logs.
+  api.post(
+    '/orders/lookup',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Find a guest order by phone number and order number',
+        body: orderLookupSchema,
+        response: { 200: orderSchema },
+      },
+    },
+    async request => {
+      const clientKey = getClientKey(request);
+      // Counting before the query holds the limit under parallel guesses.
+      await clientLimiter.consume(clientKey);
+      await phoneLimiter.consume(request.body.phone);
+      const order = await getGuestOrder(database, request.body);
+      await Promise.all([
+        clientLimiter.refund(clientKey),
+        phoneLimiter.refund(request.body.phone),
+      ]);
+      return order;
+    },
+  );
+}

@@ -1,0 +1,89 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database } from '@avdar/database';
+import {
+  type Order,
+  type OrderLookup,
+  type OrderSummary,
+  type Page,
+  type PageQuery,
+  uuidSchema,
+} from '@avdar/domain';
+
+import { createPage } from '../../http/cursor';
+import { ApiError } from '../../http/errors';
+import { isBeforeCursor } from './timeCursor';
+
+const ORDER_WITH_INVOICE = sql<Order>`serialize_order(orders) || jsonb_build_object(
+  'invoice', (
+    SELECT payment_options || jsonb_build_object('id', gateway_id, 'expiresAt', format_timestamp(orders.expires_at))
+    FROM invoices WHERE order_id = orders.id AND status = 'open'
+  ),
+  'expiresInMs', CASE
+    WHEN status = 'pending_payment' THEN greatest(floor(extract(epoch FROM expires_at - now()) * 1000), 0) ELSE 0
+  END
+)`;
+
+const createNotFoundError = (): ApiError =>
+  new ApiError('NOT_FOUND', 'order not found');
+
+async function getOrderWhere(
+  database: Database,
+  condition: RawBuilder<boolean>,
+): Promise<Order> {
+  const { order } = await database
+    .selectFrom('orders')
+    .select(ORDER_WITH_INVOICE.as('order'))
+    .where(condition)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return order;
+}
+
+/** For an order that the caller has already authorized. */
+export function getOrder(database: Database, orderId: string): Promise<Order> {
+  return getOrderWhere(database, sql`id = ${orderId}`);
+}
+
+/** An order that followed its cart through a sign-in stays readable, even if it did not join the account. */
+export function getOwnedOrder(
+  database: Database,
+  ownerKey: string,
+  orderId: string,
+): Promise<Order> {
+  return getOrderWhere(
+    database,
+    sql`id = ${orderId} AND ${ownerKey} IN (owner_key, cart_key)`,
+  );
+}
+
+export function getGuestOrder(
+  database: Database,
+  { number, phone }: OrderLookup,
+): Promise<Order> {
+  return getOrderWhere(
+    database,
+    sql`number = ${number} AND guest_phone = ${phone}`,
+  );
+}
+
+/** Newest first. */
+export async function listOrders(
+  database: Database,
+  ownerKey: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<OrderSummary>> {
+  const rows = await database
+    .selectFrom('orders')
+    .select(sql<OrderSummary>`serialize_order(orders)`.as('order'))
+    .where('ownerKey', '=', ownerKey)
+    .where(isBeforeCursor(sql`(created_at, id)`, uuidSchema, cursor))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return createPage(
+    rows.map(row => row.order),
+    limit,
+    order => [Date.parse(order.createdAt), order.id],
+  );
+}

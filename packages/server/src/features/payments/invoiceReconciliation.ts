@@ -1,0 +1,101 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import type { ServerContext } from '../../context';
+import { formatInvoiceReference } from './invoiceIdentifiers';
+import {
+  claimDueInvoices,
+  type ClaimedInvoice,
+  releaseInvoice,
+} from './invoiceSchedule';
+import { cancelInvoice, verifyPayments } from './invoiceSettlement';
+
+// About three minutes. A callback may report a failed payment, and QPay forbids endless polling.
+const MAX_REPORT_RETRIES = 10;
+const MAX_REQUEST_WAIT_MS = 2000;
+
+/** Finds the gateway's id of an invoice whose creation response was lost, from the payment that a callback named. */
+async function recoverGatewayId(
+  { database, paymentGateway }: ServerContext,
+  invoice: ClaimedInvoice,
+): Promise<string | null> {
+  if (!invoice.reportedPaymentId) return null;
+  const paidInvoice = await paymentGateway.findInvoiceByPayment(
+    invoice.reportedPaymentId,
+  );
+  if (paidInvoice?.reference !== formatInvoiceReference(invoice)) return null;
+  await database
+    .updateTable('invoices')
+    .set({ gatewayId: paidInvoice.id })
+    .where('id', '=', invoice.id)
+    .execute();
+  return paidInvoice.id;
+}
+
+/** Records the invoice's payments and cancels it if it is closing. Returns whether work remains. */
+async function synchronizeInvoice(
+  context: ServerContext,
+  invoice: ClaimedInvoice,
+): Promise<boolean> {
+  const { id, isPaymentReported, reportedPaymentId, retryCount, status } =
+    invoice;
+  const gatewayId =
+    invoice.gatewayId ?? (await recoverGatewayId(context, invoice));
+  const canRetryReport = isPaymentReported && retryCount < MAX_REPORT_RETRIES;
+  if (!gatewayId) return canRetryReport;
+
+  const isClosing = status === 'closing';
+  // Cancelling schedules its own check, so a closing invoice needs one first only after a report.
+  const paymentIds =
+    isClosing && !isPaymentReported
+      ? []
+      : await verifyPayments(context, { id, gatewayId });
+  if (isClosing) {
+    const result = await cancelInvoice(context, { id, gatewayId });
+    if (result === 'cancelled') return false;
+    if (paymentIds.length === 0) return true;
+    await context.database
+      .updateTable('invoices')
+      .set({ status: 'paid' })
+      .where('id', '=', id)
+      .execute();
+  }
+  return (
+    canRetryReport &&
+    !paymentIds.some(
+      paymentId => paymentId === (reportedPaymentId ?? paymentId),
+    )
+  );
+}
+
+export async function reconcileInvoice(
+  context: ServerContext,
+  invoice: ClaimedInvoice,
+): Promise<void> {
+  const needsRetry = await synchronizeInvoice(context, invoice).catch(
+    (error: unknown) => {
+      context.logger.warn(
+        { err: error, invoiceId: invoice.id },
+        'invoice reconciliation failed',
+      );
+      // A routine check of an open invoice is repeated by the buyer's next request, and at the deadline.
+      return invoice.isPaymentReported || invoice.status !== 'open';
+    },
+  );
+  await releaseInvoice(context.database, invoice, needsRetry);
+}
+
+/** Reconciles a due invoice within a request. A slow gateway does not delay the response; the work continues. */
+export async function reconcileInvoiceNow(
+  context: ServerContext,
+  invoiceId: number,
+): Promise<void> {
+  const reconciliation = claimDueInvoices(context.database, { invoiceId })
+    .then(([invoice]) => invoice && reconcileInvoice(context, invoice))
+    .catch((error: unknown) =>
+      context.logger.warn({ err: error, invoiceId }, 'invoice lease failed'),
+    );
+  await Promise.race([
+    reconciliation,
+    delay(MAX_REQUEST_WAIT_MS, null, { ref: false }),
+  ]);
+}

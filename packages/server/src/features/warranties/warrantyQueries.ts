@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import * as z from 'zod';
+
+import type { Database } from '@avdar/database';
+import type { Page, PageQuery, Warranty } from '@avdar/domain';
+
+import { createPage } from '../../http/cursor';
+import { isBeforeCursor } from '../orders';
+
+export async function listWarranties(
+  database: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Warranty>> {
+  const rows = await database
+    .selectFrom('warranties')
+    .innerJoin('orders', 'orders.id', 'warranties.orderId')
+    .select(sql<Warranty>`serialize_warranty(warranties)`.as('warranty'))
+    .where('userId', '=', userId)
+    .where(isBeforeCursor(sql`(starts_at, warranties.id)`, z.int(), cursor))
+    .orderBy('startsAt', 'desc')
+    .orderBy('warranties.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return createPage(
+    rows.map(row => row.warranty),
+    limit,
+    warranty => [Date.parse(warranty.startsAt), Number(warranty.id)],
+  );
+}
