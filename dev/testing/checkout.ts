@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { Order, OrderRequest, Quote } from '@avdar/domain';
 
 import type { ApiClient, ApiResponse } from './apiClient';
+import { createAddOperation, sendCartOperations } from './cart';
+import { insertProduct } from './factories';
 import { TEST_ADDRESS } from './orders';
+import type { TestServer } from './testServer';
 
 function getBodyOrThrow<Body>({ status, body }: ApiResponse<Body>): Body {
   if (status !== 200)
@@ -53,4 +56,22 @@ export async function fetchOrder(
   orderId: string,
 ): Promise<Order> {
   return getBodyOrThrow(await client.get<Order>(`/orders/${orderId}`));
+}
+
+/** Puts a new product into the cart of `client`, or of a new guest. */
+export async function prepareBuyer(
+  shop: TestServer,
+  {
+    client,
+    qty = 1,
+    ...product
+  }: Parameters<typeof insertProduct>[1] & {
+    client?: ApiClient;
+    qty?: number;
+  } = {},
+): Promise<{ buyer: ApiClient; productId: string }> {
+  const buyer = client ?? (await shop.createGuest());
+  const productId = await insertProduct(shop.database, product);
+  await sendCartOperations(buyer, createAddOperation(productId, qty));
+  return { buyer, productId };
 }

@@ -20,7 +20,9 @@ const INVARIANT_QUERIES = {
     SELECT orders.id, status, sum(delta) FROM orders LEFT JOIN points_entries ON order_id = orders.id
     WHERE orders.user_id IS NOT NULL GROUP BY orders.id
     HAVING NOT CASE
-      WHEN status IN ('expired', 'cancelled') THEN coalesce(sum(delta), 0) BETWEEN 0 AND points_earned
+      WHEN status = 'expired' THEN coalesce(sum(delta), 0) = 0
+      WHEN status = 'cancelled' THEN coalesce(sum(delta), 0) IS NOT DISTINCT FROM
+        total - (SELECT amount FROM refunds WHERE refunds.order_id = orders.id AND refunds.reason = 'order_cancelled')
       WHEN status IN ('delivered', 'picked_up') THEN
         coalesce(sum(delta), 0) = points_earned - points_used AND (points_earned = total / 100 OR guest_phone IS NOT NULL)
       ELSE coalesce(sum(delta), 0) = -points_used

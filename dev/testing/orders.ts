@@ -96,3 +96,30 @@ export async function insertOrder(
   await sql`SELECT advance_order(${order.id}, ${status})`.execute(database);
   return order;
 }
+
+/** Credits an opening balance. */
+export async function creditPoints(
+  database: Database,
+  userId: string,
+  delta: number,
+): Promise<void> {
+  await database
+    .insertInto('pointsEntries')
+    .values({ userId, delta, reason: 'earn' })
+    .execute();
+}
+
+/** Moves an order and its invoices into the past, as if `seconds` had elapsed. */
+export async function advanceOrderClock(
+  database: Database,
+  orderId: string,
+  seconds: number,
+): Promise<void> {
+  const elapsed = sql`${seconds} * interval '1 s'`;
+  await sql`UPDATE invoices SET created_at = created_at - ${elapsed}, reconciled_at = reconciled_at - ${elapsed} WHERE order_id = ${orderId}`.execute(
+    database,
+  );
+  await sql`UPDATE orders SET created_at = created_at - ${elapsed}, expires_at = expires_at - ${elapsed} WHERE id = ${orderId}`.execute(
+    database,
+  );
+}

@@ -34,13 +34,4 @@ BEGIN
   END IF;
 END $$;
 
-CREATE FUNCTION refund_order_points(target orders) RETURNS void
-LANGUAGE plpgsql AS $$
-BEGIN
-  PERFORM insert_points_entry(target, target.points_used, 'refund');
-  -- Earned points that are already spent cannot be taken back.
-  PERFORM insert_points_entry(target, -least(target.points_earned, points_balance), 'refund')
-  FROM users WHERE id = target.user_id;
-END $$;
-
 GRANT SELECT ON points_entries TO backoffice;

@@ -41,6 +41,8 @@ END $$;
 
 CREATE FUNCTION reverse_paid_order(target orders) RETURNS void
 LANGUAGE plpgsql AS $$
+DECLARE
+  recovered_points bigint;
 BEGIN
   IF EXISTS (SELECT FROM order_status_history WHERE order_id = target.id AND status = 'picked_up') THEN
     PERFORM adjust_order_stock(target, qty_factor => 1, reserved_factor => 0);
@@ -48,9 +50,14 @@ BEGIN
   ELSE
     PERFORM adjust_order_stock(target, qty_factor => 0, reserved_factor => -1);
   END IF;
-  PERFORM refund_order_points(target);
+
+  PERFORM insert_points_entry(target, target.points_used, 'refund');
+  recovered_points := least(target.points_earned, (SELECT points_balance FROM users WHERE id = target.user_id));
+  PERFORM insert_points_entry(target, -recovered_points, 'refund');
+
+  -- Earned points that the buyer has already spent are deducted from the money instead.
   INSERT INTO refunds (order_id, amount, reason, payment_id) VALUES (
-    target.id, target.total, 'order_cancelled',
+    target.id, target.total - (target.points_earned - recovered_points), 'order_cancelled',
     (SELECT id FROM payments WHERE order_id = target.id AND NOT EXISTS (SELECT FROM refunds WHERE payment_id = payments.id))
   );
 END $$;
@@ -65,7 +72,7 @@ BEGIN
     WHEN 'pending_payment' THEN PERFORM insert_points_entry(target, -target.points_used, 'spend');
     WHEN 'paid' THEN PERFORM reserve_order_stock(target);
     WHEN 'shipped', 'picked_up' THEN PERFORM adjust_order_stock(target, qty_factor => -1, reserved_factor => -1);
-    WHEN 'expired' THEN PERFORM refund_order_points(target);
+    WHEN 'expired' THEN PERFORM insert_points_entry(target, target.points_used, 'refund');
     WHEN 'cancelled' THEN PERFORM reverse_paid_order(target);
     ELSE NULL;
   END CASE;

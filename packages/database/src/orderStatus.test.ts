@@ -9,6 +9,7 @@ import {
 } from '@avdar/dev/testing/index';
 import { listInvariantViolations } from '@avdar/dev/testing/invariants';
 import {
+  creditPoints,
   insertOrder,
   insertPayment,
   type OrderOptions,
@@ -24,17 +25,12 @@ beforeAll(async () => {
 });
 afterAll(() => shop.drop());
 
-async function insertCustomer(points = 0) {
+async function insertCustomer(points: number) {
   const [user] = await shop.query(
     'INSERT INTO users (phone) VALUES ($1) RETURNING id',
     [generatePhone()],
   );
-  if (points > 0) {
-    await shop.query(
-      "INSERT INTO points_entries (user_id, delta, reason) VALUES ($1, $2, 'earn')",
-      [user!.id, points],
-    );
-  }
+  await creditPoints(shop.database, user!.id, points);
   return user!.id as string;
 }
 
@@ -150,6 +146,20 @@ describe('status effects', () => {
       points: 5000,
       warranties: 0,
       refund: 199_000,
+    });
+  });
+
+  it('deducts earned points that are already spent from the refund of a voided sale', async () => {
+    const order = await createOrder({
+      channel: 'store',
+      storeId,
+      status: 'picked_up',
+    });
+    await createOrder({ userId: order.userId, pointsUsed: 5990 });
+    await order.setStatus('cancelled');
+    expect(await order.getState()).toMatchObject({
+      points: 0,
+      refund: 199_000 - 990,
     });
   });
 

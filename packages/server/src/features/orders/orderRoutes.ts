@@ -29,7 +29,7 @@ export function registerOrderRoutes(api: Api, context: ServerContext): void {
   const { database } = context;
 
   const getRequestedOrder = (
-    request: FastifyRequest<{ Params: { id: string } }>,
+    request: FastifyRequest & { params: { id: string } },
   ): Promise<Order> =>
     getOwnedOrder(database, getShopper(request).ownerKey, request.params.id);
 

@@ -62,7 +62,8 @@ async function runLastCheck(
       { err: error, invoiceId: invoice.id },
       'last payment check failed',
     );
-  await verifyPayments(context, invoice).catch(logFailure);
+  const paymentIds = await verifyPayments(context, invoice).catch(logFailure);
+  if (paymentIds?.length) return false;
   return (
     (await cancelInvoice(context, invoice).catch(logFailure)) === 'already_paid'
   );
