@@ -41,6 +41,10 @@ test('acceptance check 2: Search filters', async ({ page, shop }) => {
     'q=tel&brand=samsung&maxPrice=2000000',
   );
   await page.getByRole('button', { name: 'Filters' }).click();
+  await page
+    .getByRole('group', { name: 'Brand' })
+    .getByRole('button', { name: 'Show all' })
+    .click();
   await page.getByRole('checkbox', { name: 'Samsung' }).click();
   await page
     .getByRole('textbox', { name: 'Price: Max' })

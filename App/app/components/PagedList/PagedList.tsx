@@ -88,7 +88,7 @@ export default function PagedList<Item>({
       {...listProps}
       contentContainerStyle={[
         styles.content,
-        { paddingHorizontal: gutter },
+        { paddingLeft: gutter, paddingRight: gutter },
         contentContainerStyle,
       ]}
     />

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -8,6 +9,9 @@ import {
 } from 'react-native';
 
 import { type ColorName, createThemedStyles, useTheme } from '@app/theme';
+
+// react-native-web handles the space bar for buttons only.
+const SPACE_KEY_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -35,11 +39,20 @@ export default function Touchable({
   const [isHovered, setIsHovered] = useState(false);
   const activeStyle = activeColor && { backgroundColor: colors[activeColor] };
 
+  const pressOnSpace = (
+    event: GestureResponderEvent & { key: string },
+  ): void => {
+    if (event.key !== ' ' || pressableProps.disabled) return;
+    event.preventDefault();
+    pressableProps.onPress?.(event);
+  };
+
   return (
     <Pressable
       role={role}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
+      {...(SPACE_KEY_ROLES.includes(role) && { onKeyDown: pressOnSpace })}
       {...pressableProps}
       style={({ pressed }) => [
         styles.focusRing,

@@ -48,6 +48,7 @@ export default function CategoryTile({
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
+    flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,

@@ -79,12 +79,14 @@ export default memo(ProductCard);
 
 const useStyles = createThemedStyles(colors => ({
   card: {
+    // Absorbs the width of a desktop scroll bar, which the grid does not know.
+    flexShrink: 1,
     padding: SPACING.xs,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
   hoveredCard: { boxShadow: FLOATING_SHADOW },
-  image: { borderRadius: RADIUS.sm },
+  image: { maxWidth: '100%', borderRadius: RADIUS.sm },
   soldOutImage: { opacity: 0.55 },
   details: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.sm },
   name: { fontSize: 14, lineHeight: 19 },

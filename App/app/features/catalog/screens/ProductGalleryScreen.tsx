@@ -43,6 +43,7 @@ export default function ProductGalleryScreen({
             <PhotoViewer
               urls={product.images}
               initialIndex={route.params.index ?? 0}
+              onClose={navigation.goBack}
             />
           )}
         </QueryBoundary>

@@ -28,9 +28,11 @@ export default function ProductScreen({
   useWatchedProducts([productId]);
 
   const title = query.data && localize(query.data.name);
+  const category = query.data?.categoryPath?.at(-1);
+  const headerTitle = category ? localize(category.name) : '';
   useLayoutEffect(() => {
-    if (title) navigation.setOptions({ title });
-  }, [navigation, title]);
+    if (title) navigation.setOptions({ title, headerTitle });
+  }, [navigation, title, headerTitle]);
 
   if (getErrorCode(query.error) === 'NOT_FOUND') {
     return (

@@ -9,6 +9,7 @@ import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { createThemedStyles, SPACING } from '@app/theme';
 
+import { useDismissal } from '../hooks/useDismissal';
 import { useSearchCombobox } from '../hooks/useSearchCombobox';
 import OptionList from './suggestions/OptionList';
 
@@ -32,6 +33,7 @@ export default function SearchableScreen({
   const { gutter } = useContentFrame('wide');
   const { isOpen, reset, inputProps, listProps } =
     useSearchCombobox(submittedText);
+  useDismissal(isOpen, reset);
 
   return (
     <Screen

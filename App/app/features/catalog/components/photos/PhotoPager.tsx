@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -39,7 +39,6 @@ export default function PhotoPager({
   const { t } = useTranslation('catalog');
   const { isWide } = useBreakpoint();
   const carouselRef = useRef<CarouselRef>(null);
-  const [initialIndex] = useState(index);
 
   useEffect(() => {
     if (carouselRef.current?.getCurrentIndex() !== index)
@@ -49,9 +48,12 @@ export default function PhotoPager({
   return (
     <View style={styles.pager}>
       <Carousel
+        // The carousel keeps its first size, so a rotation or a resize remounts it.
+        key={width}
         ref={carouselRef}
         data={urls}
-        defaultIndex={initialIndex}
+        defaultIndex={index}
+        itemSize={width}
         loop={false}
         renderWindowSize={3}
         scrollEnabled={isSwipeEnabled && urls.length > 1}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import IconButton from '@app/components/IconButton';
+import KeyboardShortcuts from '@app/components/KeyboardShortcuts';
 import ProductImage from '@app/components/ProductImage';
 import { SPACING } from '@app/theme';
 
@@ -13,11 +14,13 @@ import ZoomablePhoto from './ZoomablePhoto';
 interface PhotoViewerProps {
   urls: string[];
   initialIndex: number;
+  onClose: () => void;
 }
 
 export default function PhotoViewer({
   urls,
   initialIndex,
+  onClose,
 }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation('catalog');
   const [index, setIndex] = useState(
@@ -33,7 +36,14 @@ export default function PhotoViewer({
   };
 
   return (
-    <View style={styles.viewer}>
+    <KeyboardShortcuts
+      style={styles.viewer}
+      handlers={{
+        Escape: onClose,
+        ArrowLeft: () => showPhoto(Math.max(index - 1, 0)),
+        ArrowRight: () => showPhoto(Math.min(index + 1, urls.length - 1)),
+      }}
+    >
       <View
         style={styles.frame}
         onLayout={event => setFrame(event.nativeEvent.layout)}
@@ -73,7 +83,7 @@ export default function PhotoViewer({
         />
       </View>
       <PhotoThumbnails urls={urls} index={index} onIndexChange={showPhoto} />
-    </View>
+    </KeyboardShortcuts>
   );
 }
 

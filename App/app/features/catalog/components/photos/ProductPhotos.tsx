@@ -1,19 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
 import type { ProductSummary } from '@avdar/domain';
 
 import IconButton from '@app/components/IconButton';
 import ProductImage from '@app/components/ProductImage';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useAppNavigation } from '@app/navigation';
 import { createThemedStyles, RADIUS, SPACING } from '@app/theme';
 
 import PhotoPager from './PhotoPager';
 import PhotoThumbnails from './PhotoThumbnails';
 
-const MAX_HEIGHT = 480;
+/** Shares of the window's height. On a phone, the name and the price must fit below the photo. */
+const MAX_HEIGHT_RATIOS = { narrow: 0.43, wide: 0.65 };
 
 interface ProductPhotosProps {
   product: ProductSummary;
@@ -29,7 +31,12 @@ export default function ProductPhotos({
   const navigation = useAppNavigation();
   const [index, setIndex] = useState(0);
   const urls = product.images;
-  const height = Math.min(Math.round(width * 0.8), MAX_HEIGHT);
+  const heightRatio =
+    MAX_HEIGHT_RATIOS[useBreakpoint().isWide ? 'wide' : 'narrow'];
+  const height = Math.min(
+    width,
+    Math.round(useWindowDimensions().height * heightRatio),
+  );
 
   const openGallery = (): void =>
     navigation.navigate('ProductGallery', { productId: product.id, index });

@@ -12,7 +12,7 @@ import { MIN_TARGET_SIZE, SPACING } from '@app/theme';
 
 import { type ListingControl, toggleParam } from '../../utils/listingParams';
 
-const COLLAPSED_OPTION_COUNT = 6;
+const COLLAPSED_OPTION_COUNT = 8;
 
 const INDICATORS = {
   checkbox: {
