@@ -6,7 +6,6 @@ import { type Canvas, drawScene, PORTRAIT, type Scene, SCENES, SQUARE } from './
 
 export interface Clip {
   canvas: Canvas;
-  durationSeconds: number;
   hasAudio?: boolean;
   /** `progress` runs from 0 to 1. Both ends give the same frame, so the clip loops. */
   drawFrame(progress: number): Markup;
@@ -14,10 +13,10 @@ export interface Clip {
 
 const getWave = (progress: number): number => Math.sin(progress * 2 * Math.PI);
 
-/** A turning ring of the alkhan pattern, rising sparks and a stage. */
+/** A ring of the alkhan pattern, rising sparks and a stage. */
 function drawStage({ width, height }: Canvas, [light, bright, middle, deep, dark]: Palette, floorTop: number, progress: number): Markup {
-  const ring = createRange(0, 350, 36).map(degrees => transformMarkup(`rotate(${degrees + progress * 40})`, strokePath('M-34,-386h12v-42h44v27h-22v15h34', `${light}88`, 5)));
-  const sparks = createRange(1, 22, 22).map(index => {
+  const ring = createRange(0, 350, 36).map(degrees => transformMarkup(`rotate(${degrees})`, strokePath('M-34,-386h12v-42h44v27h-22v15h34', `${light}88`, 5)));
+  const sparks = createRange(1, 12, 12).map(index => {
     const phase = (progress + index * 0.618) % 1;
     return transformMarkup(`translate(${(index * 383) % width} ${((index * 571) % floorTop) - phase * 130}) scale(${Math.sin(phase * Math.PI)})`, fillPath('M0,-16Q0,0 16,0Q0,0 0,16Q0,0 -16,0Q0,0 0,-16', light));
   });
@@ -36,13 +35,12 @@ function createShowcase(canvas: Canvas, categoryId: string, design: number, pale
   const frame = { x: canvas.width / 2, y: canvas.height / 2, width: 680, height: Math.min(canvas.height * 0.62, 740) };
   return {
     canvas,
-    durationSeconds: colors.length * 1.5,
     drawFrame(progress) {
       const colorIndex = Math.floor(progress * colors.length);
       const transition = Math.max(0, ((progress * colors.length) % 1) * 5 - 4);
       const color = mixColors(colors[colorIndex]!, colors[(colorIndex + 1) % colors.length]!, transition);
       const shapes = getDrawing(categoryId)({ color, design, palette });
-      const { markup, floorTop } = projectShapes(shapes, { yaw: 24 + 19 * getWave(progress), pitch: 14 }, frame, { yaw: 24, pitch: 14 });
+      const { markup, floorTop } = projectShapes(shapes, { yaw: 24 + 13 * getWave(progress), pitch: 14 }, frame, { yaw: 24, pitch: 14 });
       const swatches = splitLength(colors.length * 84, colors.length).map((x, index) => [drawCircle(frame.x + x, 260, index === colorIndex ? 33 : 25, '#ffffff'), drawCircle(frame.x + x, 260, 23, colors[index]!)]);
       return [drawStage(canvas, palette, Math.min(floorTop, frame.y + 150), progress), markup, canvas === PORTRAIT && swatches];
     },
@@ -54,8 +52,7 @@ function createRoomTour(scene: Scene): Clip {
   const { width, height } = scene.canvas;
   return {
     canvas: scene.canvas,
-    durationSeconds: 5,
-    drawFrame: progress => transformMarkup(`translate(${width / 2} ${height * 0.7}) scale(${1.14 + 0.14 * getWave(progress - 0.25)}) translate(${-width / 2} ${-height * 0.7})`, drawScene(scene, 9 * getWave(progress))),
+    drawFrame: progress => transformMarkup(`translate(${width / 2} ${height * 0.7}) scale(${1.1 + 0.05 * getWave(progress - 0.25)}) translate(${-width / 2} ${-height * 0.7})`, drawScene(scene, 6 * getWave(progress))),
   };
 }
 

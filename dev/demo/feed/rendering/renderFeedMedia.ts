@@ -15,14 +15,14 @@ import { type Clip, CLIPS } from './clips';
 import { type Canvas, drawScene, SCENES } from './scenes';
 
 const FFMPEG_PATHS = { ffmpegPath: 'ffmpeg', ffprobePath: 'ffprobe' };
-const FRAME_RATE = 30;
-const VIDEO_SHORT_EDGE = 720;
-const PHOTO_SHORT_EDGE = 900;
+const CLIP_SECONDS = 4;
+const FRAME_RATE = 24;
+const SHORT_EDGE = 720;
 /** A pentatonic tune, in hertz. */
-const MELODY = [294, 349, 392, 440, 523, 440, 392, 440, 349, 294, 262, 294];
+const MELODY = [294, 349, 392, 440, 523, 440, 349, 294];
 
-function rasterizeMarkup({ width, height }: Canvas, markup: Markup, shortEdge: number): Sharp {
-  return sharp(Buffer.from(createDocument(width, height, markup))).resize(shortEdge, shortEdge, { fit: 'outside' }).png({ compressionLevel: 1 });
+function rasterizeMarkup({ width, height }: Canvas, markup: Markup): Sharp {
+  return sharp(Buffer.from(createDocument(width, height, markup))).resize(SHORT_EDGE, SHORT_EDGE, { fit: 'outside' }).png({ compressionLevel: 1 });
 }
 
 /** An FFmpeg source of plucked notes, two a second. */
@@ -36,15 +36,15 @@ function getMelodySource(): string {
 
 async function renderClip(clip: Clip, outputDirectory: string): Promise<MediaManifest[string]> {
   const workDirectory = await mkdtemp(path.join(tmpdir(), 'avdar-clip-'));
-  const frameCount = clip.durationSeconds * FRAME_RATE;
+  const frameCount = CLIP_SECONDS * FRAME_RATE;
   await Promise.all(Array.from({ length: frameCount }, (_, index) =>
-    rasterizeMarkup(clip.canvas, clip.drawFrame(index / frameCount), VIDEO_SHORT_EDGE).toFile(path.join(workDirectory, `${index}.png`))));
+    rasterizeMarkup(clip.canvas, clip.drawFrame(index / frameCount)).toFile(path.join(workDirectory, `${index}.png`))));
 
   const sourcePath = path.join(workDirectory, 'source.mp4');
   execFileSync(FFMPEG_PATHS.ffmpegPath, [
     ['-v', 'error', '-framerate', String(FRAME_RATE), '-i', '%d.png'],
     clip.hasAudio ? ['-f', 'lavfi', '-i', getMelodySource()] : [],
-    ['-t', String(clip.durationSeconds), '-c:v', 'libx264rgb'],
+    ['-t', String(CLIP_SECONDS), '-c:v', 'libx264rgb'],
     ['-preset', 'ultrafast', '-qp', '0', sourcePath],
   ].flat(), { cwd: workDirectory });
 
@@ -64,7 +64,7 @@ async function createOutputDirectory(name: string): Promise<string> {
 await rm(FEED_MEDIA_DIRECTORY, { recursive: true, force: true });
 const manifest: MediaManifest = {};
 for (const [name, scene] of Object.entries(SCENES)) {
-  const image = await rasterizeMarkup(scene.canvas, drawScene(scene), PHOTO_SHORT_EDGE).toBuffer();
+  const image = await rasterizeMarkup(scene.canvas, drawScene(scene)).toBuffer();
   manifest[name] = { type: 'image', ...(await writeImage(image, await createOutputDirectory(name))) };
 }
 for (const [name, clip] of Object.entries(CLIPS)) {
