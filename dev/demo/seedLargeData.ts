@@ -12,10 +12,18 @@ import { getStatusTime, insertPlannedOrders } from './orders/plannedOrders';
 export const FIRST_CUSTOMER_PHONE_NUMBER = 61_000_000;
 const REVIEWED_SHARE = 0.2;
 
-export interface LargeDataOptions { database: Database; productCount: number; customerCount: number; orderCount: number }
+export interface LargeDataOptions {
+  database: Database;
+  productCount: number;
+  customerCount: number;
+  orderCount: number;
+}
 
 /** One order in ten is a guest's, and the first customers have the most orders. */
-function planOrders(customerCount: number, orderCount: number): RawBuilder<unknown> {
+function planOrders(
+  customerCount: number,
+  orderCount: number,
+): RawBuilder<unknown> {
   return sql`
     WITH draws AS MATERIALIZED (
       SELECT index, random() AS outcome, 2 + random() * 1000 AS age_days, 1 + floor(random() ^ 3 * 3)::integer AS line_count,
@@ -74,19 +82,31 @@ async function insertStatusEffects(transaction: Database): Promise<void> {
 }
 
 /** Fills an empty database for benchmarks. It suspends triggers, which requires a superuser. */
-export async function seedLargeData({ database, productCount, customerCount, orderCount }: LargeDataOptions): Promise<void> {
+export async function seedLargeData({
+  database,
+  productCount,
+  customerCount,
+  orderCount,
+}: LargeDataOptions): Promise<void> {
   const catalog = generateCatalog({ productCount, seed: 1 });
   await database.transaction().execute(async transaction => {
-    await sql`SET LOCAL session_replication_role = replica; SET LOCAL work_mem = '128MB'`.execute(transaction);
+    await sql`SET LOCAL session_replication_role = replica; SET LOCAL work_mem = '128MB'`.execute(
+      transaction,
+    );
     await insertCatalog(transaction, catalog);
     await sql`
       INSERT INTO users (phone, display_name)
       SELECT '+976' || ${FIRST_CUSTOMER_PHONE_NUMBER} + index, (${GIVEN_NAMES}::text[])[1 + index % ${GIVEN_NAMES.length}]
       FROM generate_series(0, ${customerCount - 1}) AS index
     `.execute(transaction);
-    await insertPlannedOrders(transaction, planOrders(customerCount, orderCount));
+    await insertPlannedOrders(
+      transaction,
+      planOrders(customerCount, orderCount),
+    );
     await insertStatusEffects(transaction);
-    await sql`SET LOCAL session_replication_role = DEFAULT`.execute(transaction);
+    await sql`SET LOCAL session_replication_role = DEFAULT`.execute(
+      transaction,
+    );
     await insertReviews(transaction, REVIEWED_SHARE);
   });
   await sql`VACUUM ANALYZE`.execute(database);

@@ -1,4 +1,5 @@
 import { createRandom } from '../random';
+import type { ColorId } from './colors';
 import {
   BRANDS,
   CATEGORIES,
@@ -23,21 +24,21 @@ export interface DemoCatalog {
 }
 
 const FIRST_PRODUCT_NUMBER = 100_001;
-/** The first product of each of these categories is promoted. */
-const PROMOTED_CATEGORY_IDS = [
-  'televisions',
-  'headphones',
-  'smartphones',
-  'laptops',
-  'refrigerators',
-  'washing-machines',
-  'kettles',
-  'coffee-machines',
-  'air-purifiers',
-  'sofas',
-  'chests',
-  'beds',
-];
+/** The first product of each of these categories is promoted, in this colour. */
+const PROMOTED_COLORS: Record<string, ColorId> = {
+  televisions: 'black',
+  headphones: 'navy',
+  smartphones: 'orange',
+  laptops: 'silver',
+  refrigerators: 'black',
+  'washing-machines': 'grey',
+  kettles: 'green',
+  'coffee-machines': 'red',
+  'air-purifiers': 'beige',
+  sofas: 'green',
+  chests: 'orange',
+  beds: 'yellow',
+};
 const CURATED_SHARE = 0.2;
 const SIMILAR_COUNT = 4;
 const MAX_NAME_ATTEMPTS = 8;
@@ -57,7 +58,12 @@ export function generateCatalog({
     usedNames.has(nameMn) || usedNames.has(nameEn);
 
   const products = Array.from({ length: productCount }, (_, index) => {
-    const [categoryId, template] = templates[index % templates.length]!;
+    const [categoryId, categoryTemplate] = templates[index % templates.length]!;
+    const promotedColor =
+      index < templates.length && PROMOTED_COLORS[categoryId];
+    const template = promotedColor
+      ? { ...categoryTemplate, colors: [promotedColor] }
+      : categoryTemplate;
     const id = `AV${FIRST_PRODUCT_NUMBER + index}`;
     let product = generateProduct(id, categoryId, template, random);
     for (
@@ -73,8 +79,7 @@ export function generateCatalog({
       product.nameEn += ` (${id})`;
     }
     usedNames.add(product.nameMn).add(product.nameEn);
-    product.promoted =
-      index < templates.length && PROMOTED_CATEGORY_IDS.includes(categoryId);
+    product.promoted = Boolean(promotedColor);
     return product;
   });
 

@@ -9,4 +9,7 @@ export const FEED_MEDIA_DIRECTORY = path.join(import.meta.dirname, 'media');
 export const MANIFEST_PATH = path.join(FEED_MEDIA_DIRECTORY, 'manifest.json');
 
 /** The `media` columns of each directory, by its name. */
-export type MediaManifest = Record<string, Omit<Insertable<DB['media']>, 'uploaderId'>>;
+export type MediaManifest = Record<
+  string,
+  Omit<Insertable<DB['media']>, 'uploaderId'>
+>;

@@ -7,29 +7,62 @@ import { createDirectoryStorage } from '@avdar/server';
 
 import type { DemoUsers } from '../customers/seedUsers';
 import type { Random } from '../random';
-import { FEED_MEDIA_DIRECTORY, MANIFEST_PATH, type MediaManifest } from './manifest';
+import {
+  FEED_MEDIA_DIRECTORY,
+  MANIFEST_PATH,
+  type MediaManifest,
+} from './manifest';
 import { POSTS } from './posts';
 
 const NEWEST_POST_AGE_MS = 40 * 60_000;
 
-export async function seedFeed(database: Database, mediaDirectory: string, { shopUserId, reviewerIds }: DemoUsers, random: Random): Promise<void> {
-  const manifest: MediaManifest = JSON.parse(await readFile(MANIFEST_PATH, 'utf8'));
+export async function seedFeed(
+  database: Database,
+  mediaDirectory: string,
+  { shopUserId, reviewerIds }: DemoUsers,
+  random: Random,
+): Promise<void> {
+  const manifest: MediaManifest = JSON.parse(
+    await readFile(MANIFEST_PATH, 'utf8'),
+  );
   const storage = createDirectoryStorage(mediaDirectory);
 
   for (const [index, post] of POSTS.entries()) {
     const authorId = post.isByShop ? shopUserId : reviewerIds[index]!;
-    const { id: postId } = await database.insertInto('posts').values({
-      authorId, caption: post.caption,
-      bgColor: post.background && POST_BACKGROUND_COLORS[post.background],
-      createdAt: new Date(Date.now() - NEWEST_POST_AGE_MS * (index + 1) ** 2).toISOString(),
-    }).returning('id').executeTakeFirstOrThrow();
+    const { id: postId } = await database
+      .insertInto('posts')
+      .values({
+        authorId,
+        caption: post.caption,
+        bgColor: post.background && POST_BACKGROUND_COLORS[post.background],
+        createdAt: new Date(
+          Date.now() - NEWEST_POST_AGE_MS * (index + 1) ** 2,
+        ).toISOString(),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
 
     for (const [itemIndex, name] of (post.media ?? []).entries()) {
-      const { id } = await database.insertInto('media').values({ ...manifest[name]!, uploaderId: authorId, postId, itemIndex }).returning('id').executeTakeFirstOrThrow();
-      await cp(path.join(FEED_MEDIA_DIRECTORY, name), storage.getOutputDirectory(id), { recursive: true });
+      const { id } = await database
+        .insertInto('media')
+        .values({ ...manifest[name]!, uploaderId: authorId, postId, itemIndex })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      await cp(
+        path.join(FEED_MEDIA_DIRECTORY, name),
+        storage.getOutputDirectory(id),
+        { recursive: true },
+      );
     }
 
-    const likeCount = post.isByShop ? random.nextInteger(90, 240) : random.nextInteger(3, 70);
-    await database.insertInto('postLikes').values(reviewerIds.slice(0, likeCount).map(userId => ({ postId, userId }))).execute();
+    const likeCount = post.isByShop
+      ? random.nextInteger(90, 240)
+      : random.nextInteger(3, 70);
+    await database
+      .insertInto('postLikes')
+      .values(
+        reviewerIds.slice(0, likeCount).map(userId => ({ postId, userId })),
+      )
+      .execute();
   }
 }

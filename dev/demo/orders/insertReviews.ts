@@ -5,7 +5,10 @@ import type { Database } from '@avdar/database';
 import { REVIEW_TEXTS } from './reviewTexts';
 
 /** Reviews about `share` of the delivered lines. The reviews trigger derives the ratings. */
-export async function insertReviews(database: Database, share: number): Promise<void> {
+export async function insertReviews(
+  database: Database,
+  share: number,
+): Promise<void> {
   await sql`
     INSERT INTO reviews (product_id, user_id, order_id, stars, text, created_at)
     SELECT

@@ -8,7 +8,10 @@ import { TEST_ADDRESS } from '../../testing/orders';
  * Inserts orders with random lines and their payments, inside the caller's transaction.
  * `plans` selects id, user_id, guest_phone, channel, store_id, status, created_at and line_count.
  */
-export async function insertPlannedOrders(transaction: Database, plans: RawBuilder<unknown>): Promise<void> {
+export async function insertPlannedOrders(
+  transaction: Database,
+  plans: RawBuilder<unknown>,
+): Promise<void> {
   await sql`
     SELECT setseed(0.5);
     CREATE TEMP TABLE order_plans ON COMMIT DROP AS ${plans};

@@ -103,12 +103,15 @@ export function drawRoom(options: BackdropOptions): Markup {
   );
   return [
     drawWall(options),
-    transformMarkup(`translate(${Math.min(width * 0.8, 860)} ${horizon * 0.3})`, [
-      drawRect(5, 7, 196, 146, '#0000001c', 4),
-      drawRect(0, 0, 196, 146, OAK, 2),
-      drawRect(0, 0, 184, 134, LINEN),
-      drawWallpaper(154, 104, palette, 0),
-    ]),
+    transformMarkup(
+      `translate(${Math.min(width * 0.8, 860)} ${horizon * 0.3})`,
+      [
+        drawRect(5, 7, 196, 146, '#0000001c', 4),
+        drawRect(0, 0, 196, 146, OAK, 2),
+        drawRect(0, 0, 184, 134, LINEN),
+        drawWallpaper(154, 104, palette, 0),
+      ],
+    ),
     drawRect(
       width / 2,
       (horizon + height) / 2,

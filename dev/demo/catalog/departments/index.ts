@@ -11,7 +11,20 @@ import { MOBILE } from './mobile';
 
 /** Parent categories by id. */
 export const DEPARTMENTS: Record<string, Department> = {
- 'audio-video': AUDIO_VIDEO, mobile: MOBILE, computers: COMPUTERS, 'major-appliances': MAJOR_APPLIANCES, kitchen: KITCHEN, 'home-care': HOME_CARE, 'living-room': LIVING_ROOM, 'bedroom-office': BEDROOM_OFFICE, accessories: ACCESSORIES };
+  'audio-video': AUDIO_VIDEO,
+  mobile: MOBILE,
+  computers: COMPUTERS,
+  'major-appliances': MAJOR_APPLIANCES,
+  kitchen: KITCHEN,
+  'home-care': HOME_CARE,
+  'living-room': LIVING_ROOM,
+  'bedroom-office': BEDROOM_OFFICE,
+  accessories: ACCESSORIES,
+};
 
 /** Leaf categories by id. */
-export const CATEGORY_TEMPLATES = new Map<string, CategoryTemplate>(Object.values(DEPARTMENTS).flatMap(({ categories }) => Object.entries(categories)));
+export const CATEGORY_TEMPLATES = new Map<string, CategoryTemplate>(
+  Object.values(DEPARTMENTS).flatMap(({ categories }) =>
+    Object.entries(categories),
+  ),
+);

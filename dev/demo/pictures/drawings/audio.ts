@@ -1,4 +1,39 @@
-import { BRASS, CHROME, createArc, createGradient, createShading, DARK_GLASS, drawBar, drawBox, drawCircle, drawCushion, drawDisplay, drawGrid, drawKnob, drawLathe, drawPerforation, drawPrism, drawRect, drawSlab, drawSlats, drawTube, GRAPHITE, INK, LINEN, type Markup, parsePoints, type Point, SEAM, shadeColor, type Shape, smoothPoints, STEEL, strokePath, transformMarkup, transformShapes } from '../primitives';
+import {
+  BRASS,
+  CHROME,
+  createArc,
+  createGradient,
+  createShading,
+  DARK_GLASS,
+  drawBar,
+  drawBox,
+  drawCircle,
+  drawCushion,
+  drawDisplay,
+  drawGrid,
+  drawKnob,
+  drawLathe,
+  drawPerforation,
+  drawPrism,
+  drawRect,
+  drawSlab,
+  drawSlats,
+  drawTube,
+  GRAPHITE,
+  INK,
+  LINEN,
+  type Markup,
+  parsePoints,
+  type Point,
+  SEAM,
+  shadeColor,
+  type Shape,
+  smoothPoints,
+  STEEL,
+  strokePath,
+  transformMarkup,
+  transformShapes,
+} from '../primitives';
 import type { Drawing } from './drawing';
 
 function drawDriver(y: number, radius: number, rimFill = CHROME): Markup {
@@ -154,13 +189,38 @@ export const drawHeadphones: Drawing = ({ color, design }) => {
     );
   const drawCup = (side: number): Shape[] => {
     // Thin layers, from the ear outwards, follow the curve of the pad and of the shell.
-    const drawLayer = ([offset, inset]: Point, fill: string, decal?: Markup): Shape =>
-      drawBar([side * offset, inset - 4.8, 0], [0.3, 9.6 - inset * 2, cupDepth - inset * 2], fill, cupRadius, { side: decal });
+    const drawLayer = (
+      [offset, inset]: Point,
+      fill: string,
+      decal?: Markup,
+    ): Shape =>
+      drawBar(
+        [side * offset, inset - 4.8, 0],
+        [0.3, 9.6 - inset * 2, cupDepth - inset * 2],
+        fill,
+        cupRadius,
+        { side: decal },
+      );
     const parts = [
-      drawLayer([-2.6, 0.7], padColor, drawRect(0, 0, cupDepth - 3.8, 5.6, createShading('right', color, -0.75, -0.5), cupRadius)),
-      ...smoothPoints(parsePoints('-2.6,0.6 -2.3,0 -1.2,0 -0.9,0.5'), 2).map(layer => drawLayer(layer, padColor)),
+      drawLayer(
+        [-2.6, 0.7],
+        padColor,
+        drawRect(
+          0,
+          0,
+          cupDepth - 3.8,
+          5.6,
+          createShading('right', color, -0.75, -0.5),
+          cupRadius,
+        ),
+      ),
+      ...smoothPoints(parsePoints('-2.6,0.6 -2.3,0 -1.2,0 -0.9,0.5'), 2).map(
+        layer => drawLayer(layer, padColor),
+      ),
       drawLayer([-0.6, 0.1], trim),
-      ...smoothPoints(parsePoints('-0.3,0.1 0.2,0.1 0.8,0.4 1.1,1.1'), 2).map(layer => drawLayer(layer, color)),
+      ...smoothPoints(parsePoints('-0.3,0.1 0.2,0.1 0.8,0.4 1.1,1.1'), 2).map(
+        layer => drawLayer(layer, color),
+      ),
     ];
     return transformShapes(
       [side * 5.8, 5.8, 0],

@@ -134,6 +134,15 @@ export function getDrawing(categoryId: string): Drawing {
   return drawing;
 }
 
-export function drawProduct({ categoryId, colorId, design, paletteIndex }: Appearance): Shape[] {
-  return getDrawing(categoryId)({ color: COLORS[colorId].hex, design, palette: PALETTES[paletteIndex]! });
+export function drawProduct({
+  categoryId,
+  colorId,
+  design,
+  paletteIndex,
+}: Appearance): Shape[] {
+  return getDrawing(categoryId)({
+    color: COLORS[colorId].hex,
+    design,
+    palette: PALETTES[paletteIndex]!,
+  });
 }
