@@ -29,7 +29,9 @@ const SHORT_FINAL_VOWEL_PATTERN = /(?<=[aeiu].*[^aeiu])[aeiu]$|(?<=..[aeu])i$/;
 // A suffix removes the short vowel of the last syllable: утас, утсны; сандал, сандлууд.
 const UNSTABLE_VOWEL_PATTERN = /(?<=[aeiu][^aeiu]+)[aeiu](?=(?:ts|[^aeiu])$)/;
 
-function addStem(stems: Set<string>, base: string): void {
+function addStem(stems: Set<string>, strippedWord: string): void {
+  // A final н gains г before an ending: буйдан, буйдангийн.
+  const base = strippedWord.replace(/ng$/, 'n');
   for (const form of [base, base.replace(SHORT_FINAL_VOWEL_PATTERN, '')]) {
     stems.add(collapseLetters(form.replace(UNSTABLE_VOWEL_PATTERN, '')));
   }

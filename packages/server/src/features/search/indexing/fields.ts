@@ -11,14 +11,14 @@ export interface Field {
 
 /** The weight of an ordinary word in a product's name, which other weights and bonuses are relative to. */
 export const BASE_WEIGHT = 100;
-const HEAD_WORD_WEIGHT = 115;
+const HEAD_WORD_WEIGHT = 125;
 const PREPOSITIONAL_WEIGHT = 75;
 /** The share of its weight that a term gains from each further field, which saturates like BM25. */
-const REPEAT_SHARE = 0.25;
+const REPEAT_SHARE = 0.3;
 
 export const FIELDS = {
   name: { weight: BASE_WEIGHT, firstPosition: 0, positionCount: 19 },
-  category: { weight: 95, firstPosition: 20, positionCount: 6 },
+  category: { weight: 50, firstPosition: 20, positionCount: 6 },
   brand: { weight: 120, firstPosition: 27, positionCount: 4 },
   spec: { weight: 80, firstPosition: 27, positionCount: 4 },
   ancestorCategory: { weight: 40, firstPosition: 27, positionCount: 4 },

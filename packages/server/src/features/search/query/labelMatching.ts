@@ -10,7 +10,7 @@ import { matchAlternative } from './alternatives';
 import type { Clause } from './clauses';
 import type { WeightedClause } from './scoring';
 
-// Bonuses for the product type that a query names, as shares of the query's whole text score.
+// Bonuses for the product type that a query names, as shares of the text score.
 const HEAD_SHARE = 0.35;
 const COVERAGE_SHARE = 0.35;
 /** Applies when the type's noun is only a modifier in the query: "desk" in "desk chair". */
@@ -79,6 +79,7 @@ export function computeCategoryBonuses(
   index: SearchIndex,
   clauses: WeightedClause[],
   labelMatches: Map<Label, LabelMatch>,
+  matchType: 'full' | 'partial',
 ): Map<number, number> {
   let headClauseBits = 0;
   labelMatches.forEach((match, { subject }) => {
@@ -89,8 +90,14 @@ export function computeCategoryBonuses(
     ({ clause }, clauseIndex) =>
       headClauseBits & (1 << clauseIndex) && !clause.token.followsPreposition,
   );
-  const textScore =
-    BASE_WEIGHT * clauses.reduce((sum, { weight }) => sum + weight, 0);
+  // Among full matches the type decides; a partial match must not outscore the words that it lacks.
+  const getTextScore = ({ clauseBits }: LabelMatch): number =>
+    BASE_WEIGHT * 
+    clauses.reduce(
+      (sum, { weight }, clauseIndex) =>
+        matchType === 'full' || clauseBits & (1 << clauseIndex) ? sum + weight : sum,
+      0,
+    );
 
   const bonuses = new Map<number, number>();
   labelMatches.forEach((match, { subject, wordCount }) => {
@@ -102,7 +109,7 @@ export function computeCategoryBonuses(
     const share =
       (HEAD_SHARE + (COVERAGE_SHARE * countBits(match.positions)) / wordCount) *
       (match.headClauseBits & (1 << queryHeadIndex) ? 1 : MODIFIER_FACTOR);
-    const bonus = Math.round(textScore * share * match.headQuality);
+    const bonus = Math.round(getTextScore(match) * share * match.headQuality);
     bonuses.set(attribute.id, Math.max(bonuses.get(attribute.id) ?? 0, bonus));
   });
   return bonuses;

@@ -11,13 +11,10 @@ const MIN_APPROXIMATE_LENGTH = 6;
 
 type WordTest = (index: SearchIndex, word: string) => boolean;
 
-/** A conversion yields arbitrary letters, so a short word must be known in the same spelling. */
+/** A conversion yields arbitrary letters, so a folded look-alike is not enough: the spelling must agree. */
 export const isExactWord: WordTest = (index, word) =>
   [...matchWord(index.vocabulary, word).keys()].some(
-    term =>
-      index.isInUse(term) &&
-      (word.length >= MIN_APPROXIMATE_LENGTH ||
-        (word.startsWith(term.text) && word.length !== term.text.length + 1)),
+    term => index.isInUse(term) && word.startsWith(term.text.slice(0, MIN_PREFIX_LENGTH)),
   );
 
 export const isApproximateWord: WordTest = (index, word) => {

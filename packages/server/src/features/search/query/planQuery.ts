@@ -9,8 +9,8 @@ import {
   isComplete,
   type QueryOptions,
 } from './Interpreter';
-import {
-  correctLayout,
+import { matchLabels } from './labelMatching';
+import { correctLayout,
   isApproximateWord,
   isExactWord,
 } from './layoutCorrection';
@@ -81,9 +81,15 @@ function correctUnknownWords(
         best = candidate;
         break;
       }
-      // Two words that never occur together are no evidence of a missing space.
-      if (isImproved && candidate.clauses.length === current.clauses.length)
+      // Without that evidence, accept only a word of a product type or brand, and no split.
+      const replacement = candidate.clauses.slice(index, index + 1);
+      if (
+        isImproved &&
+        candidate.clauses.length === current.clauses.length &&
+        (!hasMatches(current.fullMatches) || matchLabels(interpreter.index, replacement).size > 0)
+      ) {
         best ??= candidate;
+      }
     }
     current = best ?? current;
   }
@@ -174,5 +180,10 @@ export function planQuery(
     const candidate = correctUnknownWords(interpreter, converted);
     if (isComplete(candidate)) return candidate;
   }
-  return relaxKnownWord(interpreter, respelled);
+  // In a query of unknown words only, one of them being near some rare word is chance.
+  const isChance =
+    current.matchedClauses.length === 0 &&
+    countUnmatched(respelled) > 0 &&
+    matchLabels(index, respelled.clauses).size === 0;
+  return isChance ? current : relaxKnownWord(interpreter, respelled);
 }

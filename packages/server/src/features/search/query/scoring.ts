@@ -13,6 +13,8 @@ import type { SearchIndex } from '../indexing/SearchIndex';
 import { type Clause, estimateDocumentCount } from './clauses';
 
 const IDF_SCALE = 10;
+/** What any word is worth, so that two ordinary words outweigh one rare word. */
+const MIN_CLAUSE_WEIGHT = 35;
 export const MAX_CLAUSE_WEIGHT = 300;
 /** The bonus for two adjacent words, as a share of their average score. */
 const ADJACENCY_SHARE = 0.3;
@@ -20,7 +22,7 @@ const ADJACENCY_SHARE = 0.3;
 /** A clause that matches some product. */
 export interface WeightedClause {
   clause: Clause;
-  /** The inverse document frequency, as an integer that a cursor can carry. */
+  /** Grows with the inverse document frequency. It is an integer that a cursor can carry. */
   weight: number;
 }
 
@@ -37,8 +39,7 @@ export function weighClauses(
       fixedWeights.length === clauses.length
         ? fixedWeights[clauseIndex]!
         : Math.round(
-            IDF_SCALE *
-              Math.log(1 + productCount / estimateDocumentCount(clause)),
+            MIN_CLAUSE_WEIGHT + IDF_SCALE * Math.log(1 + productCount / estimateDocumentCount(clause)),
           ),
   }));
 }

@@ -95,7 +95,7 @@ export function* generateCorrections(
       ? (wordsByFoldedKey.get(key) ?? [])
       : []),
   ]);
-  if (word.length < MIN_FOLDED_EDIT_LENGTH) return;
+  if (word.length < MIN_FOLDED_EDIT_LENGTH || isKnownWord(index, word)) return;
   yield* splitWord(index, word, MAX_PART_COUNT);
   if (key.length > MIN_CORRECTED_LENGTH) yield* rankTerms(findByKey(1));
   if (word.length >= MIN_TWO_EDIT_LENGTH) yield* rankTerms(findByText(2));

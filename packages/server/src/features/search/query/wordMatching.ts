@@ -18,7 +18,7 @@ export const QUALITY = {
   englishPlural: 0.97,
   folded: 0.88,
   inflected: 0.8,
-  synonym: 0.85,
+  synonym: 0.78,
   codePart: 0.8,
   prefix: 0.7,
   englishParticiple: 0.65,
@@ -26,7 +26,7 @@ export const QUALITY = {
 };
 
 /** From this length on, two words with one folded key are the same word. */
-const MIN_UNAMBIGUOUS_LENGTH = 6;
+const MIN_UNAMBIGUOUS_LENGTH = 5;
 const CYRILLIC_VOWEL_PATTERN = /[аеёиоөуүыэюя]/;
 /** Pairs of a typed vowel and the vowel that it may stand for. */
 const VOWEL_SUBSTITUTIONS = new Set(['оө', 'уү', 'уө', 'еэ', 'эе']);
@@ -48,8 +48,7 @@ function hasLongRootVowel(word: string): boolean {
 
 /** Folding merges short words that differ only in their first vowel, such as ор (bed) and уур (steam). */
 function hasCompatibleRoot(word: string, candidate: string): boolean {
-  if (Math.min(word.length, candidate.length) >= MIN_UNAMBIGUOUS_LENGTH)
-    return true;
+  
   if (hasLongRootVowel(word) !== hasLongRootVowel(candidate)) return false;
   const vowel = CYRILLIC_VOWEL_PATTERN.exec(word)?.[0];
   const candidateVowel = CYRILLIC_VOWEL_PATTERN.exec(candidate)?.[0];
@@ -59,6 +58,13 @@ function hasCompatibleRoot(word: string, candidate: string): boolean {
     vowel === candidateVowel ||
     VOWEL_SUBSTITUTIONS.has(vowel + candidateVowel)
   );
+}
+
+/** A Latin term is a name, which takes a Mongolian ending without changing itself: "samsungiin". */
+function canInflectTo({ text }: Term, word: string): boolean {
+  if (isCyrillic(text)) return true;
+  if (isCyrillic(word)) return foldWord(word).startsWith(foldWord(text));
+  return word.startsWith(text) && /^[gn]?(?:ii|uu)/.test(word.slice(text.length));
 }
 
 function findTerms(termsByKey: Map<string, Term[]>, keys: string[]): Term[] {
@@ -94,24 +100,21 @@ export function matchWord(vocabulary: Vocabulary, word: string): TermMatches {
   const isLatin = !isCyrillic(word);
   if (isLatin) addEnglishForms(matches, vocabulary, word);
 
-  const addMongolianForms = (terms: Term[], quality: number): void => {
-    for (const term of terms) {
-      // Folding would equate English words such as "pool" and "pull".
-      if (isLatin && !isCyrillic(term.text)) continue;
-      if (hasCompatibleRoot(word, term.text))
-        addTermMatch(matches, term, quality);
-    }
-  };
   const isEnglish = isLatin && matches.size > 0;
-  addMongolianForms(
-    findTerms(vocabulary.wordsByFoldedKey, [foldWord(word)]),
-    QUALITY.folded,
-  );
-  if (!isEnglish) {
-    addMongolianForms(
-      findTerms(vocabulary.wordsByMongolianStem, getMongolianStems(word)),
-      QUALITY.inflected,
-    );
+
+  const key = foldWord(word);
+  for (const term of vocabulary.wordsByFoldedKey.get(key) ?? []) {
+    // Folding would equate English words such as "pool" and "pull".
+    if (isLatin && !isCyrillic(term.text)) continue;
+    if (key.length >= MIN_UNAMBIGUOUS_LENGTH || hasCompatibleRoot(word, term.text)) {
+      addTermMatch(matches, term, QUALITY.folded);
+    }
+  }
+  if (isEnglish) return matches;
+  for (const term of findTerms(vocabulary.wordsByMongolianStem, getMongolianStems(word))) {
+    if (!matches.has(term) && canInflectTo(term, word) && hasCompatibleRoot(word, term.text)) {
+      matches.set(term, QUALITY.inflected);
+    }
   }
   return matches;
 }
@@ -120,26 +123,12 @@ export function matchWord(vocabulary: Vocabulary, word: string): TermMatches {
 export function matchWordLoosely(vocabulary: Vocabulary, word: string): Term[] {
   const isLatin = !isCyrillic(word);
   const spellings = isLatin ? listAmbiguousSpellings(word) : [word];
-  const lookups: [
-    Map<string, Term[]>,
-    (spelling: string) => string | string[],
-  ][] = [
-    [vocabulary.wordsByFoldedKey, foldWord],
-    [vocabulary.wordsByMongolianStem, getMongolianStems],
-    [vocabulary.wordsByMongolianStem, getAmbiguousStems],
-  ];
-  const terms = lookups.flatMap(([termsByKey, getKeys]) =>
-    findTerms(
-      termsByKey,
-      spellings.flatMap(spelling => getKeys(spelling)),
+  const stems = spellings.flatMap(spelling => [...getMongolianStems(spelling), ...getAmbiguousStems(spelling)]);
+  return [
+    ...findTerms(vocabulary.wordsByFoldedKey, spellings.map(foldWord)).filter(term => isCyrillic(word + term.text)),
+    // Latin spellings do not show vowel length reliably.
+    ...findTerms(vocabulary.wordsByMongolianStem, stems).filter(
+      term => canInflectTo(term, word) && (isLatin || hasCompatibleRoot(word, term.text)),
     ),
-  );
-  // A Latin term is accepted only as a name with a Mongolian ending: "samsungiin".
-  return terms.filter(
-    ({ text }) =>
-      !isLatin ||
-      isCyrillic(text) ||
-      (word.startsWith(text) &&
-        /^[gn]?(?:ii|uu)/.test(word.slice(text.length))),
-  );
+  ];
 }

@@ -15,10 +15,10 @@ import {
 } from './filters';
 import type { TopDocuments } from './TopDocuments';
 
-export interface Ranking {
-  sort: ProductSort;
+export interface ScoredMatches {
+  matches: MatchList;
   /** By category attribute id; undefined when there is no text to score. */
-  categoryBonuses: Map<number, number> | undefined;
+  categoryBonuses?: Map<number, number>;
 }
 
 // Shared by all queries, which run one at a time.
@@ -36,7 +36,7 @@ export class ResultCollector {
   constructor(
     private readonly index: SearchIndex,
     private readonly filters: CompiledFilters,
-    private readonly ranking: Ranking,
+    private readonly sort: ProductSort,
     private readonly top: TopDocuments,
   ) {
     countBuffer = ensureCapacity(countBuffer, index.attributes.list.length);
@@ -45,17 +45,15 @@ export class ResultCollector {
 
   /** Adds `sortKeyOffset` to the sort key of each match. */
   collectMatches(
-    { data, start, end, scale }: MatchList,
-    sortKeyOffset: number,
-  ): void {
-    const { attributeCounts, top } = this;
+    { matches, categoryBonuses }: ScoredMatches, sortKeyOffset: number): void {
+ const { data, start, end, scale } = matches;
+ const { attributeCounts, sort, top } = this;
     const { documents } = this.index;
     const { prices, ratingKeys, tieBreaks, attributeOffsets, attributeIds } =
       documents;
     const { requiredBits, passedBits, ignoredBits, storeId, inStock } =
       this.filters;
     const { minPrice: lowerBound, maxPrice: upperBound } = this.filters;
-    const { sort, categoryBonuses } = this.ranking;
     const isByRelevance = sort === 'relevance';
     const sortValues = sort === 'rating' ? ratingKeys : prices;
     const sortDirection = sort === 'price_asc' ? -1 : 1;

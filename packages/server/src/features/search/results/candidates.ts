@@ -1,9 +1,7 @@
 import type { Token } from '../analysis/tokenizer';
 import {
   countMatches,
-  type MatchList,
-  NO_MATCHES,
-} from '../indexing/matchList';
+  type MatchList } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import { isMatched } from '../query/clauses';
 import { isComplete } from '../query/Interpreter';
@@ -11,6 +9,7 @@ import { computeCategoryBonuses, matchLabels } from '../query/labelMatching';
 import { planQuery } from '../query/planQuery';
 import { findPartialMatches } from '../query/scoring';
 import { listSubtreeIds } from './filters';
+import type { ScoredMatches } from './ResultCollector';
 
 /** Partial matches follow fewer full matches than this, counted before filters so that facet counts hold. */
 const MIN_SUFFICIENT_MATCHES = 10;
@@ -18,9 +17,8 @@ const MIN_SUFFICIENT_MATCHES = 10;
 /** The products that the query text selects, before filters. */
 export interface Candidates {
   /** Disjoint lists. */
-  fullMatches: MatchList[];
-  partialMatches: MatchList;
-  categoryBonuses: Map<number, number> | undefined;
+  fullMatches: ScoredMatches[];
+ partialMatches?: ScoredMatches;
   weights: number[];
   correctedQuery: string | null;
   droppedWords: string[];
@@ -28,9 +26,7 @@ export interface Candidates {
 
 function createUnscoredCandidates(fullMatches: MatchList[]): Candidates {
   return {
-    fullMatches,
-    partialMatches: NO_MATCHES,
-    categoryBonuses: undefined,
+    fullMatches: fullMatches.map(matches => ({ matches })),
     weights: [],
     correctedQuery: null,
     droppedWords: [],
@@ -96,15 +92,10 @@ export function searchCandidates(
     matchedClauses.map(({ clause }) => clause),
   );
   return {
-    fullMatches: [fullMatches],
+    fullMatches: [{ matches: fullMatches, categoryBonuses: computeCategoryBonuses(index, matchedClauses, labelMatches, 'full') }],
     partialMatches: needsPartialMatches
-      ? findPartialMatches(index, matchedClauses, fullMatches)
-      : NO_MATCHES,
-    categoryBonuses: computeCategoryBonuses(
-      index,
-      matchedClauses,
-      labelMatches,
-    ),
+      ? { matches: findPartialMatches(index, matchedClauses, fullMatches), categoryBonuses: computeCategoryBonuses(index, matchedClauses, labelMatches, 'partial') }
+      : undefined,
     weights: matchedClauses.map(({ weight }) => weight),
     correctedQuery: plan.text === text ? null : plan.text,
     droppedWords: droppedTokens.map(({ start, end }) =>

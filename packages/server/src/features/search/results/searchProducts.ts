@@ -54,19 +54,21 @@ export function searchProducts(
   const candidates = text
     ? searchCandidates(index, text, cursor?.weights)
     : listCandidates(index, filters.categoryIds);
-  const { categoryBonuses, weights, correctedQuery, droppedWords } = candidates;
+  const { weights, correctedQuery, droppedWords } = candidates;
 
   const top = new TopDocuments(index.documents, limit + 1, cursor);
   const collector = new ResultCollector(
     index,
     filters,
-    { sort, categoryBonuses },
+    sort,
     top,
   );
   for (const matches of candidates.fullMatches)
     collector.collectMatches(matches, 0);
   const fullMatchCount = collector.totalCount;
-  collector.collectMatches(candidates.partialMatches, PARTIAL_MATCH_OFFSET);
+  if (candidates.partialMatches) {
+ collector.collectMatches(candidates.partialMatches, PARTIAL_MATCH_OFFSET);
+}
 
   const { items, nextCursor } = createPage(
     top.entries,

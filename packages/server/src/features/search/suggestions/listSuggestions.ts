@@ -47,9 +47,7 @@ function encodeSuggestions(
       ? labelMatches
       : matchLabels(
           index,
-          matchedClauses.map(({ clause }) => clause),
-        ),
-  );
+          matchedClauses.map(({ clause }) => clause)), 'full');
   const { topDocuments, groups } = summarizeMatches(
     index,
     fullMatches,
