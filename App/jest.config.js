@@ -16,6 +16,9 @@ const createProject = (platform, testMatch) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: './jest/resolver.js',
+  // Projects with one id share a transform cache.
+  id: 'avdar-app',
+  transform: { '^.+\\.(js|ts|tsx)$': './jest/transformer.js' },
   roots: ['<rootDir>/app'],
   testMatch,
   setupFiles: [

@@ -24,6 +24,5 @@ BEGIN
   END IF;
 
   PERFORM anonymize_user_orders(user_id);
-  DELETE FROM carts WHERE owner_key = user_key;
   DELETE FROM users WHERE id = user_id;
 END $$;

@@ -6,7 +6,9 @@ import type {
   UserUpdate,
 } from '@avdar/domain';
 
-import { api } from '@app/api';
+import { api, sendRequest } from '@app/api';
+import { syncCart } from '@app/features/cart';
+import type { AppDispatch } from '@app/redux';
 
 export const {
   useRequestCodeMutation,
@@ -24,13 +26,20 @@ export const {
       }),
     }),
     verifyCode: build.mutation<SignInResult, CodeVerification>({
-      // With a guest token, the server accepts the same code again after a lost response.
-      query: data => ({
-        url: '/auth/verify',
-        method: 'POST',
-        data,
-        access: 'shopper',
-      }),
+      async queryFn(data, queryApi) {
+        const dispatch = queryApi.dispatch as AppDispatch;
+        // Queued edits must arrive first to be part of the merge and its stock cap.
+        await dispatch(syncCart());
+        // With a guest token, the server accepts the same code again after a lost response.
+        return dispatch(
+          sendRequest<SignInResult>({
+            url: '/auth/verify',
+            method: 'POST',
+            data,
+            access: 'shopper',
+          }),
+        );
+      },
     }),
     updateUser: build.mutation<User, UserUpdate>({
       query: data => ({

@@ -18,6 +18,13 @@ const MAX_PROBE_DELAY_MS = 4000;
 /** After a failed request or a connection change, probes the server until it answers. */
 function startReachabilityProbe({ startListening }: FeatureContext): void {
   let activeProbeCount = 0;
+  let hasNewFailure = false;
+  startListening({
+    actionCreator: reachabilityCheckRequested,
+    effect: () => {
+      hasNewFailure = true;
+    },
+  });
   startListening({
     predicate: action =>
       connectionChanged.match(action) ||
@@ -28,6 +35,7 @@ function startReachabilityProbe({ startListening }: FeatureContext): void {
       activeProbeCount += 1;
       try {
         for (let delayMs = MIN_PROBE_DELAY_MS; ; delayMs *= 2) {
+          hasNewFailure = false;
           const { error } = await listener.pause(
             dispatch(
               sendRequest({
@@ -38,8 +46,11 @@ function startReachabilityProbe({ startListening }: FeatureContext): void {
               }),
             ),
           );
-          if (error?.status !== null) return;
-          if (selectIsOnline(getState())) dispatch(reachabilityChanged(false));
+          const isReachable = error?.status !== null;
+          if (isReachable && !hasNewFailure) return;
+          if (!isReachable && selectIsOnline(getState())) {
+            dispatch(reachabilityChanged(false));
+          }
           await listener.delay(Math.min(delayMs, MAX_PROBE_DELAY_MS));
         }
       } finally {

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Appbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 
 import IconButton from '@app/components/IconButton';
 import Text from '@app/components/Text';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { type ContentWidth, createThemedStyles, SPACING } from '@app/theme';
+
+const BAR_HEIGHT = 56;
 
 interface AppBarProps extends NativeStackHeaderProps {
   maxWidth: ContentWidth;
@@ -20,6 +23,7 @@ export default function AppBar({
   maxWidth,
 }: AppBarProps): ReactElement {
   const { t } = useTranslation('common');
+  const { top } = useSafeAreaInsets();
   const styles = useStyles();
   const { gutter } = useContentFrame(maxWidth);
   // Aligns the title, or the glyph inside a button, with the content.
@@ -36,8 +40,9 @@ export default function AppBar({
     ));
 
   return (
-    <Appbar.Header
-      style={[styles.bar, { paddingLeft: padding, paddingRight: padding }]}
+    <Appbar
+      style={[styles.bar, { height: BAR_HEIGHT + top }]}
+      safeAreaInsets={{ top, left: padding, right: padding }}
     >
       {leadingButton}
       <Text
@@ -51,11 +56,11 @@ export default function AppBar({
           : options.title}
       </Text>
       {options.headerRight?.({ canGoBack })}
-    </Appbar.Header>
+    </Appbar>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: { height: 56, backgroundColor: colors.page },
+  bar: { backgroundColor: colors.page },
   title: { flex: 1, paddingHorizontal: SPACING.md },
 }));
