@@ -48,7 +48,7 @@ test('deleting an account leaves its personal data in no table, and keeps its or
   expect(await listTablesMatching(personalData)).toEqual(
     expect.arrayContaining([
       'addresses',
-      'cart_lines',
+      'cart_entries',
       'orders',
       'reviews',
       'sessions',
