@@ -53,11 +53,16 @@ async function insertStatusEffects(transaction: Database): Promise<void> {
   await sql`
     INSERT INTO order_status_history (order_id, status, at)
     SELECT id, step, ${getStatusTime(sql.ref('step'))}
-    FROM orders, list_fulfilment_statuses(fulfilment) AS path, unnest(CASE status
-      WHEN 'expired' THEN path[:1] || status
-      WHEN 'cancelled' THEN path[:2] || status
-      ELSE path[:array_position(path, status)]
-    END) AS step;
+    FROM orders JOIN (
+      SELECT status, fulfilment, step, step_number
+      FROM (SELECT DISTINCT status, fulfilment FROM orders) AS outcomes, list_fulfilment_statuses(fulfilment) AS path,
+      unnest(CASE status
+        WHEN 'expired' THEN path[:1] || status
+        WHEN 'cancelled' THEN path[:2] || status
+        ELSE path[:array_position(path, status)]
+      END) WITH ORDINALITY AS steps (step, step_number)
+    ) AS histories USING (status, fulfilment)
+    ORDER BY id, step_number;
 
     INSERT INTO refunds (order_id, payment_id, amount, reason, created_at, settled_at)
     SELECT order_id, payments.id, amount, 'order_cancelled', ${finalTime},
@@ -81,6 +86,24 @@ async function insertStatusEffects(transaction: Database): Promise<void> {
   `.execute(transaction);
 }
 
+/** Building an index once is faster than updating it for each row. Indexes of constraints stay. */
+async function deferIndexes(
+  transaction: Database,
+  insertRows: () => Promise<void>,
+): Promise<void> {
+  const { rows: indexes } = await sql<{ name: string; definition: string }>`
+    SELECT indexname AS name, indexdef AS definition FROM pg_indexes
+    WHERE schemaname = 'public' AND indexname NOT IN (SELECT conname FROM pg_constraint)
+  `.execute(transaction);
+  for (const { name } of indexes) {
+    await transaction.schema.dropIndex(name).execute();
+  }
+  await insertRows();
+  for (const { definition } of indexes) {
+    await sql.raw(definition).execute(transaction);
+  }
+}
+
 /** Fills an empty database for benchmarks. It suspends triggers, which requires a superuser. */
 export async function seedLargeData({
   database,
@@ -90,20 +113,24 @@ export async function seedLargeData({
 }: LargeDataOptions): Promise<void> {
   const catalog = generateCatalog({ productCount, seed: 1 });
   await database.transaction().execute(async transaction => {
-    await sql`SET LOCAL session_replication_role = replica; SET LOCAL work_mem = '128MB'`.execute(
-      transaction,
-    );
+    await sql`
+      SET LOCAL session_replication_role = replica;
+      SET LOCAL work_mem = '256MB';
+      SET LOCAL jit = off
+    `.execute(transaction);
     await insertCatalog(transaction, catalog);
     await sql`
       INSERT INTO users (phone, display_name)
       SELECT '+976' || ${FIRST_CUSTOMER_PHONE_NUMBER} + index, (${GIVEN_NAMES}::text[])[1 + index % ${GIVEN_NAMES.length}]
       FROM generate_series(0, ${customerCount - 1}) AS index
     `.execute(transaction);
-    await insertPlannedOrders(
-      transaction,
-      planOrders(customerCount, orderCount),
-    );
-    await insertStatusEffects(transaction);
+    await deferIndexes(transaction, async () => {
+      await insertPlannedOrders(
+        transaction,
+        planOrders(customerCount, orderCount),
+      );
+      await insertStatusEffects(transaction);
+    });
     await sql`SET LOCAL session_replication_role = DEFAULT`.execute(
       transaction,
     );

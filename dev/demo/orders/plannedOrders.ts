@@ -15,7 +15,7 @@ export async function insertPlannedOrders(
   await sql`
     SELECT setseed(0.5);
     CREATE TEMP TABLE order_plans ON COMMIT DROP AS ${plans};
-    ANALYZE order_plans, products;
+    ANALYZE order_plans, products (id);
 
     -- The exponent concentrates sales on the first ranks, which the promoted products hold.
     CREATE TEMP TABLE line_plans ON COMMIT DROP AS
@@ -31,10 +31,12 @@ export async function insertPlannedOrders(
     ANALYZE line_plans;
 
     INSERT INTO orders (
-      id, channel, owner_key, user_id, guest_name, guest_phone, fulfilment, store_id, address_snapshot, eta_days,
+      number, id, channel, owner_key, user_id, guest_name, guest_phone, fulfilment, store_id, address_snapshot, eta_days,
       subtotal, delivery_fee, points_earned, status, expiry_reason, created_at, expires_at
     )
     SELECT
+      -- Distinct 12-digit numbers, without the lookup that the column's default makes for each row.
+      310482957163 + row_number() OVER (ORDER BY id) * (600000000007 / (SELECT count(*) + 7 FROM order_plans)),
       id, channel, coalesce(user_id, id), user_id, CASE WHEN user_id IS NULL THEN 'Ганболд' END, guest_phone,
       CASE WHEN store_id IS NULL THEN 'delivery' ELSE 'pickup' END, store_id,
       CASE WHEN store_id IS NULL THEN ${sql.lit(JSON.stringify(TEST_ADDRESS))}::jsonb END, eta_days, subtotal, delivery_fee,
@@ -49,7 +51,7 @@ export async function insertPlannedOrders(
     INSERT INTO order_lines (order_id, product_id, line_number, name_mn, name_en, image, warranty_months, qty, unit_price)
     SELECT order_id, product_id, line_number, name_mn, name_en, images[1], warranty_months, qty, line_plans.price
     FROM line_plans JOIN products ON products.id = product_id ORDER BY order_id;
-    ANALYZE orders, order_lines, stock;
+    ANALYZE orders (id, status), order_lines (order_id), stock (product_id);
 
     -- Reusing the order id keeps every unique index in insertion order, which is much faster to build.
     WITH paid_invoices AS (
