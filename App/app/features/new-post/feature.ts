@@ -1,3 +1,24 @@
-import type { AppFeature } from '@app/redux';
+import { type AppFeature, persistSlice } from '@app/redux';
 
-export const newPostFeature: AppFeature = {};
+import { draftRestored, draftSlice } from './slice';
+import { startUploadQueue } from './uploadQueue';
+
+export const newPostFeature: AppFeature = {
+  slices: [
+    persistSlice(draftSlice, {
+      version: 1,
+      fields: [
+        'mode',
+        'caption',
+        'bgColor',
+        'items',
+        'idempotencyKey',
+        'suspendedUserId',
+      ],
+    }),
+  ],
+  start(context) {
+    context.store.dispatch(draftRestored());
+    startUploadQueue(context);
+  },
+};

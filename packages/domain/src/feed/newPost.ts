@@ -22,8 +22,8 @@ export const POST_BACKGROUND_COLORS = {
   charcoal: '#27272A',
 } as const;
 
-export function getMaxCaptionLength(mediaCount: number): number {
-  return mediaCount === 0 ? MAX_TEXT_POST_LENGTH : MAX_CAPTION_LENGTH;
+export function getMaxCaptionLength(hasMedia: boolean): number {
+  return hasMedia ? MAX_CAPTION_LENGTH : MAX_TEXT_POST_LENGTH;
 }
 
 const postTextSchema = z.object({
@@ -38,25 +38,23 @@ export type PostText = z.output<typeof postTextSchema>;
 
 function checkPostText(
   { caption, bgColor }: PostText,
-  mediaCount: number,
+  hasMedia: boolean,
   context: z.RefinementCtx,
 ): void {
   const addIssue = (field: keyof PostText, message: string): void =>
     context.addIssue({ code: 'custom', path: [field], message });
-  const maxLength = getMaxCaptionLength(mediaCount);
+  const maxLength = getMaxCaptionLength(hasMedia);
   if (countCharacters(caption) > maxLength)
     addIssue('caption', `must have at most ${maxLength} characters`);
-  if (mediaCount > 0) return;
+  if (hasMedia) return;
   if (!caption) addIssue('caption', 'is required in a post without media');
   if (!bgColor) addIssue('bgColor', 'is required in a post without media');
 }
 
-/** The rules of `newPostSchema` for a form whose `mediaCount` items are not uploaded yet. */
-export function createPostTextSchema(
-  mediaCount: number,
-): typeof postTextSchema {
+/** The rules of `newPostSchema` for the form, which holds no media URLs. */
+export function createPostTextSchema(hasMedia: boolean): typeof postTextSchema {
   return postTextSchema.superRefine((text, context) =>
-    checkPostText(text, mediaCount, context),
+    checkPostText(text, hasMedia, context),
   );
 }
 
@@ -74,6 +72,6 @@ export const newPostSchema = postTextSchema
     idempotencyKey: uuidSchema.optional(),
   })
   .superRefine((post, context) =>
-    checkPostText(post, post.media.length, context),
+    checkPostText(post, post.media.length > 0, context),
   );
 export type NewPost = z.output<typeof newPostSchema>;

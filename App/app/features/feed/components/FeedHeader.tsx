@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import IconButton from '@app/components/IconButton';
+import OfflineBanner from '@app/components/OfflineBanner';
+import { useAppDispatch, useAppSelector } from '@app/redux';
+import { SPACING } from '@app/theme';
+
+import { useKeyboardShortcuts } from '../browser/useKeyboardShortcuts';
+import { useOpenComposer } from '../hooks/useOpenComposer';
+import { selectIsMuted, soundToggled } from '../slice';
+
+interface FeedHeaderProps {
+  /** Shows a back button instead of New post. */
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
+export default function FeedHeader({
+  onBack,
+  children,
+}: FeedHeaderProps): ReactElement {
+  const { t } = useTranslation(['feed', 'common']);
+  const dispatch = useAppDispatch();
+  const { top } = useSafeAreaInsets();
+  const isMuted = useAppSelector(selectIsMuted);
+  const openComposer = useOpenComposer();
+  const toggleSound = (): void => void dispatch(soundToggled());
+  useKeyboardShortcuts({ m: toggleSound });
+
+  return (
+    <View style={[styles.header, { top }]}>
+      <View style={styles.buttons}>
+        <IconButton
+          variant="overlay"
+          icon={onBack ? 'arrow-left' : 'plus'}
+          label={t(onBack ? 'common:actions.back' : 'newPost')}
+          onPress={onBack ?? openComposer}
+        />
+        <IconButton
+          variant="overlay"
+          icon={isMuted ? 'volume-off' : 'volume-high'}
+          label={t(isMuted ? 'sound.turnOn' : 'sound.turnOff')}
+          onPress={toggleSound}
+        />
+      </View>
+      <OfflineBanner />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+});

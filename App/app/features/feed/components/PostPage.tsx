@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getPreviewUrl, type Post, type PostMedia } from '@avdar/domain';
+
+import { useLike } from '../hooks/useLike';
+import VideoItem from '../playback/VideoItem';
+import { getMediaFit, type Stage } from '../utils/layout';
+import ImageItem from './ImageItem';
+import MediaCarousel from './MediaCarousel';
+import PostActions from './PostActions';
+import PostDetails from './PostDetails';
+import ProcessingStatus from './ProcessingStatus';
+import TextItem from './TextItem';
+
+interface PostPageProps {
+  post: Post;
+  stage: Stage;
+  isVisible: boolean;
+  itemIndex: number;
+  adjacentUrls: string[];
+  onItemIndexChange: (index: number) => void;
+}
+
+export default function PostPage({
+  post,
+  stage,
+  isVisible,
+  itemIndex,
+  adjacentUrls,
+  onItemIndexChange,
+}: PostPageProps): ReactElement {
+  const { setIsLiked } = useLike(post);
+  const likePost = (): void => setIsLiked(true);
+
+  function renderItem(media: PostMedia, isCurrent: boolean): ReactElement {
+    const itemProps = { fit: getMediaFit(media, stage), onDoubleTap: likePost };
+    if (post.status !== 'ready') {
+      const overlay = <ProcessingStatus post={post} />;
+      return (
+        <ImageItem
+          url={getPreviewUrl(media)}
+          overlay={overlay}
+          {...itemProps}
+        />
+      );
+    }
+    if (media.type === 'image')
+      return <ImageItem url={media.url} {...itemProps} />;
+    const proximity = adjacentUrls.includes(media.url) ? 'adjacent' : 'distant';
+    const visibility = isVisible && isCurrent ? 'visible' : proximity;
+    return <VideoItem media={media} visibility={visibility} {...itemProps} />;
+  }
+
+  function renderContent(): ReactElement {
+    const [firstItem, secondItem] = post.media;
+    if (!firstItem)
+      return <TextItem post={post} stage={stage} onDoubleTap={likePost} />;
+    if (!secondItem) return renderItem(firstItem, true);
+    return (
+      <MediaCarousel
+        items={post.media}
+        index={itemIndex}
+        stage={stage}
+        isVisible={isVisible}
+        onIndexChange={onItemIndexChange}
+        renderItem={renderItem}
+      />
+    );
+  }
+
+  return (
+    <View role="article" style={StyleSheet.absoluteFill}>
+      {renderContent()}
+      <PostDetails
+        post={post}
+        itemIndex={itemIndex}
+        maxCaptionHeight={stage.height * 0.45}
+      />
+      <PostActions post={post} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { getPostLink } from '@avdar/domain';
+
+import { useToast } from '@app/components/OverlayProvider';
+import { useServices } from '@app/services';
+
+import { useErrorToast } from './useErrorToast';
+
+export function useSharePost(postId: string): () => Promise<void> {
+  const { t } = useTranslation('feed');
+  const { serverUrl, shareService } = useServices();
+  const showToast = useToast();
+  const showError = useErrorToast();
+
+  return async () => {
+    const outcome = await shareService
+      .shareLink({
+        url: getPostLink(serverUrl, postId),
+        title: t('share.title'),
+      })
+      .catch(showError);
+    if (outcome === 'copied')
+      showToast({ message: t('share.copied'), icon: 'link-variant' });
+  };
+}

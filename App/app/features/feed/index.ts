@@ -1,0 +1,3 @@
+export { default as OverlayLabel } from './components/OverlayLabel';
+export { postPublished } from './slice';
+export { getTextColor } from './utils/textPost';

@@ -1,0 +1,57 @@
+import { countCharacters } from '@avdar/domain';
+
+import type { Size } from './layout';
+
+const FONT_SIZES = [32, 28, 24, 21, 18, 16];
+const MIN_FONT_SIZE = 14;
+const LINE_HEIGHT_RATIO = 1.3;
+// In ems: bold Cyrillic, plus the space that wrapping leaves at line ends.
+const CHARACTER_WIDTH = 0.72;
+// At this luminance, black and white text have the same contrast, 4.58.
+const LIGHT_BACKGROUND_LUMINANCE = 0.179;
+
+/** Returns black or white, whichever reads better on the `#RRGGBB` background. */
+export function getTextColor(backgroundColor: string): string {
+  const luminance = [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
+    const hex = backgroundColor.slice(1 + 2 * index, 3 + 2 * index);
+    const value = parseInt(hex, 16) / 255;
+    const linearValue =
+      value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+    return sum + weight * linearValue;
+  }, 0);
+  return luminance > LIGHT_BACKGROUND_LUMINANCE ? '#000000' : '#FFFFFF';
+}
+
+interface FittedText {
+  text: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+function findFontSize(text: string, area: Size): number | undefined {
+  // An emoji is about two letters wide.
+  const lineLengths = text
+    .split('\n')
+    .map(line => Math.min(line.length, 2 * countCharacters(line)) || 1);
+  return FONT_SIZES.find(fontSize => {
+    const columnCount = area.width / (fontSize * CHARACTER_WIDTH);
+    const rowCount = lineLengths.reduce(
+      (sum, length) => sum + Math.ceil(length / columnCount),
+      0,
+    );
+    return rowCount * fontSize * LINE_HEIGHT_RATIO <= area.height;
+  });
+}
+
+/** Chooses the largest size at which `caption` fits `area`, joining its lines if they cannot fit. */
+export function fitText(caption: string, area: Size): FittedText {
+  const text = findFontSize(caption, area)
+    ? caption
+    : caption.replace(/\s+/g, ' ');
+  const fontSize = findFontSize(text, area) ?? MIN_FONT_SIZE;
+  return {
+    text,
+    fontSize,
+    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+  };
+}
