@@ -4,6 +4,7 @@ import type { Database } from '@avdar/database';
 import type { NewPost, Post } from '@avdar/domain';
 
 import { ApiError } from '../../http/errors';
+import { runWithUserLock } from '../account/userLock';
 import { parseMediaId } from '../media';
 
 interface Upload {
@@ -91,16 +92,7 @@ export function publishPost(
   authorId: string,
   newPost: NewPost,
 ): Promise<string> {
-  return database.transaction().execute(async transaction => {
-    // Serializes the author's requests, so a repeat sees the post of the first.
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', authorId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(
-        () => new ApiError('UNAUTHENTICATED', 'the account was deleted'),
-      );
+  return runWithUserLock(database, authorId, async transaction => {
     const repeatedPost = await transaction
       .selectFrom('posts')
       .select('id')
