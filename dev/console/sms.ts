@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { formatPhone, phoneSchema } from '@avdar/domain';
 import type { Api } from '@avdar/server';
 
+import { DEMO_CUSTOMER_PHONE } from '../demo/testLogins';
 import type { SmsInbox } from '../fakes/smsInbox';
 import { html, sendConsolePage } from './html';
 
@@ -27,8 +28,8 @@ export function registerSmsConsole(app: Api, sms: SmsInbox): void {
       html`<section>
           Sign in to the shop with any Mongolian mobile number, and its code
           appears here.
-          <strong>9911 2233</strong> is the demo customer, who has orders,
-          points and warranties.
+          <strong>${formatPhone(DEMO_CUSTOMER_PHONE)}</strong> is the demo
+          customer, who has orders, points and warranties.
         </section>
         <section>
           ${

@@ -17,4 +17,13 @@ export const keySchema = textSchema.min(1).max(100);
 /** An id that the server or a client generates. */
 export const uuidSchema = z.guid().toLowerCase();
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+// ISO 8601 allows the year 0000 and offsets above 15 hours; PostgreSQL does not.
+const UNSTORABLE_TIMESTAMP_PATTERN = /^0000|[+-](1[6-9]|2\d):\d\d$/;
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .max(40)
+  .refine(
+    text => !UNSTORABLE_TIMESTAMP_PATTERN.test(text),
+    'year or UTC offset is out of range',
+  );
