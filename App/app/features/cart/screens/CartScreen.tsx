@@ -1,3 +1,83 @@
-export default function CartScreen(): null {
-  return null;
+import {
+  type ReactElement,
+  useCallback,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '@app/components/EmptyState';
+import ErrorState from '@app/components/ErrorState';
+import IconButton from '@app/components/IconButton';
+import ListSkeleton from '@app/components/ListSkeleton';
+import Screen from '@app/components/Screen';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
+import { type ScreenProps, useOpenTab } from '@app/navigation';
+import { useAppDispatch } from '@app/redux';
+
+import CartContent from '../components/CartContent';
+import CartNotices from '../components/CartNotices';
+import CheckoutSummary from '../components/CheckoutSummary';
+import StoreCodeRow from '../components/StoreCodeRow';
+import StoreCodeSheet from '../components/StoreCodeSheet';
+import { useLiveCart } from '../hooks/useLiveCart';
+import { syncCart } from '../sync/startCartSync';
+
+export default function CartScreen({
+  navigation,
+}: ScreenProps<'Cart'>): ReactElement {
+  const { t } = useTranslation('cart');
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
+  const { isWide } = useBreakpoint();
+  const { lines, isLoading, error } = useLiveCart();
+  const [isCodeOpen, setIsCodeOpen] = useState(false);
+  const showStoreCode = useCallback(() => setIsCodeOpen(true), []);
+  const refreshCart = (): unknown => dispatch(syncCart());
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="qrcode"
+          label={t('storeCode.title')}
+          onPress={showStoreCode}
+        />
+      ),
+    });
+  }, [navigation, showStoreCode, t]);
+
+  function renderPlaceholder(): ReactElement {
+    if (isLoading) return <ListSkeleton rowCount={3} hasImages />;
+    if (error) return <ErrorState error={error} onRetry={refreshCart} />;
+    return (
+      <>
+        <CartNotices />
+        <EmptyState
+          icon="cart-outline"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.browse'), onPress: () => openTab('Home') }}
+        />
+        <StoreCodeRow onPress={showStoreCode} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {lines.length > 0 ? (
+        <Screen isScrollable={false} footer={!isWide && <CheckoutSummary />}>
+          <CartContent
+            lines={lines}
+            onRefresh={refreshCart}
+            onShowStoreCode={showStoreCode}
+          />
+        </Screen>
+      ) : (
+        <Screen onRefresh={refreshCart}>{renderPlaceholder()}</Screen>
+      )}
+      <StoreCodeSheet isOpen={isCodeOpen} setIsOpen={setIsCodeOpen} />
+    </>
+  );
 }

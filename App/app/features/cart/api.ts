@@ -1,0 +1,27 @@
+import type { CartCode } from '@avdar/domain';
+
+import { api } from '@app/api';
+
+interface StoreCode {
+  code: string;
+  /** Epoch milliseconds on this device's clock. */
+  expiresAt: number;
+}
+
+const CODE_CACHE_SECONDS = 600;
+
+const cartApi = api.injectEndpoints({
+  endpoints: build => ({
+    getStoreCode: build.query<StoreCode, void>({
+      query: () => ({ url: '/cart/code', method: 'POST', access: 'shopper' }),
+      transformResponse: ({ code, expiresInSeconds }: CartCode) => ({
+        code,
+        expiresAt: Date.now() + expiresInSeconds * 1000,
+      }),
+      // The signal may be gone by the time the customer reaches the till.
+      keepUnusedDataFor: CODE_CACHE_SECONDS,
+    }),
+  }),
+});
+
+export const { useGetStoreCodeQuery } = cartApi;

@@ -1,0 +1,124 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { MAX_LINE_QTY } from '@avdar/domain';
+
+import IconButton from '@app/components/IconButton';
+import { useToast } from '@app/components/OverlayProvider';
+import Price from '@app/components/Price';
+import ProductRow from '@app/components/ProductRow';
+import QuantityStepper from '@app/components/QuantityStepper';
+import Separator from '@app/components/Separator';
+import { useLocalize } from '@app/i18n';
+import { useServices } from '@app/services';
+import { createThemedStyles, RADIUS, SPACING } from '@app/theme';
+
+import { useCartActions } from '../hooks/useCartActions';
+import type { DisplayedLine } from '../sync/applyPendingOperations';
+import LineDetails from './LineDetails';
+import PendingLabel from './PendingLabel';
+import StockWarning from './StockWarning';
+
+interface CartLineRowProps {
+  line: DisplayedLine;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function CartLineRow({
+  line,
+  isFirst,
+  isLast,
+}: CartLineRowProps): ReactElement {
+  const { t } = useTranslation(['cart', 'common']);
+  const styles = useStyles();
+  const localize = useLocalize();
+  const showToast = useToast();
+  const { hapticService } = useServices();
+  const { changeQuantity, setQuantity, removeLine } = useCartActions();
+
+  const handleStep = (delta: number): void => {
+    changeQuantity(line, delta);
+    hapticService.trigger('selection');
+  };
+  const handleChange = (qty: number): void => setQuantity(line, qty);
+  const handleRemove = (): void => {
+    const undoRemoval = removeLine(line);
+    showToast({
+      message: t('toast.removed'),
+      action: { label: t('common:actions.undo'), onPress: undoRemoval },
+    });
+  };
+
+  return (
+    <View
+      role="group"
+      aria-label={localize(line.name)}
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      {!isFirst && <Separator isInset />}
+      <ProductRow
+        productId={line.productId}
+        name={line.name}
+        imageUrl={line.imageUrl}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            size={22}
+            color="secondaryText"
+            label={t('common:actions.remove')}
+            onPress={handleRemove}
+            style={styles.removeButton}
+          />
+        }
+        footer={
+          <>
+            <View style={styles.controls}>
+              <QuantityStepper
+                value={line.qty}
+                max={MAX_LINE_QTY}
+                disabled={!line.active}
+                onStep={handleStep}
+                onChange={handleChange}
+              />
+              <View style={styles.total}>
+                <Price amount={line.qty * line.price} align="right" />
+                {line.isPending && <PendingLabel />}
+              </View>
+            </View>
+            {line.isStockKnown && (
+              <StockWarning
+                line={line}
+                onChange={handleChange}
+                onRemove={handleRemove}
+              />
+            )}
+          </>
+        }
+      >
+        <LineDetails line={line} />
+      </ProductRow>
+    </View>
+  );
+}
+
+// Every edit rebuilds the line objects, so they are compared by field.
+export default memo(
+  CartLineRow,
+  ({ line: previousLine, ...previousProps }, { line, ...props }) =>
+    shallowEqual(previousLine, line) && shallowEqual(previousProps, props),
+);
+
+const useStyles = createThemedStyles(colors => ({
+  row: { backgroundColor: colors.card },
+  firstRow: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
+  lastRow: {
+    borderBottomLeftRadius: RADIUS.md,
+    borderBottomRightRadius: RADIUS.md,
+  },
+  removeButton: { marginTop: -SPACING.sm, marginHorizontal: -SPACING.md },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  total: { flex: 1, alignItems: 'flex-end' },
+}));

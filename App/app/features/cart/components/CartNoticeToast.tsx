@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@app/components/OverlayProvider';
+import { navigationRef, useOpenTab } from '@app/navigation';
+import { useAppSelector } from '@app/redux';
+
+/** Reports a new rejection or merge adjustment to a user who is not on the Cart screen. */
+export default function CartNoticeToast(): null {
+  const { t } = useTranslation('cart');
+  const showToast = useToast();
+  const openTab = useOpenTab();
+  const rejectedId = useAppSelector(
+    state => state.cart.rejections.at(-1)?.operation.id,
+  );
+  const hasAdjustments = useAppSelector(
+    state => state.cart.adjustments.length > 0,
+  );
+
+  const showNotice = useEffectEvent((notice: 'rejected' | 'adjusted') => {
+    if (
+      !navigationRef.isReady() ||
+      navigationRef.getCurrentRoute()?.name === 'Cart'
+    )
+      return;
+    showToast({
+      icon: 'alert-outline',
+      message: t(`toast.${notice}`),
+      action: { label: t('toast.viewCart'), onPress: () => openTab('Cart') },
+    });
+  });
+
+  useEffect(() => {
+    if (rejectedId) showNotice('rejected');
+  }, [rejectedId]);
+  useEffect(() => {
+    if (hasAdjustments) showNotice('adjusted');
+  }, [hasAdjustments]);
+  return null;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Notice from '@app/components/Notice';
+import { useLocalize } from '@app/i18n';
+import { useAppDispatch, useAppSelector } from '@app/redux';
+import { SPACING } from '@app/theme';
+
+import { adjustmentsDismissed } from '../slice';
+import RejectionNotice from './RejectionNotice';
+
+export default function CartNotices(): ReactElement | null {
+  const { t } = useTranslation('cart');
+  const localize = useLocalize();
+  const dispatch = useAppDispatch();
+  const adjustments = useAppSelector(state => state.cart.adjustments);
+  const rejections = useAppSelector(state => state.cart.rejections);
+  const hasStorageError = useAppSelector(
+    state => state.cart.hasStorageError && state.cart.syncError !== null,
+  );
+  if (adjustments.length + rejections.length === 0 && !hasStorageError)
+    return null;
+
+  const adjustmentMessages = adjustments.map(({ name, qty, requestedQty }) =>
+    t(qty > 0 ? 'merge.capped' : 'merge.omitted', {
+      name: localize(name),
+      qty,
+      requestedQty,
+    }),
+  );
+
+  return (
+    <View style={styles.notices}>
+      {hasStorageError && (
+        <Notice tone="danger" message={t('sync.storageError')} />
+      )}
+      {adjustments.length > 0 && (
+        <Notice
+          title={t('merge.title')}
+          message={adjustmentMessages.join('\n')}
+          onDismiss={() => dispatch(adjustmentsDismissed())}
+        />
+      )}
+      {rejections.map(rejection => (
+        <RejectionNotice key={rejection.operation.id} rejection={rejection} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: SPACING.sm, marginBottom: SPACING.lg },
+});

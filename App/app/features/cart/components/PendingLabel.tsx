@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@app/redux';
+
+import IconLabel from './IconLabel';
+
+const SLOW_SYNC_MS = 1500;
+
+/** Appears only after a failed or slow request, so it does not flash on each tap. */
+export default function PendingLabel(): ReactElement | null {
+  const { t } = useTranslation('cart');
+  const hasFailed = useAppSelector(state => state.cart.syncError !== null);
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_SYNC_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return hasFailed || isSlow ? (
+    <IconLabel icon="cloud-upload-outline" label={t('line.pending')} />
+  ) : null;
+}

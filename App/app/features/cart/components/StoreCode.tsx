@@ -1,0 +1,82 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCartCode } from '@avdar/domain';
+
+import ErrorState from '@app/components/ErrorState';
+import Notice from '@app/components/Notice';
+import QrCode from '@app/components/QrCode';
+import Skeleton from '@app/components/Skeleton';
+import Text from '@app/components/Text';
+import { useCountdown } from '@app/hooks/useCountdown';
+import { SPACING } from '@app/theme';
+import { formatDuration } from '@app/utils/dates';
+
+import { useGetStoreCodeQuery } from '../api';
+import { usePendingOperationCount } from '../hooks/useCart';
+
+const QR_SIZE = 220;
+const RENEWAL_MARGIN_SECONDS = 120;
+
+export default function StoreCode(): ReactElement {
+  const { t } = useTranslation('cart');
+  const pendingCount = usePendingOperationCount();
+  const { data, error, isFetching, refetch } = useGetStoreCodeQuery();
+  const remainingSeconds = useCountdown(data?.expiresAt ?? null);
+  const code = remainingSeconds > 0 ? data?.code : undefined;
+  const needsRenewal =
+    data !== undefined && remainingSeconds < RENEWAL_MARGIN_SECONDS;
+
+  useEffect(() => {
+    if (needsRenewal) void refetch();
+  }, [needsRenewal, refetch]);
+
+  if (!code && error && !isFetching)
+    return <ErrorState error={error} onRetry={refetch} />;
+
+  return (
+    <>
+      {pendingCount > 0 && (
+        <Notice tone="warning" message={t('storeCode.pending')} />
+      )}
+      <View style={styles.content}>
+        {code ? (
+          <>
+            <QrCode
+              value={code}
+              size={QR_SIZE}
+              label={t('storeCode.qrLabel')}
+            />
+            <Text variant="display" selectable style={styles.digits}>
+              {formatCartCode(code)}
+            </Text>
+            <Text
+              variant="footnote"
+              color="secondaryText"
+              style={styles.digits}
+            >
+              {t('storeCode.validity', {
+                duration: formatDuration(remainingSeconds),
+              })}
+            </Text>
+          </>
+        ) : (
+          <>
+            <Skeleton width={QR_SIZE} height={QR_SIZE} />
+            <Skeleton width={QR_SIZE} height={34} />
+            <Skeleton width={QR_SIZE / 2} height={18} />
+          </>
+        )}
+      </View>
+      <Text variant="callout" color="secondaryText" align="center">
+        {t('storeCode.explanation')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', gap: SPACING.sm },
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ListRow from '@app/components/ListRow';
+import ListSection from '@app/components/ListSection';
+
+export default function StoreCodeRow({
+  onPress,
+}: {
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('cart');
+  return (
+    <ListSection>
+      <ListRow
+        icon="qrcode"
+        title={t('storeCode.prompt')}
+        subtitle={t('storeCode.hint')}
+        onPress={onPress}
+      />
+    </ListSection>
+  );
+}
