@@ -80,6 +80,7 @@ export const STACK_SCREENS: ScreenDefinitions<keyof TabStackParamList> = {
     component: createLazyScreen(
       () => import('@app/features/cart/screens/CartScreen'),
     ),
+    maxWidth: 'wide',
     header: 'large',
   },
   Checkout: {

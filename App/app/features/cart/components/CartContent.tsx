@@ -29,7 +29,7 @@ export default function CartContent({
   onShowStoreCode,
 }: CartContentProps): ReactElement {
   const { isWide } = useBreakpoint();
-  const { gutter } = useContentFrame(isWide ? 'wide' : 'narrow');
+  const { gutter } = useContentFrame('wide');
   const refreshProps = usePullToRefresh(onRefresh);
   const sections = (
     <View style={styles.sections}>

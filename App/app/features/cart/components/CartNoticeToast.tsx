@@ -2,14 +2,21 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@app/components/OverlayProvider';
-import { navigationRef, useOpenTab } from '@app/navigation';
+import { navigationRef } from '@app/navigation';
 import { useAppSelector } from '@app/redux';
+
+function openCart(): void {
+  navigationRef.navigate(
+    'Tabs',
+    { screen: 'CartTab', params: { screen: 'Cart', pop: true } },
+    { pop: true },
+  );
+}
 
 /** Reports a new rejection or merge adjustment to a user who is not on the Cart screen. */
 export default function CartNoticeToast(): null {
   const { t } = useTranslation('cart');
   const showToast = useToast();
-  const openTab = useOpenTab();
   const rejectedId = useAppSelector(
     state => state.cart.rejections.at(-1)?.operation.id,
   );
@@ -26,7 +33,7 @@ export default function CartNoticeToast(): null {
     showToast({
       icon: 'alert-outline',
       message: t(`toast.${notice}`),
-      action: { label: t('toast.viewCart'), onPress: () => openTab('Cart') },
+      action: { label: t('toast.viewCart'), onPress: openCart },
     });
   });
 

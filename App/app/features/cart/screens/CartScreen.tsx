@@ -67,7 +67,11 @@ export default function CartScreen({
   return (
     <>
       {lines.length > 0 ? (
-        <Screen isScrollable={false} footer={!isWide && <CheckoutSummary />}>
+        <Screen
+          isScrollable={false}
+          maxWidth="wide"
+          footer={!isWide && <CheckoutSummary />}
+        >
           <CartContent
             lines={lines}
             onRefresh={refreshCart}
