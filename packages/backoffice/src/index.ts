@@ -1,3 +1,7 @@
 export * from './import/importers';
 export { importFile } from './import/importFile';
 export { storeProductImage } from './productImages';
+export { runCommand } from './runCommand';
+export { StoreClient } from './store/StoreClient';
+export type * from './store/types';
+export { Terminal } from './terminal/Terminal';

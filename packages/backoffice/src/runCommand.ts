@@ -2,8 +2,14 @@ import { Command, CommanderError } from 'commander';
 
 import { isConnectionError, withDatabase } from '@avdar/database';
 
-import type { CommandContext } from './commands/context';
+import { registerCartCommands } from './commands/carts';
+import { type CommandContext, CommandError } from './commands/context';
 import { registerImportCommands } from './commands/imports';
+import { registerOrderCommands } from './commands/orders';
+import { registerPostCommands } from './commands/posts';
+import { registerRefundCommands } from './commands/refunds';
+import { registerReviewCommands } from './commands/reviews';
+import { registerSaleCommands } from './commands/sales';
 import { ImportError } from './import/diagnostics';
 import type { Terminal } from './terminal/Terminal';
 
@@ -17,6 +23,12 @@ function createProgram(context: CommandContext): Command {
     })
     .exitOverride();
   registerImportCommands(program, context);
+  registerOrderCommands(program, context);
+  registerRefundCommands(program, context);
+  registerCartCommands(program, context);
+  registerSaleCommands(program, context);
+  registerReviewCommands(program, context);
+  registerPostCommands(program, context);
   return program;
 }
 
@@ -32,7 +44,11 @@ function describeRefusal(error: unknown): string[] {
     ];
   }
   const isDatabaseError = error instanceof Error && 'severity' in error;
-  if (isDatabaseError && !isConnectionError(error)) return [error.message];
+  if (
+    error instanceof CommandError ||
+    (isDatabaseError && !isConnectionError(error))
+  )
+    return [error.message];
   throw error;
 }
 

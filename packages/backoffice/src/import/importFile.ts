@@ -6,7 +6,6 @@ import type { Database } from '@avdar/database';
 
 import { Diagnostics } from './diagnostics';
 import type { ChangeSummary, Importer, ProgressListener } from './importer';
-import { findHeaderIndex } from './reader/header';
 import { parseTable } from './reader/parseTable';
 import { type ReadOptions, readSheet } from './reader/readSheet';
 
@@ -32,11 +31,7 @@ export async function importFile(
   const { dryRun = false, mediaDirectory, onProgress = () => {} } = options;
   const diagnostics = new Diagnostics();
   const table = parseTable(
-    await readSheet(
-      filePath,
-      sheet => findHeaderIndex(sheet, importer) >= 0,
-      options,
-    ),
+    await readSheet(filePath, importer, options),
     importer,
     diagnostics,
   );

@@ -9,7 +9,7 @@ const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 // A spreadsheet's Scientific format saves 1,299,900 as 1.30E+06.
 const SCIENTIFIC_FORMAT_PATTERN = /^\d[.,]\d\dE\+(?!0[0-2])\d\d$/;
 const AMBIGUOUS_POINT_PATTERN = /^\d{1,3}\.\d{3}$/;
-const DECIMAL_PATTERN = /^(-?\d+(?:[.,]\d+)?)°?$/;
+const DECIMAL_PATTERN = /^(-?\d+(?:[.,]\d+)?(?:e\+?\d+)?)°?$/i;
 
 function parseWholeNumber(text: string): number {
   const value = parseMoney(text);

@@ -51,7 +51,7 @@ export function parseSpecKey(text: string): string {
   const key = parseText(text, MAX_KEY_LENGTH);
   return CAMEL_CASE_PATTERN.test(key)
     ? key
-    : key.toLowerCase().replaceAll(' ', '_');
+    : foldName(key).replaceAll(' ', '_');
 }
 
 export function createListParser(

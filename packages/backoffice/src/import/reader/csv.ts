@@ -1,13 +1,12 @@
+import { isUtf8 } from 'node:buffer';
+
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 
 import { ImportError } from '../diagnostics';
-import {
-  HEADER_SEARCH_ROW_COUNT,
-  type HeaderPredicate,
-  MAX_ROW_COUNT,
-  type Sheet,
-} from './sheet';
+import type { Importer } from '../importer';
+import { listKnownColumns } from './header';
+import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, type Sheet } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const PARSE_OPTIONS = {
@@ -17,7 +16,6 @@ const PARSE_OPTIONS = {
   relax_column_count: true,
   // Names contain inch marks: 55" television.
   relax_quotes: true,
-  ltrim: true,
 } satisfies Options;
 
 // Windows-1251 has no Ө or Ү, so Mongolian fonts and keyboard drivers use these code points.
@@ -59,28 +57,36 @@ function validateRecord(record: string[], rowIndex: number): void {
   }
 }
 
-/** Parses delimited text, using the delimiter under which the file has a header. */
-export function parseCsv(
-  content: Buffer,
-  hasHeader: HeaderPredicate,
-  encoding?: string,
-): Sheet {
-  const input = encoding ? decodeText(content, encoding) : content;
-  const delimiter = DELIMITERS.find(candidate =>
-    hasHeader(
-      parse(input, {
-        ...PARSE_OPTIONS,
-        delimiter: candidate,
-        to: HEADER_SEARCH_ROW_COUNT,
-        skip_records_with_error: true,
-      }),
-    ),
-  );
-  try {
+/** Returns the delimiter under which the leading rows have the most known column names. */
+function selectDelimiter(
+  input: Buffer,
+  importer: Importer,
+): string | undefined {
+  const columnCounts = DELIMITERS.map(delimiter => {
     const records = parse(input, {
       ...PARSE_OPTIONS,
       delimiter,
-      to: delimiter ? MAX_ROW_COUNT + 1 : HEADER_SEARCH_ROW_COUNT,
+      to: HEADER_SEARCH_ROW_COUNT,
+      skip_records_with_error: true,
+    });
+    return listKnownColumns(records, importer).flat().length;
+  });
+  return DELIMITERS[columnCounts.indexOf(Math.max(...columnCounts))];
+}
+
+export function parseCsv(
+  content: Buffer,
+  importer: Importer,
+  encoding?: string,
+): Sheet {
+  const input = encoding ? Buffer.from(decodeText(content, encoding)) : content;
+  try {
+    const records = parse(input, {
+      ...PARSE_OPTIONS,
+      delimiter: selectDelimiter(input, importer),
+      // Allows a space before an opening quote. The parser trims bytes, which would misalign UTF-16.
+      ltrim: isUtf8(input),
+      to: MAX_ROW_COUNT + 1,
     });
     records.forEach(validateRecord);
     return records;

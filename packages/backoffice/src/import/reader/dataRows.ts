@@ -24,6 +24,41 @@ function isTotalsRow(cells: Cell[], labelIndex: number): boolean {
   );
 }
 
+/** Reports and drops the rows whose cells do not correspond to the header's columns. */
+function selectAlignedRows(
+  rows: DataRow[],
+  columnCount: number,
+  diagnostics: Diagnostics,
+): DataRow[] {
+  const hasTrailingDelimiter = rows.every(
+    ({ cells }) => cells.length === columnCount + 1 && cells.at(-1) === '',
+  );
+  // Some programs omit trailing empty cells, but a file with only its last row short was cut off.
+  const firstShortRow = rows.find(({ cells }) => cells.length < columnCount);
+  const truncatedRow =
+    firstShortRow === rows.at(-1) ? firstShortRow : undefined;
+
+  function findAdvice(row: DataRow): string | undefined {
+    if (row.cells.length === 1) return 'remove the row if it is a note';
+    if (row === truncatedRow) return 'check that the file is complete';
+    // An unquoted 1,299,900 shifts the cells after it, and would otherwise be read as 1.
+    if (row.cells.length > columnCount && !hasTrailingDelimiter)
+      return 'put quotes around a value that contains the separator';
+    return undefined;
+  }
+
+  return rows.filter(row => {
+    const advice = findAdvice(row);
+    if (advice)
+      diagnostics.addIssue(
+        row.rowNumber,
+        undefined,
+        `the header has ${columnCount} cells and the row has ${row.cells.length}; ${advice}`,
+      );
+    return !advice;
+  });
+}
+
 /** Returns the rows below the header, without empty rows, totals and repeated headers. */
 export function selectDataRows(
   sheet: Sheet,
@@ -46,18 +81,5 @@ export function selectDataRows(
   }
   if (rows.length === 0)
     throw new ImportError('The file has no rows below its header.');
-
-  // An unquoted 1,299,900 shifts the cells after it, and would otherwise be read as 1.
-  const hasTrailingDelimiter = rows.every(
-    ({ cells }) => cells.length === header.length + 1 && cells.at(-1) === '',
-  );
-  return rows.filter(({ rowNumber, cells }) => {
-    if (hasTrailingDelimiter || cells.length <= header.length) return true;
-    diagnostics.addIssue(
-      rowNumber,
-      undefined,
-      `the row has ${cells.length} cells and the header ${header.length}; put quotes around a value that contains the separator`,
-    );
-    return false;
-  });
+  return selectAlignedRows(rows, header.length, diagnostics);
 }

@@ -32,7 +32,8 @@ export function parseHeader(
   });
 }
 
-function listKnownColumns(sheet: Sheet, importer: Importer): string[][] {
+/** Returns the known column names in each leading row. */
+export function listKnownColumns(sheet: Sheet, importer: Importer): string[][] {
   return sheet.slice(0, HEADER_SEARCH_ROW_COUNT).map(cells =>
     parseHeader(cells, importer).flatMap(column => {
       if (column.kind === 'unknown') return [];

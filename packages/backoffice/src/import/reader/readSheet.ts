@@ -3,8 +3,9 @@ import { readFile, stat } from 'node:fs/promises';
 import { formatInteger } from '@avdar/domain';
 
 import { ImportError } from '../diagnostics';
+import type { Importer } from '../importer';
 import { parseCsv } from './csv';
-import { type HeaderPredicate, MAX_ROW_COUNT, type Sheet } from './sheet';
+import { MAX_ROW_COUNT, type Sheet } from './sheet';
 import { parseXlsx } from './xlsx';
 
 const MAX_CSV_MEGABYTES = 100;
@@ -38,18 +39,18 @@ export async function readBoundedFile(
 
 export async function readSheet(
   filePath: string,
-  hasHeader: HeaderPredicate,
+  importer: Importer,
   options: ReadOptions,
 ): Promise<Sheet> {
   const sheet = WORKBOOK_PATH_PATTERN.test(filePath)
     ? await parseXlsx(
         await readBoundedFile(filePath, MAX_XLSX_MEGABYTES),
-        hasHeader,
+        importer,
         options.sheet,
       )
     : parseCsv(
         await readBoundedFile(filePath, MAX_CSV_MEGABYTES),
-        hasHeader,
+        importer,
         options.encoding,
       );
   if (sheet.length > MAX_ROW_COUNT) {

@@ -1,7 +1,9 @@
 import readXlsxFile from 'read-excel-file/node';
 
 import { ImportError } from '../diagnostics';
-import type { Cell, HeaderPredicate, Sheet } from './sheet';
+import type { Importer } from '../importer';
+import { findHeaderIndex } from './header';
+import type { Cell, Sheet } from './sheet';
 
 const SPREADSHEET_PRECISION = 15;
 
@@ -17,7 +19,7 @@ function convertCell(value: unknown): Cell {
 /** Returns the sheet named `sheetName`, or else the one sheet that has a header. */
 export async function parseXlsx(
   content: Buffer,
-  hasHeader: HeaderPredicate,
+  importer: Importer,
   sheetName?: string,
 ): Promise<Sheet> {
   const workbook = await readXlsxFile(content).catch((error: Error) => {
@@ -30,7 +32,7 @@ export async function parseXlsx(
     rows: data.map(row => row.map(convertCell)),
   }));
   const candidates = sheets.filter(({ name, rows }) =>
-    sheetName ? name === sheetName : hasHeader(rows),
+    sheetName ? name === sheetName : findHeaderIndex(rows, importer) >= 0,
   );
   if (candidates.length > 1 || (sheetName && candidates.length === 0)) {
     const names = (sheetName ? sheets : candidates).map(

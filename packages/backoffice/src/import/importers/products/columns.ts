@@ -7,6 +7,9 @@ const MAX_IMAGE_COUNT = 30;
 const MAX_SIMILAR_COUNT = 50;
 const MAX_WARRANTY_MONTHS = 600;
 
+export const DEFAULT_BRAND_NAME = 'No brand';
+export const DEFAULT_CATEGORY_NAME = { mn: 'Бусад', en: 'Other' };
+
 export const PRODUCT_COLUMNS = {
   id: requireValue(parseId),
   name_mn: allowBlank(parseText),

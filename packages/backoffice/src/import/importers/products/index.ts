@@ -5,12 +5,14 @@ import type { Importer, ImportRow } from '../../importer';
 import { upsertRows } from '../../writer/upsertRows';
 import { BrandResolver } from './BrandResolver';
 import { CategoryResolver } from './CategoryResolver';
-import { PRODUCT_COLUMNS, type ProductValues } from './columns';
+import {
+  DEFAULT_BRAND_NAME,
+  DEFAULT_CATEGORY_NAME,
+  PRODUCT_COLUMNS,
+  type ProductValues,
+} from './columns';
 import { importImages } from './images';
 import { validateProducts } from './validation';
-
-const DEFAULT_BRAND_NAME = 'No brand';
-const DEFAULT_CATEGORY_NAME = { mn: 'Бусад', en: 'Other' };
 
 function combineNames(mn = '', en = ''): LocalizedText | undefined {
   return mn || en ? { mn, en } : undefined;

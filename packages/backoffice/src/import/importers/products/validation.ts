@@ -1,7 +1,11 @@
 import type { Diagnostics } from '../../diagnostics';
 import type { ImportRow } from '../../importer';
 import { createLostZerosDetector } from '../productIds';
-import type { ProductValues } from './columns';
+import {
+  DEFAULT_BRAND_NAME,
+  DEFAULT_CATEGORY_NAME,
+  type ProductValues,
+} from './columns';
 
 /** Reports new products that are incomplete or mistyped, and similar ids that name no product. */
 export function validateProducts(
@@ -36,6 +40,15 @@ export function validateProducts(
         rowNumber,
         'name_mn',
         `"${id}" is a new product, so name_mn or name_en is required`,
+      );
+    }
+    if (!values.brand)
+      diagnostics.warnings.add(
+        `New products without a brand get the brand "${DEFAULT_BRAND_NAME}".`,
+      );
+    if (!values.category_mn && !values.category_en) {
+      diagnostics.warnings.add(
+        `New products without a category go to their parent category or to "${DEFAULT_CATEGORY_NAME.en}".`,
       );
     }
     if (!values.price)
