@@ -81,6 +81,7 @@ export function foldWord(word: string): string {
 export function listAmbiguousSpellings(word: string): string[] {
   const spellings = new Set([word]);
   for (const [pattern, replacement] of AMBIGUOUS_SPELLINGS) {
+    if (word.search(pattern) < 0) continue;
     for (const spelling of [...spellings]) {
       spellings.add(spelling.replace(pattern, replacement));
     }

@@ -1,4 +1,4 @@
-import { collapseLetters, foldLetters } from './folding';
+import { collapseLetters } from './folding';
 
 // Suffixes are in the folded alphabet, so they apply to Cyrillic and Latin spellings alike.
 const PLURAL_SUFFIXES = ['uud', 'nuud', 'guud', 'ud', 'nud'];
@@ -49,10 +49,9 @@ function stripSuffixes(foldedWord: string, suffixes: Set<string>): Set<string> {
 
 /** Two words are forms of one Mongolian word when they share one of these stems. */
 export function getMongolianStems(
-  word: string,
+  foldedWord: string,
   mayBeInflected = true,
 ): string[] {
-  const foldedWord = foldLetters(word);
   const stems = mayBeInflected
     ? stripSuffixes(foldedWord, COMMON_SUFFIXES)
     : new Set<string>();
@@ -60,9 +59,9 @@ export function getMongolianStems(
   return [...stems];
 }
 
-/** Further stems, to try when `word` matches nothing otherwise. */
-export function getAmbiguousStems(word: string): string[] {
-  return [...stripSuffixes(foldLetters(word), AMBIGUOUS_SUFFIXES)];
+/** Further stems, to try when a word matches nothing otherwise. */
+export function getAmbiguousStems(foldedWord: string): string[] {
+  return [...stripSuffixes(foldedWord, AMBIGUOUS_SUFFIXES)];
 }
 
 /** Returns `word` and each English singular that it could be the plural of. */

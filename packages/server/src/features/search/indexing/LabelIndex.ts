@@ -1,6 +1,7 @@
 import type { CategoryNode } from '../../catalog/categoryTree';
 import type { Definitions } from '../../catalog/Definitions';
 import { tokenizeText } from '../analysis/tokenizer';
+import { isAccessoryCategory } from './accessories';
 import { splitCategoryName } from './categoryNames';
 import { BASE_WEIGHT } from './fields';
 import { InvertedIndex } from './InvertedIndex';
@@ -21,9 +22,12 @@ export interface Label {
 export class LabelIndex {
   readonly postings = new InvertedIndex();
   readonly labels: Label[] = [];
+  readonly accessoryCategoryIds = new Set<string>();
 
   constructor(vocabulary: Vocabulary, definitions: Definitions) {
     for (const category of definitions.categories.values()) {
+      if (isAccessoryCategory(category))
+        this.accessoryCategoryIds.add(category.id);
       const { mn, en } = category.name;
       for (const text of new Set([mn, en].flatMap(splitCategoryName))) {
         this.addLabel(vocabulary, category, text);

@@ -19,6 +19,8 @@ export class SearchIndex {
   readonly postings = new InvertedIndex();
   readonly documents = new DocumentTable();
   readonly attributes: AttributeTable;
+  /** The ranked words under each prefix that has any, filled on first use. */
+  readonly completionsByPrefix = new Map<string, Term[]>();
   definitions!: Definitions;
   labelIndex!: LabelIndex;
   synonyms!: Synonyms;
@@ -39,6 +41,7 @@ export class SearchIndex {
   /** A product reflects the new definitions once it is set again. */
   setDefinitions(definitions: Definitions): void {
     this.definitions = definitions;
+    this.completionsByPrefix.clear();
     this.attributes.setDefinitions(definitions);
     this.labelIndex = new LabelIndex(this.vocabulary, definitions);
     this.synonyms = indexSynonyms(this.vocabulary, definitions.synonymGroups);
@@ -65,6 +68,7 @@ export class SearchIndex {
     if (document === undefined) return;
     this.documents.removeDocument(document);
     this.postings.removeDocument(document);
+    this.completionsByPrefix.clear();
   }
 
   /** Whether so many documents were appended or replaced that a rebuild would save memory and time. */
@@ -132,6 +136,7 @@ export class SearchIndex {
   }
 
   private addDocument(product: ProductRecord, attributes: Attribute[]): void {
+    this.completionsByPrefix.clear();
     const occurrences = analyzeField(this.vocabulary, FIELDS.name, [
       product.nameMn,
       product.nameEn,

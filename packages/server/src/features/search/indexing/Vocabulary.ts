@@ -1,16 +1,21 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { foldEnglishPronunciation, foldWord } from '../analysis/folding';
-import { isCyrillic } from '../analysis/letters';
+import { foldEnglishPronunciation } from '../analysis/folding';
 import { getEnglishStems, getMongolianStems } from '../analysis/stemming';
 import type { Token } from '../analysis/tokenizer';
 import { convertAmount, type Unit } from '../analysis/units';
+import { analyzeWord, type WordShape } from '../analysis/wordShape';
 import { appendToGroup } from './groups';
 
 /** A distinct word, number, quantity or part of a model code. Posting lists are keyed by its identity. */
 export interface Term {
   text: string;
   kind: 'word' | 'number' | 'code';
+  shape?: WordShape;
+}
+
+export interface WordTerm extends Term {
+  shape: WordShape;
 }
 
 const formatQuantityKey = (digits: string, unit: Unit): string =>
@@ -18,10 +23,12 @@ const formatQuantityKey = (digits: string, unit: Unit): string =>
 
 /** The terms of products, labels and synonyms, under each key that a query looks them up by. */
 export class Vocabulary {
-  readonly wordsByText = new Map<string, Term>();
-  readonly wordsByFoldedKey = new Map<string, Term[]>();
-  readonly wordsByMongolianStem = new Map<string, Term[]>();
-  readonly wordsByEnglishStem = new Map<string, Term[]>();
+  readonly wordsByText = new Map<string, WordTerm>();
+  readonly wordsByFoldedKey = new Map<string, WordTerm[]>();
+  readonly wordsByMongolianStem = new Map<string, WordTerm[]>();
+  readonly wordsByEnglishStem = new Map<string, WordTerm[]>();
+  /** Each word's spellings and inflections with their match quality, filled on first use. */
+  readonly formsByWord = new Map<Term, ReadonlyMap<Term, number>>();
   /** Radix trees over the first two maps, for prefix and fuzzy lookup. */
   readonly textTree = new SearchableMap<Term>();
   readonly foldedKeyTree = new SearchableMap<Term[]>();
@@ -76,11 +83,13 @@ export class Vocabulary {
   }
 
   private addWord(text: string): Term {
-    const term: Term = { text, kind: 'word' };
+    const shape = analyzeWord(text);
+    const term: WordTerm = { text, kind: 'word', shape };
+    this.formsByWord.clear();
     this.wordsByText.set(text, term);
     this.textTree.set(text, term);
-    const foldedKeys = new Set([foldWord(text)]);
-    if (!isCyrillic(text)) {
+    const foldedKeys = new Set([shape.foldedKey]);
+    if (!shape.isCyrillic) {
       foldedKeys.add(foldEnglishPronunciation(text));
       for (const stem of getEnglishStems(text)) {
         appendToGroup(this.wordsByEnglishStem, stem, term);
@@ -93,7 +102,7 @@ export class Vocabulary {
       );
     }
     // A Latin word in the catalog is a name or English, so only its uninflected stem applies.
-    for (const stem of getMongolianStems(text, isCyrillic(text))) {
+    for (const stem of getMongolianStems(shape.foldedText, shape.isCyrillic)) {
       appendToGroup(this.wordsByMongolianStem, stem, term);
     }
     return term;

@@ -1,4 +1,5 @@
 import { foldWord } from '../analysis/folding';
+import { getEnglishSingulars } from '../analysis/stemming';
 import type { Token } from '../analysis/tokenizer';
 import {
   countMatches,
@@ -17,9 +18,9 @@ const MIN_JOINED_LENGTH = 4;
 export interface Clause {
   token: Token;
   terms: TermMatches;
-  /** Whether `terms` includes completions and loose matches. */
-  isLoose: boolean;
-  /** Whether the token matches a product without them. */
+  /** The token's folded key, once `terms` includes completions and loose matches. */
+  prefixKey: string | undefined;
+  /** Whether the token matches a product without those. */
   isStrictMatch: boolean;
   alternatives: Alternative[];
   /** The products of each alternative that has any. */
@@ -67,10 +68,10 @@ function getContinuationQuality(
   term: Term,
 ): number {
   if (!clause) return 0;
-  const isPrefix =
-    clause.isLoose &&
-    foldWord(term.text).startsWith(foldWord(clause.token.text));
-  return clause.terms.get(term) ?? (isPrefix ? QUALITY.prefix : 0);
+  const { terms, prefixKey } = clause;
+  const isCompletion =
+    prefixKey !== undefined && term.shape?.foldedKey.startsWith(prefixKey);
+  return terms.get(term) ?? (isCompletion ? QUALITY.prefix : 0);
 }
 
 /** Adds the terms that the clauses from `start` to `end` spell, and the synonym phrases that begin with them. */
@@ -123,7 +124,18 @@ function addJoinedTokens(
   const [{ token: left }, { token: right }] = pair;
   if (!left.isNumber && !right.isNumber) {
     const word = left.text + right.text;
-    if (word.length < MIN_JOINED_LENGTH) return;
+    // Two valid words are one only in that word's own spelling, which spares most queries an analysis.
+    const areValidWords = pair.every(({ token }) =>
+      vocabulary.wordsByText.has(token.text),
+    );
+    if (
+      word.length < MIN_JOINED_LENGTH ||
+      (areValidWords &&
+        !getEnglishSingulars(word).some(form =>
+          vocabulary.wordsByText.has(form),
+        ))
+    )
+      return;
     addTerms(index, clauses, start, start + 2, matchWord(vocabulary, word));
   } else if (left.isNumber !== right.isNumber) {
     const [leftTerms, rightTerms] = pair.map(({ token, terms }) =>
@@ -166,7 +178,7 @@ export function buildClauses(
   const clauses = tokens.map((token): Clause => ({
     token,
     terms: matchToken(index.vocabulary, token),
-    isLoose: false,
+    prefixKey: undefined,
     isStrictMatch: false,
     alternatives: [],
     matchLists: [],
@@ -175,8 +187,8 @@ export function buildClauses(
 
   clauses.forEach((clause, tokenIndex) => {
     clause.isStrictMatch = isMatched(clause);
-    clause.isLoose = !clause.isStrictMatch || looseIndexes.includes(tokenIndex);
-    if (clause.isLoose) {
+    if (!clause.isStrictMatch || looseIndexes.includes(tokenIndex)) {
+      clause.prefixKey = foldWord(clause.token.text);
       clause.terms = matchTokenLoosely(
         index,
         clause.token,
@@ -185,7 +197,7 @@ export function buildClauses(
       );
     }
   });
-  if (clauses.some(clause => clause.isLoose))
+  if (clauses.some(clause => clause.prefixKey !== undefined))
     resolveAlternatives(index, clauses);
   return clauses;
 }

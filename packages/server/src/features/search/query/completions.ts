@@ -3,11 +3,13 @@ import { isCyrillic } from '../analysis/letters';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term } from '../indexing/Vocabulary';
 
+const MAX_COMPLETIONS = 24;
+const MAX_STORED_PREFIXES = 50_000;
 const LABEL_IMPORTANCE_FACTOR = 20;
 const SYNONYM_IMPORTANCE = 0.5;
 
 /** How likely a shopper is to mean `term`: frequent words first, above all those of categories and brands. */
-export function measureImportance(index: SearchIndex, term: Term): number {
+function measureImportance(index: SearchIndex, term: Term): number {
   const documentCount = index.postings.countDocuments(term);
   if (index.isLabelTerm(term))
     return (documentCount + 1) * LABEL_IMPORTANCE_FACTOR;
@@ -44,7 +46,7 @@ const UNFINISHED_LETTERS: Record<string, string> = {
 };
 
 /** Returns the folded keys that a word starting with `prefix` can start with. */
-export function foldPrefix(prefix: string): string[] {
+function foldPrefix(prefix: string): string[] {
   const key = foldWord(prefix);
   const finishedLetter = UNFINISHED_LETTERS[prefix.at(-1)!];
   const otherKey =
@@ -52,12 +54,12 @@ export function foldPrefix(prefix: string): string[] {
   return otherKey && otherKey !== key ? [key, otherKey] : [key];
 }
 
-/** Finds the words that start with `prefix` in any spelling, most important first. */
-export function findCompletions(index: SearchIndex, prefix: string): Term[] {
-  const { textTree, foldedKeyTree } = index.vocabulary;
+function rankCompletions(index: SearchIndex, prefix: string): Term[] {
+  const { textTree, foldedKeyTree, wordsByText } = index.vocabulary;
   const terms = new Set(textTree.atPrefix(prefix).values());
   const isLatin = !isCyrillic(prefix);
-  for (const key of foldPrefix(prefix)) {
+  // A word that is valid as typed, such as "tv", is not the start of one in another spelling.
+  for (const key of wordsByText.has(prefix) ? [] : foldPrefix(prefix)) {
     // A doubled letter folds to a single one, which would start too many words.
     if (key.length < Math.min(prefix.length, 2)) continue;
     for (const foldedTerms of foldedKeyTree.atPrefix(key).values()) {
@@ -70,5 +72,22 @@ export function findCompletions(index: SearchIndex, prefix: string): Term[] {
   const catalogWords = completions.filter(
     term => measureImportance(index, term) > SYNONYM_IMPORTANCE,
   );
-  return catalogWords.length > 0 ? catalogWords : completions;
+  return (catalogWords.length > 0 ? catalogWords : completions).slice(
+    0,
+    MAX_COMPLETIONS,
+  );
+}
+
+/** Finds the words that start with `prefix` in any spelling, most important first. */
+export function findCompletions(index: SearchIndex, prefix: string): Term[] {
+  const { completionsByPrefix } = index;
+  const completions =
+    completionsByPrefix.get(prefix) ?? rankCompletions(index, prefix);
+  if (
+    completions.length > 0 &&
+    completionsByPrefix.size < MAX_STORED_PREFIXES
+  ) {
+    completionsByPrefix.set(prefix, completions);
+  }
+  return completions;
 }

@@ -10,7 +10,8 @@ import {
   type QueryOptions,
 } from './Interpreter';
 import { matchLabels } from './labelMatching';
-import { correctLayout,
+import {
+  correctLayout,
   isApproximateWord,
   isExactWord,
 } from './layoutCorrection';
@@ -86,7 +87,8 @@ function correctUnknownWords(
       if (
         isImproved &&
         candidate.clauses.length === current.clauses.length &&
-        (!hasMatches(current.fullMatches) || matchLabels(interpreter.index, replacement).size > 0)
+        (!hasMatches(current.fullMatches) ||
+          matchLabels(interpreter.index, replacement).size > 0)
       ) {
         best ??= candidate;
       }
@@ -111,11 +113,11 @@ function relaxKnownWord(
     index >= 0 && interpreter.hasBudget();
     index--
   ) {
-    const { token, isLoose } = clauses[index]!;
+    const { token, prefixKey } = clauses[index]!;
     const mayBeUnfinished =
       index === clauses.length - 1 && token.text.length >= MIN_CORRECTED_LENGTH;
     if (
-      isLoose ||
+      prefixKey !== undefined ||
       (token.isNumber && (!token.isCodePart || index < clauses.length - 1))
     )
       continue;

@@ -5,14 +5,12 @@ import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term, Vocabulary } from '../indexing/Vocabulary';
 import { findCompletions, sortByImportance } from './completions';
 import {
-  addTermMatch,
   matchWord,
   matchWordLoosely,
   QUALITY,
   type TermMatches,
 } from './wordMatching';
 
-const MAX_WORD_COMPLETIONS = 24;
 const MAX_CODE_COMPLETIONS = 128;
 
 /** Finds `token` as a part of a model code, whose Latin letters shoppers also type in Cyrillic. */
@@ -31,7 +29,7 @@ export function findCodeParts(
 export function matchToken(vocabulary: Vocabulary, token: Token): TermMatches {
   if (!token.isNumber && !token.isCodePart)
     return matchWord(vocabulary, token.text);
-  const matches: TermMatches = new Map(
+  const matches = new Map<Term, number>(
     token.isNumber
       ? vocabulary
           .findNumbers(token.text, token.unit)
@@ -49,16 +47,20 @@ export function matchTokenLoosely(
   index: SearchIndex,
   token: Token,
   strictMatches: TermMatches,
-  maxCompletions = MAX_WORD_COMPLETIONS,
+  maxCompletions: number | undefined,
 ): TermMatches {
   const { vocabulary } = index;
   const matches = new Map(strictMatches);
   const addTerms = (terms: Term[], quality: number): void => {
-    for (const term of terms) addTermMatch(matches, term, quality);
+    for (const term of terms) {
+      if (quality > (matches.get(term) ?? 0)) matches.set(term, quality);
+    }
   };
   if (!token.unit || token.isCodePart)
     addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
   if (token.isCodePart) {
+    // Letters that read as a unit end the number before them.
+    if (token.unit) return matches;
     const codeParts = vocabulary.codeTree.atPrefix(token.text).values();
     addTerms(
       sortByImportance(index, codeParts).slice(0, MAX_CODE_COMPLETIONS),

@@ -1,16 +1,16 @@
-import {
-  foldLetters,
-  foldWord,
-  listAmbiguousSpellings,
-} from '../analysis/folding';
-import { isCyrillic } from '../analysis/letters';
+import { listAmbiguousSpellings } from '../analysis/folding';
 import {
   getAmbiguousStems,
   getEnglishSingulars,
   getEnglishStems,
   getMongolianStems,
 } from '../analysis/stemming';
-import type { Term, Vocabulary } from '../indexing/Vocabulary';
+import {
+  analyzeWord,
+  hasCompatibleRoot,
+  type WordShape,
+} from '../analysis/wordShape';
+import type { Term, Vocabulary, WordTerm } from '../indexing/Vocabulary';
 
 /** The share of its score that a term keeps for each way of matching it. */
 export const QUALITY = {
@@ -18,8 +18,8 @@ export const QUALITY = {
   englishPlural: 0.97,
   folded: 0.88,
   inflected: 0.8,
-  synonym: 0.78,
   codePart: 0.8,
+  synonym: 0.78,
   prefix: 0.7,
   englishParticiple: 0.65,
   loose: 0.6,
@@ -27,108 +27,110 @@ export const QUALITY = {
 
 /** From this length on, two words with one folded key are the same word. */
 const MIN_UNAMBIGUOUS_LENGTH = 5;
-const CYRILLIC_VOWEL_PATTERN = /[аеёиоөуүыэюя]/;
-/** Pairs of a typed vowel and the vowel that it may stand for. */
-const VOWEL_SUBSTITUTIONS = new Set(['оө', 'уү', 'уө', 'еэ', 'эе']);
 
 /** Terms with the quality of their match. */
-export type TermMatches = Map<Term, number>;
+export type TermMatches = ReadonlyMap<Term, number>;
 
-export function addTermMatch(
-  matches: TermMatches,
-  term: Term,
-  quality: number,
-): void {
-  if (quality > (matches.get(term) ?? 0)) matches.set(term, quality);
-}
-
-function hasLongRootVowel(word: string): boolean {
-  return /^[^aeiu]*i?([aeiu])\1/.test(foldLetters(word));
-}
-
-/** Folding merges short words that differ only in their first vowel, such as ор (bed) and уур (steam). */
-function hasCompatibleRoot(word: string, candidate: string): boolean {
-  
-  if (hasLongRootVowel(word) !== hasLongRootVowel(candidate)) return false;
-  const vowel = CYRILLIC_VOWEL_PATTERN.exec(word)?.[0];
-  const candidateVowel = CYRILLIC_VOWEL_PATTERN.exec(candidate)?.[0];
+/** A Latin term is a name, which takes a Mongolian ending without changing itself: "samsungiin". */
+function canInflectTo({ shape }: WordTerm, word: WordShape): boolean {
+  if (shape.isCyrillic) return true;
+  if (word.isCyrillic) return word.foldedKey.startsWith(shape.foldedKey);
   return (
-    !vowel ||
-    !candidateVowel ||
-    vowel === candidateVowel ||
-    VOWEL_SUBSTITUTIONS.has(vowel + candidateVowel)
+    word.text.startsWith(shape.text) &&
+    /^[gn]?(?:ii|uu)/.test(word.text.slice(shape.text.length))
   );
 }
 
-/** A Latin term is a name, which takes a Mongolian ending without changing itself: "samsungiin". */
-function canInflectTo({ text }: Term, word: string): boolean {
-  if (isCyrillic(text)) return true;
-  if (isCyrillic(word)) return foldWord(word).startsWith(foldWord(text));
-  return word.startsWith(text) && /^[gn]?(?:ii|uu)/.test(word.slice(text.length));
+function findTerms(
+  termsByKey: Map<string, WordTerm[]>,
+  keys: string[],
+): WordTerm[] {
+  const terms: WordTerm[] = [];
+  for (const key of keys) terms.push(...(termsByKey.get(key) ?? []));
+  return terms;
 }
 
-function findTerms(termsByKey: Map<string, Term[]>, keys: string[]): Term[] {
-  return keys.flatMap(key => termsByKey.get(key) ?? []);
+/** Folding would equate English words such as "pool" and "pull", so one side must be Cyrillic. */
+function findFoldedForms(vocabulary: Vocabulary, word: WordShape): WordTerm[] {
+  const terms = vocabulary.wordsByFoldedKey.get(word.foldedKey) ?? [];
+  return word.isCyrillic ? terms : terms.filter(term => term.shape.isCyrillic);
 }
 
-function addEnglishForms(
-  matches: TermMatches,
-  vocabulary: Vocabulary,
-  word: string,
-): void {
-  const singulars = getEnglishSingulars(word);
+function findForms(vocabulary: Vocabulary, word: WordShape): Map<Term, number> {
+  const forms = new Map<Term, number>();
+  if (!word.isCyrillic) {
+    const singulars = getEnglishSingulars(word.text);
+    for (const term of findTerms(
+      vocabulary.wordsByEnglishStem,
+      getEnglishStems(word.text),
+    )) {
+      const isPlural = getEnglishSingulars(term.text).some(singular =>
+        singulars.includes(singular),
+      );
+      forms.set(
+        term,
+        isPlural ? QUALITY.englishPlural : QUALITY.englishParticiple,
+      );
+    }
+  }
+  const mongolianStems =
+    forms.size > 0 ? [] : getMongolianStems(word.foldedText);
   for (const term of findTerms(
-    vocabulary.wordsByEnglishStem,
-    getEnglishStems(word),
+    vocabulary.wordsByMongolianStem,
+    mongolianStems,
   )) {
-    const isPlural = getEnglishSingulars(term.text).some(singular =>
-      singulars.includes(singular),
-    );
-    addTermMatch(
-      matches,
-      term,
-      isPlural ? QUALITY.englishPlural : QUALITY.englishParticiple,
-    );
-  }
-}
-
-/** Finds `word` itself, its spellings in the other script, and its common inflections. */
-export function matchWord(vocabulary: Vocabulary, word: string): TermMatches {
-  const matches: TermMatches = new Map();
-  const exactTerm = vocabulary.wordsByText.get(word);
-  if (exactTerm) matches.set(exactTerm, QUALITY.exact);
-  const isLatin = !isCyrillic(word);
-  if (isLatin) addEnglishForms(matches, vocabulary, word);
-
-  const isEnglish = isLatin && matches.size > 0;
-
-  const key = foldWord(word);
-  for (const term of vocabulary.wordsByFoldedKey.get(key) ?? []) {
-    // Folding would equate English words such as "pool" and "pull".
-    if (isLatin && !isCyrillic(term.text)) continue;
-    if (key.length >= MIN_UNAMBIGUOUS_LENGTH || hasCompatibleRoot(word, term.text)) {
-      addTermMatch(matches, term, QUALITY.folded);
+    if (canInflectTo(term, word) && hasCompatibleRoot(word, term.shape)) {
+      forms.set(term, QUALITY.inflected);
     }
   }
-  if (isEnglish) return matches;
-  for (const term of findTerms(vocabulary.wordsByMongolianStem, getMongolianStems(word))) {
-    if (!matches.has(term) && canInflectTo(term, word) && hasCompatibleRoot(word, term.text)) {
-      matches.set(term, QUALITY.inflected);
+  for (const term of findFoldedForms(vocabulary, word)) {
+    if (
+      word.foldedKey.length >= MIN_UNAMBIGUOUS_LENGTH ||
+      hasCompatibleRoot(word, term.shape)
+    ) {
+      forms.set(term, QUALITY.folded);
     }
   }
-  return matches;
+  return forms;
 }
 
-/** Finds the terms that `word` equals under rarer spellings, any case ending, or another root vowel. */
-export function matchWordLoosely(vocabulary: Vocabulary, word: string): Term[] {
-  const isLatin = !isCyrillic(word);
-  const spellings = isLatin ? listAmbiguousSpellings(word) : [word];
-  const stems = spellings.flatMap(spelling => [...getMongolianStems(spelling), ...getAmbiguousStems(spelling)]);
-  return [
-    ...findTerms(vocabulary.wordsByFoldedKey, spellings.map(foldWord)).filter(term => isCyrillic(word + term.text)),
+/** A word with a meaning of its own may only sound like one in the other script: ковер is no "cover". */
+function findOwnForms(vocabulary: Vocabulary, term: WordTerm): TermMatches {
+  const forms = findForms(vocabulary, term.shape);
+  for (const form of forms.keys()) {
+    if (form.shape?.isCyrillic !== term.shape.isCyrillic)
+      forms.set(form, QUALITY.loose);
+  }
+  return forms.set(term, QUALITY.exact);
+}
+
+/** Finds the word itself, its spellings in the other script, and its common inflections. */
+export function matchWord(vocabulary: Vocabulary, text: string): TermMatches {
+  const term = vocabulary.wordsByText.get(text);
+  if (!term) return findForms(vocabulary, analyzeWord(text));
+  let forms = vocabulary.formsByWord.get(term);
+  if (!forms) {
+    forms = findOwnForms(vocabulary, term);
+    vocabulary.formsByWord.set(term, forms);
+  }
+  return forms;
+}
+
+/** Finds the terms that a word equals under rarer spellings, any case ending, or another root vowel. */
+export function matchWordLoosely(vocabulary: Vocabulary, text: string): Term[] {
+  return listAmbiguousSpellings(text).flatMap(spelling => {
+    const word = analyzeWord(spelling);
+    const stems = [
+      ...getMongolianStems(word.foldedText),
+      ...getAmbiguousStems(word.foldedText),
+    ];
     // Latin spellings do not show vowel length reliably.
-    ...findTerms(vocabulary.wordsByMongolianStem, stems).filter(
-      term => canInflectTo(term, word) && (isLatin || hasCompatibleRoot(word, term.text)),
-    ),
-  ];
+    return findTerms(vocabulary.wordsByMongolianStem, stems)
+      .filter(
+        term =>
+          canInflectTo(term, word) &&
+          (!word.isCyrillic || hasCompatibleRoot(word, term.shape)),
+      )
+      .concat(findFoldedForms(vocabulary, word));
+  });
 }

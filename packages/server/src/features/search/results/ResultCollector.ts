@@ -8,6 +8,7 @@ import {
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import { ensureCapacity } from '../indexing/typedArrays';
+import type { CategoryBonus } from '../query/categoryBonus';
 import {
   type CompiledFilters,
   IN_STOCK_FILTER_BIT,
@@ -17,8 +18,8 @@ import type { TopDocuments } from './TopDocuments';
 
 export interface ScoredMatches {
   matches: MatchList;
-  /** By category attribute id; undefined when there is no text to score. */
-  categoryBonuses?: Map<number, number>;
+  /** Undefined when there is no text to score. */
+  getCategoryBonus?: CategoryBonus;
 }
 
 // Shared by all queries, which run one at a time.
@@ -45,9 +46,11 @@ export class ResultCollector {
 
   /** Adds `sortKeyOffset` to the sort key of each match. */
   collectMatches(
-    { matches, categoryBonuses }: ScoredMatches, sortKeyOffset: number): void {
- const { data, start, end, scale } = matches;
- const { attributeCounts, sort, top } = this;
+    { matches, getCategoryBonus }: ScoredMatches,
+    sortKeyOffset: number,
+  ): void {
+    const { data, start, end, scale } = matches;
+    const { attributeCounts, sort, top } = this;
     const { documents } = this.index;
     const { prices, ratingKeys, tieBreaks, attributeOffsets, attributeIds } =
       documents;
@@ -58,7 +61,7 @@ export class ResultCollector {
     const sortValues = sort === 'rating' ? ratingKeys : prices;
     const sortDirection = sort === 'price_asc' ? -1 : 1;
     const tieBreakMask =
-      isByRelevance && categoryBonuses ? -1 : BROWSE_TIE_BREAK_MASK;
+      isByRelevance && getCategoryBonus ? -1 : BROWSE_TIE_BREAK_MASK;
     let { totalCount, inStockCount, minPrice, maxPrice } = this;
     let bonusCategoryId = -1;
     let bonus = 0;
@@ -107,7 +110,7 @@ export class ResultCollector {
       const categoryId = attributeIds[first + 1]!;
       if (categoryId !== bonusCategoryId) {
         bonusCategoryId = categoryId;
-        bonus = categoryBonuses?.get(categoryId) ?? 0;
+        bonus = getCategoryBonus?.(categoryId) ?? 0;
       }
       const sortKey = isByRelevance
         ? ((data[offset + SCORE_OFFSET]! * scale) | 0) + bonus

@@ -1,11 +1,10 @@
 import type { Token } from '../analysis/tokenizer';
-import {
-  countMatches,
-  type MatchList } from '../indexing/matchList';
+import { countMatches, type MatchList } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
+import { createCategoryBonus } from '../query/categoryBonus';
 import { isMatched } from '../query/clauses';
 import { isComplete } from '../query/Interpreter';
-import { computeCategoryBonuses, matchLabels } from '../query/labelMatching';
+import { matchLabels } from '../query/labelMatching';
 import { planQuery } from '../query/planQuery';
 import { findPartialMatches } from '../query/scoring';
 import { listSubtreeIds } from './filters';
@@ -18,7 +17,7 @@ const MIN_SUFFICIENT_MATCHES = 10;
 export interface Candidates {
   /** Disjoint lists. */
   fullMatches: ScoredMatches[];
- partialMatches?: ScoredMatches;
+  partialMatches?: ScoredMatches;
   weights: number[];
   correctedQuery: string | null;
   droppedWords: string[];
@@ -92,9 +91,27 @@ export function searchCandidates(
     matchedClauses.map(({ clause }) => clause),
   );
   return {
-    fullMatches: [{ matches: fullMatches, categoryBonuses: computeCategoryBonuses(index, matchedClauses, labelMatches, 'full') }],
+    fullMatches: [
+      {
+        matches: fullMatches,
+        getCategoryBonus: createCategoryBonus(
+          index,
+          matchedClauses,
+          labelMatches,
+          'full',
+        ),
+      },
+    ],
     partialMatches: needsPartialMatches
-      ? { matches: findPartialMatches(index, matchedClauses, fullMatches), categoryBonuses: computeCategoryBonuses(index, matchedClauses, labelMatches, 'partial') }
+      ? {
+          matches: findPartialMatches(index, matchedClauses, fullMatches),
+          getCategoryBonus: createCategoryBonus(
+            index,
+            matchedClauses,
+            labelMatches,
+            'partial',
+          ),
+        }
       : undefined,
     weights: matchedClauses.map(({ weight }) => weight),
     correctedQuery: plan.text === text ? null : plan.text,

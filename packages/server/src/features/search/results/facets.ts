@@ -1,3 +1,5 @@
+import type { LocalizedText } from '@avdar/domain';
+
 import {
   compareSpecDefinitions,
   NO_UNIT,
@@ -25,6 +27,11 @@ interface ValueCount {
   count: number;
   isSelected: boolean;
 }
+
+const specHeaders = new WeakMap<
+  SpecDefinition,
+  { unit: LocalizedText; json: EncodedJson }
+>();
 
 const sumCounts = (values: ValueCount[]): number =>
   values.reduce((sum, { count }) => sum + count, 0);
@@ -72,8 +79,21 @@ function encodeRange(min: number, max: number): EncodedJson {
   return min <= max ? `{"min":${min},"max":${max}}` : 'null';
 }
 
+function encodeSpecHeader(
+  definition: SpecDefinition,
+  unit: LocalizedText,
+): EncodedJson {
+  let header = specHeaders.get(definition);
+  if (header?.unit !== unit) {
+    const { key, label } = definition;
+    header = { unit, json: encodeJsonPrefix({ key, label, unit }) };
+    specHeaders.set(definition, header);
+  }
+  return header.json;
+}
+
 function encodeSpecFacet(
-  { key, label, unit: definedUnit }: SpecDefinition,
+  definition: SpecDefinition,
   values: ValueCount[],
 ): EncodedJson {
   let unit;
@@ -90,11 +110,10 @@ function encodeSpecFacet(
   }
   const isNumeric = numericCount >= sumCounts(values) * MIN_NUMERIC_SHARE;
   return (
-    encodeJsonPrefix({
-      key,
-      label,
-      unit: isNumeric ? (unit ?? definedUnit) : NO_UNIT,
-    }) +
+    encodeSpecHeader(
+      definition,
+      isNumeric ? (unit ?? definition.unit) : NO_UNIT,
+    ) +
     `"range":${isNumeric ? encodeRange(min, max) : 'null'},` +
     `"values":${encodeValues(values, MAX_SPEC_VALUES, isNumeric ? compareByAmount : compareByCount)}}`
   );

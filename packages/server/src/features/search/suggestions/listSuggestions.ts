@@ -6,8 +6,9 @@ import {
 } from '@avdar/domain';
 
 import type { SearchIndex } from '../indexing/SearchIndex';
+import { createCategoryBonus } from '../query/categoryBonus';
 import { countUnmatched, isComplete } from '../query/Interpreter';
-import { computeCategoryBonuses, matchLabels } from '../query/labelMatching';
+import { matchLabels } from '../query/labelMatching';
 import { planQuery } from '../query/planQuery';
 import {
   createJsonBuffer,
@@ -40,14 +41,17 @@ function encodeSuggestions(
   const labelMatches = matchLabels(index, clauses);
   const subjects = groupBySubject(labelMatches);
   const allClauseBits = (1 << clauses.length) - 1;
-  const bonuses = computeCategoryBonuses(
+  const bonuses = createCategoryBonus(
     index,
     matchedClauses,
     countUnmatched(plan) === 0
       ? labelMatches
       : matchLabels(
           index,
-          matchedClauses.map(({ clause }) => clause)), 'full');
+          matchedClauses.map(({ clause }) => clause),
+        ),
+    'full',
+  );
   const { topDocuments, groups } = summarizeMatches(
     index,
     fullMatches,

@@ -5,6 +5,7 @@ import {
   SCORE_OFFSET,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
+import type { CategoryBonus } from '../query/categoryBonus';
 import { TopDocuments } from '../results/TopDocuments';
 
 /** The matches that share one brand and one category. */
@@ -25,7 +26,7 @@ export interface MatchSummary {
 export function summarizeMatches(
   { documents, attributes }: SearchIndex,
   { data, start, end, scale }: MatchList,
-  categoryBonuses: Map<number, number>,
+  getCategoryBonus: CategoryBonus,
   productCount: number,
 ): MatchSummary {
   const { attributeOffsets, attributeIds, tieBreaks } = documents;
@@ -43,7 +44,7 @@ export function summarizeMatches(
     // Documents are numbered by category and brand, so the group seldom changes.
     if (!group || key !== groupKey) {
       groupKey = key;
-      bonus = categoryBonuses.get(categoryId) ?? 0;
+      bonus = getCategoryBonus(categoryId);
       group = groups.get(key) ?? {
         brand: attributes.list[brandId]!,
         category: attributes.list[categoryId]!,
