@@ -128,24 +128,16 @@ test('two tabs share one guest token and follow a sign-in', async ({
   shop,
 }) => {
   const tabs = [page, await context.newPage()];
-  let tokenRequestCount = 0;
-  context.on(
-    'request',
-    request =>
-      (tokenRequestCount += Number(request.url().endsWith('/auth/guest'))),
-  );
-  await Promise.all(
-    tabs.map(async tab => {
-      await tab.goto(PRODUCT_PATH);
-      await tab
-        .getByRole('button', { name: 'Add to cart', exact: true })
-        .click();
-      await expect(
-        tab.getByRole('tab', { name: 'Cart, 2 items' }),
-      ).toBeVisible();
-    }),
-  );
-  expect(tokenRequestCount).toBe(1);
+  const tokenRequests = [];
+  await context.route('**/auth/guest', route => tokenRequests.push(route));
+  for (const tab of tabs) await tab.goto(PRODUCT_PATH);
+  for (const tab of tabs)
+    await tab.getByRole('button', { name: 'Add to cart', exact: true }).click();
+  await expect.poll(() => tokenRequests.length).toBe(1);
+  await tokenRequests[0].continue();
+  for (const tab of tabs)
+    await expect(tab.getByRole('tab', { name: 'Cart, 2 items' })).toBeVisible();
+  expect(tokenRequests).toHaveLength(1);
 
   await tabs[1].getByRole('tab', { name: 'Account' }).click();
   await signIn(page, shop, generatePhone());

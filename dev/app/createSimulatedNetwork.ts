@@ -36,9 +36,8 @@ export async function createSimulatedNetwork(
 
   class SimulatedWebSocket extends realServices.WebSocket {
     constructor(...parameters: ConstructorParameters<typeof WebSocket>) {
-      if (mode === 'offline')
-        throw new Error('The simulated network is offline');
       super(...parameters);
+      if (mode === 'offline') this.close();
       const unsubscribe = modeChanges.subscribe(nextMode => {
         if (nextMode === 'offline') this.close();
       });
