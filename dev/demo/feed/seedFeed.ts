@@ -14,6 +14,7 @@ import {
 } from './manifest';
 import { POSTS } from './posts';
 
+const MEDIA_ID_PREFIX = 'de000000-0000-4000-8000-00000000';
 const NEWEST_POST_AGE_MS = 40 * 60_000;
 
 export async function seedFeed(
@@ -43,11 +44,18 @@ export async function seedFeed(
       .executeTakeFirstOrThrow();
 
     for (const [itemIndex, name] of (post.media ?? []).entries()) {
-      const { id } = await database
+      // A fixed id makes repeated seeding reuse one directory.
+      const id = `${MEDIA_ID_PREFIX}${String(index * 10 + itemIndex).padStart(4, '0')}`;
+      await database
         .insertInto('media')
-        .values({ ...manifest[name]!, uploaderId: authorId, postId, itemIndex })
-        .returning('id')
-        .executeTakeFirstOrThrow();
+        .values({
+          ...manifest[name]!,
+          id,
+          uploaderId: authorId,
+          postId,
+          itemIndex,
+        })
+        .execute();
       await cp(
         path.join(FEED_MEDIA_DIRECTORY, name),
         storage.getOutputDirectory(id),

@@ -11,11 +11,20 @@ import {
 } from './pictureName';
 import { renderPicture } from './renderPicture';
 
+let lastRendering: Promise<Buffer> = Promise.resolve(Buffer.alloc(0));
+
+/** One at a time: sharp shares Node's four worker threads with file I/O, which must not wait for a page of pictures. */
+function enqueueRendering(rendition: Rendition): Promise<Buffer> {
+  const startRendering = (): Promise<Buffer> => renderPicture(rendition);
+  lastRendering = lastRendering.then(startRendering, startRendering);
+  return lastRendering;
+}
+
 async function storeRendition(
   filePath: string,
   rendition: Rendition,
 ): Promise<Buffer> {
-  const image = await renderPicture(rendition);
+  const image = await enqueueRendering(rendition);
   // The rename keeps a concurrent request from reading a partial file.
   const temporaryPath = `${filePath}.${randomUUID()}`;
   await mkdir(path.dirname(filePath), { recursive: true });

@@ -7,6 +7,7 @@ import {
 } from './flat';
 import {
   createArc,
+  createRange,
   findHull,
   formatPath,
   getScale,
@@ -78,13 +79,13 @@ export function drawTube(
   return project => {
     const vertices = points.map(project);
     const width = diameter * getScale(project);
-    const layers = [-0.3, -0.2, -0.1, 0, 0.08, 0.2].map((shade, index) =>
+    const layers = createRange(0, 0.9, 14).map(inset =>
       transformMarkup(
-        `translate(${-index * width * 0.028} ${-index * width * 0.028})`,
+        `translate(${-inset * width * 0.17} ${-inset * width * 0.17})`,
         strokePath(
           formatPath(vertices),
-          shadeColor(color, shade),
-          width * (1 - index * 0.165),
+          shadeColor(color, inset * 0.55 - 0.28),
+          width * (1 - inset),
         ),
       ),
     );

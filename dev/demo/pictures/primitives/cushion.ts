@@ -5,6 +5,7 @@ import {
   createRange,
   formatPath,
   getDotProduct,
+  getScale,
   normalizeVector,
   parsePoints,
   projectDirection,
@@ -49,19 +50,21 @@ export function drawCushion(
   const center = addVectors(bottomCenter, [0, size[1] / 2, 0]);
   const radius = Math.min(maxRadius, ...size.map(length => length / 2));
   return project => {
+    const canvasCenter = project(center);
+    const canvasRadius = radius * getScale(project);
     const axes = parsePoints<Vector>('1,0,0 0,1,0 0,0,1').map(axis =>
-      normalizeVector(projectDirection(project, axis)),
+      projectDirection(project, axis),
     );
-    const findSurfacePoint = (canvasNormal: Vector): Vector =>
-      project(
-        axes.map((axis, index) => {
-          const component = getDotProduct(axis, canvasNormal);
-          return (
-            center[index]! +
-            Math.sign(component) * (size[index]! / 2 - radius) +
-            component * radius
-          );
-        }) as Vector,
+    const findSurfacePoint = (normal: Vector): Vector =>
+      axes.reduce(
+        (point, axis, index) =>
+          addVectors(
+            point,
+            axis,
+            Math.sign(getDotProduct(axis, normal)) *
+              (size[index]! / 2 - radius),
+          ),
+        addVectors(canvasCenter, normal, canvasRadius),
       );
     const vertices = SILHOUETTE_NORMALS.map(findSurfacePoint);
     const silhouette = formatPath(vertices);
