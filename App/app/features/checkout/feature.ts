@@ -1,3 +1,9 @@
-import type { AppFeature } from '@app/redux';
+import { type AppFeature, persistSlice } from '@app/redux';
 
-export const checkoutFeature: AppFeature = {};
+import { checkoutSlice } from './slice';
+
+export const checkoutFeature: AppFeature = {
+  slices: [
+    persistSlice(checkoutSlice, { version: 1, fields: ['selection', 'draft'] }),
+  ],
+};

@@ -1,3 +1,73 @@
-export default function OrderLookupScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { orderLookupSchema } from '@avdar/domain';
+
+import { getErrorCode } from '@app/api';
+import Button from '@app/components/Button';
+import ListSection from '@app/components/ListSection';
+import Notice from '@app/components/Notice';
+import RequestErrorNotice from '@app/components/RequestErrorNotice';
+import Screen from '@app/components/Screen';
+import TextField from '@app/components/TextField';
+import { PhoneField } from '@app/features/account';
+
+import { useLookUpOrderMutation } from '../api';
+import OrderDetails from '../components/OrderDetails';
+
+export default function OrderLookupScreen(): ReactElement {
+  const { t } = useTranslation('orders');
+  const [lookUpOrder, { data: order, error, isLoading, reset }] =
+    useLookUpOrderMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(orderLookupSchema),
+    defaultValues: { phone: '', number: '' },
+  });
+  const submitLookup = (): void =>
+    void handleSubmit(values => lookUpOrder(values))();
+
+  if (order) {
+    return (
+      <Screen
+        footer={
+          <Button
+            variant="secondary"
+            label={t('lookup.another')}
+            onPress={reset}
+          />
+        }
+      >
+        <OrderDetails order={order} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <ListSection isPadded footnote={t('lookup.hint')}>
+        <PhoneField control={control} name="phone" label={t('lookup.phone')} />
+        <TextField
+          control={control}
+          name="number"
+          label={t('number')}
+          placeholder="0000-0000-0000"
+          inputMode="numeric"
+          errorMessage={t('lookup.invalidNumber')}
+          onSubmitEditing={submitLookup}
+        />
+      </ListSection>
+      {getErrorCode(error) === 'NOT_FOUND' ? (
+        <Notice tone="danger" message={t('lookup.notFound')} />
+      ) : (
+        <RequestErrorNotice error={error} />
+      )}
+      <Button
+        label={t('lookup.submit')}
+        isLoading={isLoading}
+        onPress={submitLookup}
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,40 @@
-export default function OrdersScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '@app/components/Button';
+import EmptyState from '@app/components/EmptyState';
+import PagedList from '@app/components/PagedList';
+import Screen from '@app/components/Screen';
+import { useScreenLink } from '@app/hooks/useScreenLink';
+import { useOpenTab } from '@app/navigation';
+
+import { useGetOrdersInfiniteQuery } from '../api';
+import OrderCard from '../components/OrderCard';
+
+export default function OrdersScreen(): ReactElement {
+  const { t } = useTranslation('orders');
+  const openTab = useOpenTab();
+  const lookupLink = useScreenLink('OrderLookup');
+  const query = useGetOrdersInfiniteQuery();
+
+  return (
+    <Screen isScrollable={false}>
+      <PagedList
+        query={query}
+        items={query.currentData?.pages.flatMap(page => page.items)}
+        keyExtractor={order => order.id}
+        renderItem={({ item }) => <OrderCard order={item} />}
+        emptyState={
+          <EmptyState
+            icon="package-variant"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('browse'), onPress: () => openTab('Home') }}
+          >
+            <Button {...lookupLink} variant="plain" label={t('empty.lookup')} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,57 @@
-export default function OrderConfirmedScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isConfirmedStatus } from '@avdar/domain';
+
+import Button from '@app/components/Button';
+import QueryBoundary from '@app/components/QueryBoundary';
+import Screen from '@app/components/Screen';
+import { useGetOrderQuery } from '@app/features/orders';
+import { type ScreenProps, useOpenTab } from '@app/navigation';
+
+import Confirmation from '../components/Confirmation';
+import { useStatusRedirect } from '../hooks/useStatusRedirect';
+
+export default function OrderConfirmedScreen({
+  navigation,
+  route,
+}: ScreenProps<'OrderConfirmed'>): ReactElement {
+  const { t } = useTranslation('payment');
+  const { orderId } = route.params;
+  const openTab = useOpenTab();
+  const { currentData, error, refetch } = useGetOrderQuery(orderId);
+  useStatusRedirect(orderId, currentData?.status);
+
+  const continueShopping = (): void => {
+    // Otherwise the Cart tab would reopen on this screen.
+    navigation.popToTop();
+    openTab('Home');
+  };
+
+  return (
+    <Screen
+      footer={
+        currentData && (
+          <>
+            <Button
+              label={t('confirmed.track')}
+              onPress={() => navigation.popTo('Order', { orderId })}
+            />
+            <Button
+              variant="plain"
+              size="small"
+              label={t('confirmed.continueShopping')}
+              onPress={continueShopping}
+            />
+          </>
+        )
+      }
+    >
+      <QueryBoundary query={{ data: currentData, error, refetch }}>
+        {order =>
+          isConfirmedStatus(order.status) && <Confirmation order={order} />
+        }
+      </QueryBoundary>
+    </Screen>
+  );
 }

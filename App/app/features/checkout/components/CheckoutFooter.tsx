@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '@app/components/Button';
+import Notice from '@app/components/Notice';
+import Price from '@app/components/Price';
+import Text from '@app/components/Text';
+import { useIsOnline } from '@app/features/connectivity';
+import { useErrorMessage } from '@app/i18n';
+import { SPACING } from '@app/theme';
+
+import type { Checkout } from '../hooks/useCheckout';
+import PlacementErrorNotice from './PlacementErrorNotice';
+
+/** Names the first reason why the order cannot be placed. */
+function StatusNotice({ checkout }: { checkout: Checkout }): ReactElement {
+  const { t } = useTranslation(['checkout', 'common']);
+  const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
+  const { cart, destination, quote, review, placementError } = checkout;
+
+  if (!isOnline)
+    return (
+      <Notice tone="neutral" icon="cloud-off-outline" message={t('offline')} />
+    );
+  if (cart.pendingCount > 0)
+    return <Notice icon="sync" message={t('syncing')} />;
+  if (review.isRequired)
+    return <Notice tone="warning" message={t('errors.CART_CHANGED')} />;
+  if (!destination.locationId) return <Notice message={t('stores.choose')} />;
+  if (quote.error) {
+    return (
+      <Notice
+        tone="danger"
+        message={getErrorMessage(quote.error)}
+        action={{ label: t('common:actions.retry'), onPress: quote.refetch }}
+      />
+    );
+  }
+  return <PlacementErrorNotice error={placementError} lines={cart.lines} />;
+}
+
+export default function CheckoutFooter({
+  checkout,
+  onReview,
+}: {
+  checkout: Checkout;
+  onReview: () => void;
+}): ReactElement {
+  const { t } = useTranslation('checkout');
+  const isOnline = useIsOnline();
+  const { latestQuote, currentQuote } = checkout.quote;
+
+  return (
+    <>
+      <StatusNotice checkout={checkout} />
+      <View style={styles.row}>
+        {latestQuote && (
+          <View>
+            <Text variant="footnote" color="secondaryText">
+              {t('amountDue')}
+            </Text>
+            <Price
+              variant="heading"
+              amount={latestQuote.total}
+              color={currentQuote ? 'text' : 'secondaryText'}
+            />
+          </View>
+        )}
+        {checkout.review.isRequired ? (
+          <Button
+            label={t('review.action')}
+            onPress={onReview}
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            label={t('placeOrder')}
+            disabled={!isOnline || !currentQuote}
+            isLoading={checkout.isPlacing}
+            onPress={checkout.submitOrder}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+  button: { flexGrow: 1, flexBasis: 140 },
+});

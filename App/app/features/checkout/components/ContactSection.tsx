@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_GUEST_NAME_LENGTH } from '@avdar/domain';
+
+import Button from '@app/components/Button';
+import ListSection from '@app/components/ListSection';
+import TextField from '@app/components/TextField';
+import { PhoneField } from '@app/features/account';
+import { useRequireSignIn } from '@app/features/session';
+
+import type { CheckoutForm } from '../hooks/useCheckoutForm';
+
+export default function ContactSection({
+  form: { control },
+}: {
+  form: CheckoutForm;
+}): ReactElement {
+  const { t } = useTranslation('checkout');
+  const requireSignIn = useRequireSignIn();
+  return (
+    <ListSection title={t('contact.title')} isPadded>
+      <TextField
+        control={control}
+        name="guestName"
+        label={t('contact.name')}
+        errorMessage={t('contact.invalidName')}
+        autoComplete="name"
+        autoCapitalize="words"
+        maxLength={MAX_GUEST_NAME_LENGTH}
+      />
+      <PhoneField
+        control={control}
+        name="guestPhone"
+        label={t('contact.phone')}
+        hint={t('contact.phoneHint')}
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="star-circle-outline"
+        label={t('contact.signIn')}
+        onPress={() => requireSignIn()}
+      />
+    </ListSection>
+  );
+}

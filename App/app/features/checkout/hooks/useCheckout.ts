@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import { parseMoney, type QuoteRequest } from '@avdar/domain';
+
+import type { DisplayedCart } from '@app/features/cart';
+import { selectRegion } from '@app/features/catalog';
+import { useAppSelector } from '@app/redux';
+
+import { selectDraft, selectSelection } from '../slice';
+import { type CartReview, useCartReview } from './useCartReview';
+import { type CheckoutForm, useCheckoutForm } from './useCheckoutForm';
+import { type Destination, useDestination } from './useDestination';
+import { type LineSelection, useLineSelection } from './useLineSelection';
+import { useOrderPlacement } from './useOrderPlacement';
+import { type QuoteState, useQuote } from './useQuote';
+
+export interface Checkout {
+  cart: DisplayedCart;
+  form: CheckoutForm;
+  destination: Destination;
+  lineSelection: LineSelection;
+  review: CartReview;
+  quote: QuoteState;
+  isPlacing: boolean;
+  /** Why the last order was refused, until the buyer changes a choice. */
+  placementError: unknown;
+  submitOrder(): void;
+}
+
+export function useCheckout(cart: DisplayedCart): Checkout {
+  const { pointsText } = useAppSelector(selectSelection);
+  const typedProvince = useAppSelector(
+    state => selectDraft(state)?.address.province ?? selectRegion(state),
+  );
+  const destination = useDestination(cart.lines, typedProvince);
+  const form = useCheckoutForm(destination.isNewAddress);
+  const lineSelection = useLineSelection(cart.lines, destination.locationId);
+  const { orderedLines, keptLines } = lineSelection;
+
+  const request: QuoteRequest | null = destination.request && {
+    ...destination.request,
+    pointsUsed: parseMoney(pointsText ?? '') ?? 0,
+    productIds:
+      keptLines.length > 0
+        ? orderedLines.map(line => line.productId)
+        : undefined,
+  };
+  const quote = useQuote(request, cart, orderedLines);
+  const { placeOrder, isPlacing, error } = useOrderPlacement();
+  const choices = JSON.stringify([request, cart.version]);
+  const [submittedChoices, setSubmittedChoices] = useState('');
+
+  const submitOrder = form.handleSubmit(async fields => {
+    if (!request || !quote.currentQuote) return;
+    const { cartVersion, pointsUsed, total } = quote.currentQuote;
+    setSubmittedChoices(choices);
+    await placeOrder({
+      ...request,
+      ...fields,
+      cartVersion,
+      pointsUsed,
+      expectedTotal: total,
+    });
+  });
+
+  return {
+    cart,
+    form,
+    destination,
+    lineSelection,
+    review: useCartReview(cart.lines),
+    quote,
+    isPlacing,
+    placementError: choices === submittedChoices ? error : undefined,
+    submitOrder: () => void submitOrder(),
+  };
+}

@@ -1,0 +1,71 @@
+import { useEffect } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import * as z from 'zod';
+
+import {
+  deliveryAddressSchema,
+  formatPhone,
+  guestContactSchema,
+} from '@avdar/domain';
+
+import { EMPTY_ADDRESS } from '@app/features/addresses';
+import { selectRegion } from '@app/features/catalog';
+import { useCurrentUser } from '@app/features/session';
+import { useAppStore } from '@app/redux';
+
+import { type CheckoutDraft, draftChanged, selectDraft } from '../slice';
+
+/** Its output has only the fields that the order needs. */
+export type CheckoutForm = UseFormReturn<
+  CheckoutDraft,
+  unknown,
+  Partial<CheckoutDraft>
+>;
+
+export function useCheckoutForm(isNewAddress: boolean): CheckoutForm {
+  const store = useAppStore();
+  const user = useCurrentUser();
+  const schema = z.object({
+    ...(isNewAddress && { address: deliveryAddressSchema }),
+    ...(!user && guestContactSchema.shape),
+  }) as unknown as z.ZodType<Partial<CheckoutDraft>, CheckoutDraft>;
+
+  const form: CheckoutForm = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: selectDraft(store.getState()) ?? {
+      address: {
+        ...EMPTY_ADDRESS,
+        province: selectRegion(store.getState()),
+        phone: user ? formatPhone(user.phone) : '',
+      },
+      guestName: '',
+      guestPhone: '',
+    },
+  });
+
+  const { getFieldState, getValues, setValue, subscribe } = form;
+  useEffect(() => {
+    let previousPhone = getValues('address.phone');
+    return subscribe({
+      formState: { values: true },
+      callback({ values: { address, guestName, guestPhone } }) {
+        // Copied, because the form mutates its values and the store freezes them.
+        store.dispatch(
+          draftChanged({ address: { ...address }, guestName, guestPhone }),
+        );
+
+        // A guest is usually the recipient, so their number follows the address's until they edit it.
+        const shouldCopyPhone =
+          guestPhone === previousPhone && address.phone !== previousPhone;
+        previousPhone = address.phone;
+        if (shouldCopyPhone)
+          setValue('guestPhone', address.phone, {
+            shouldValidate: getFieldState('guestPhone').invalid,
+          });
+      },
+    });
+  }, [getFieldState, getValues, setValue, store, subscribe]);
+
+  return form;
+}

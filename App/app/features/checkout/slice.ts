@@ -1,0 +1,76 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { DeliveryAddress, Fulfilment } from '@avdar/domain';
+
+import { ownerChanged } from '@app/features/session';
+
+export const NEW_ADDRESS_ID = 'new';
+
+export interface CheckoutSelection {
+  fulfilment: Fulfilment;
+  storeId: string | null;
+  /** A saved address or `NEW_ADDRESS_ID`; null selects the default address. */
+  addressId: string | null;
+  shouldSaveAddress: boolean;
+  /** The typed number of points; null while none are applied. */
+  pointsText: string | null;
+}
+
+export interface CheckoutDraft {
+  address: DeliveryAddress;
+  guestName: string;
+  guestPhone: string;
+}
+
+/** Persisted, so that going back to the cart, reloading or retrying a payment loses no input. */
+interface CheckoutState {
+  selection: CheckoutSelection;
+  draft: CheckoutDraft | null;
+}
+
+declare module '@app/redux/types' {
+  interface FeatureStates {
+    checkout: CheckoutState;
+  }
+}
+
+const initialState: CheckoutState = {
+  selection: {
+    fulfilment: 'delivery',
+    storeId: null,
+    addressId: null,
+    shouldSaveAddress: true,
+    pointsText: null,
+  },
+  draft: null,
+};
+
+export const checkoutSlice = createSlice({
+  name: 'checkout',
+  initialState,
+  reducers: {
+    selectionChanged(state, action: PayloadAction<Partial<CheckoutSelection>>) {
+      Object.assign(state.selection, action.payload);
+    },
+    draftChanged(state, action: PayloadAction<CheckoutDraft>) {
+      state.draft = action.payload;
+    },
+    checkoutCompleted: () => initialState,
+  },
+  extraReducers: builder =>
+    builder.addCase(ownerChanged, (state, { payload }) => {
+      if (payload.previousUserId) return initialState;
+      // An address typed before signing in takes precedence over the account's default.
+      if (state.draft?.address.detail)
+        state.selection.addressId = NEW_ADDRESS_ID;
+      return state;
+    }),
+  selectors: {
+    selectSelection: state => state.selection,
+    selectDraft: state => state.draft,
+  },
+});
+
+export const { selectionChanged, draftChanged, checkoutCompleted } =
+  checkoutSlice.actions;
+export const { selectSelection, selectDraft } = checkoutSlice.selectors;

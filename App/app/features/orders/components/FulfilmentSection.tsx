@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatPhone, type OrderSummary } from '@avdar/domain';
+
+import ListRow from '@app/components/ListRow';
+import ListSection from '@app/components/ListSection';
+import { useFormatAddress } from '@app/features/addresses';
+import { useLanguage, useLocalize } from '@app/i18n';
+import { formatLongDate } from '@app/utils/dates';
+
+export default function FulfilmentSection({
+  order,
+}: {
+  order: OrderSummary;
+}): ReactElement {
+  const { t } = useTranslation('orders');
+  const language = useLanguage();
+  const localize = useLocalize();
+  const formatAddress = useFormatAddress();
+  const {
+    addressSnapshot,
+    estimatedDeliveryDate,
+    guestName,
+    guestPhone,
+    status,
+    store,
+  } = order;
+
+  return (
+    <ListSection
+      title={t(
+        `methods.${order.channel === 'store' ? 'store' : order.fulfilment}`,
+      )}
+    >
+      {estimatedDeliveryDate &&
+        status !== 'delivered' &&
+        status !== 'cancelled' && (
+          <ListRow
+            icon="truck-delivery-outline"
+            title={formatLongDate(estimatedDeliveryDate, language)}
+            subtitle={t('estimatedDelivery')}
+          />
+        )}
+      {addressSnapshot && (
+        <ListRow
+          icon="map-marker-outline"
+          title={formatAddress(addressSnapshot)}
+          subtitle={formatPhone(addressSnapshot.phone)}
+        />
+      )}
+      {store && (
+        <ListRow
+          icon="storefront-outline"
+          title={localize(store.name)}
+          subtitle={[localize(store.address), store.hours]
+            .filter(Boolean)
+            .join('\n')}
+        />
+      )}
+      {guestName && guestPhone && (
+        <ListRow
+          icon="account-outline"
+          title={guestName}
+          subtitle={formatPhone(guestPhone)}
+        />
+      )}
+    </ListSection>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatOrderNumber, type OrderSummary } from '@avdar/domain';
+
+import Badge from '@app/components/Badge';
+import Text from '@app/components/Text';
+import { SPACING } from '@app/theme';
+import { formatDateTime } from '@app/utils/dates';
+
+import StatusBadge from './StatusBadge';
+
+export default function OrderHeading({
+  order,
+}: {
+  order: OrderSummary;
+}): ReactElement {
+  const { t } = useTranslation('orders');
+  return (
+    <View style={styles.row}>
+      <View>
+        <Text weight="semibold">{`№ ${formatOrderNumber(order.number)}`}</Text>
+        <Text variant="footnote" color="secondaryText">
+          {formatDateTime(order.createdAt)} ·{' '}
+          {t(
+            `methods.${order.channel === 'store' ? 'store' : order.fulfilment}`,
+          )}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <StatusBadge status={order.status} />
+        {order.refunds.some(refund => !refund.settledAt) && (
+          <Badge label={t('refund.badge')} tone="warning" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

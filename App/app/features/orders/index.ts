@@ -1,0 +1,10 @@
+export {
+  cacheReturnedOrder,
+  ordersApi,
+  type TimedOrder,
+  useGetOrderQuery,
+} from './api';
+export { default as FulfilmentSection } from './components/FulfilmentSection';
+export { default as OrderLineRow } from './components/OrderLineRow';
+export { default as OrderTotals } from './components/OrderTotals';
+export { default as RefundNotices } from './components/RefundNotices';
