@@ -204,7 +204,7 @@ test.describe('in a wide window', () => {
     await maxWidth.fill('wide');
     await expect(widthGroup.getByText('Enter a number')).toBeVisible();
     await maxWidth.fill('120');
-    await expectFirstResults(page, shop, 'category=desks&maxSpec.width_cm=120');
+    await expectFirstResults(page, shop, 'category=desks&maxSpec.width=120');
 
     const storeGroup = page.getByRole('group', { name: 'In stock at a store' });
     await storeGroup.getByRole('button').click();

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,6 +6,7 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import IconButton from '@app/components/IconButton';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
@@ -19,12 +20,6 @@ interface PhotoPagerProps {
   height: number;
   isSwipeEnabled?: boolean;
   renderPhoto: (url: string, index: number) => ReactElement;
-}
-
-// Leaves vertical drags to the page that contains the pager.
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-10, 10]);
-  gesture.config.touchAction = 'pan-y';
 }
 
 export default function PhotoPager({
@@ -44,6 +39,31 @@ export default function PhotoPager({
     if (carouselRef.current?.getCurrentIndex() !== index)
       carouselRef.current?.scrollTo({ index, animated: true });
   }, [index]);
+
+  const configurePanGesture = useCallback(
+    (gesture: CarouselPanGesture) => {
+      // Leaves vertical drags to the page that contains the pager.
+      gesture.activeOffsetX([-10, 10]);
+      gesture.config.touchAction = 'pan-y';
+
+      // The carousel undoes a drag that pauses before its release, however long the drag was.
+      const completeDrag = (distance: number): void => {
+        const nextIndex = index - Math.sign(distance);
+        if (
+          Math.abs(distance) > width / 2 &&
+          nextIndex >= 0 &&
+          nextIndex < urls.length
+        ) {
+          carouselRef.current?.scrollTo({ index: nextIndex, animated: true });
+        }
+      };
+      gesture.onEnd(event => {
+        'worklet';
+        scheduleOnRN(completeDrag, event.translationX);
+      });
+    },
+    [index, urls.length, width],
+  );
 
   return (
     <View style={styles.pager}>

@@ -15,7 +15,7 @@ import PhotoPager from './PhotoPager';
 import PhotoThumbnails from './PhotoThumbnails';
 
 /** Shares of the window's height. On a phone, the name and the price must fit below the photo. */
-const MAX_HEIGHT_RATIOS = { narrow: 0.43, wide: 0.65 };
+const MAX_HEIGHT_RATIOS = { narrow: 0.38, wide: 0.65 };
 
 interface ProductPhotosProps {
   product: ProductSummary;
