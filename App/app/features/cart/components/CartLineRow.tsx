@@ -11,6 +11,7 @@ import Price from '@app/components/Price';
 import ProductRow from '@app/components/ProductRow';
 import QuantityStepper from '@app/components/QuantityStepper';
 import Separator from '@app/components/Separator';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useLocalize } from '@app/i18n';
 import { useServices } from '@app/services';
 import { createThemedStyles, RADIUS, SPACING } from '@app/theme';
@@ -20,6 +21,8 @@ import type { DisplayedLine } from '../sync/applyPendingOperations';
 import LineDetails from './LineDetails';
 import PendingLabel from './PendingLabel';
 import StockWarning from './StockWarning';
+
+const INLINE_CONTROLS_MIN_WIDTH = 1100;
 
 interface CartLineRowProps {
   line: DisplayedLine;
@@ -34,6 +37,7 @@ function CartLineRow({
 }: CartLineRowProps): ReactElement {
   const { t } = useTranslation(['cart', 'common']);
   const styles = useStyles();
+  const isInline = useBreakpoint().width >= INLINE_CONTROLS_MIN_WIDTH;
   const localize = useLocalize();
   const showToast = useToast();
   const { hapticService } = useServices();
@@ -52,6 +56,22 @@ function CartLineRow({
     });
   };
 
+  const controls = (
+    <View style={[styles.controls, isInline && styles.inlineControls]}>
+      <QuantityStepper
+        value={line.qty}
+        max={MAX_LINE_QTY}
+        disabled={!line.active}
+        onStep={handleStep}
+        onChange={handleChange}
+      />
+      <View style={styles.total}>
+        <Price amount={line.qty * line.price} align="right" />
+        {line.isPending && <PendingLabel />}
+      </View>
+    </View>
+  );
+
   return (
     <View
       role="group"
@@ -64,30 +84,21 @@ function CartLineRow({
         name={line.name}
         imageUrl={line.imageUrl}
         trailing={
-          <IconButton
-            icon="trash-can-outline"
-            size={22}
-            color="secondaryText"
-            label={t('common:actions.remove')}
-            onPress={handleRemove}
-            style={styles.removeButton}
-          />
+          <View style={styles.controls}>
+            {isInline && controls}
+            <IconButton
+              icon="trash-can-outline"
+              size={22}
+              color="secondaryText"
+              label={t('common:actions.remove')}
+              onPress={handleRemove}
+              style={isInline ? styles.inlineRemoveButton : styles.removeButton}
+            />
+          </View>
         }
         footer={
           <>
-            <View style={styles.controls}>
-              <QuantityStepper
-                value={line.qty}
-                max={MAX_LINE_QTY}
-                disabled={!line.active}
-                onStep={handleStep}
-                onChange={handleChange}
-              />
-              <View style={styles.total}>
-                <Price amount={line.qty * line.price} align="right" />
-                {line.isPending && <PendingLabel />}
-              </View>
-            </View>
+            {!isInline && controls}
             {line.isStockKnown && (
               <StockWarning
                 line={line}
@@ -120,5 +131,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   removeButton: { marginTop: -SPACING.sm, marginHorizontal: -SPACING.md },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  inlineControls: { width: 280 },
+  inlineRemoveButton: { marginRight: -SPACING.sm },
   total: { flex: 1, alignItems: 'flex-end' },
 }));

@@ -13,7 +13,7 @@ function openCart(): void {
   );
 }
 
-/** Reports a new rejection or merge adjustment to a user who is not on the Cart screen. */
+/** Reports a new rejection or merge adjustment, whose notice at the top of the cart may be off screen. */
 export default function CartNoticeToast(): null {
   const { t } = useTranslation('cart');
   const showToast = useToast();
@@ -25,15 +25,14 @@ export default function CartNoticeToast(): null {
   );
 
   const showNotice = useEffectEvent((notice: 'rejected' | 'adjusted') => {
-    if (
-      !navigationRef.isReady() ||
-      navigationRef.getCurrentRoute()?.name === 'Cart'
-    )
-      return;
+    if (!navigationRef.isReady()) return;
+    const isCartOpen = navigationRef.getCurrentRoute()?.name === 'Cart';
     showToast({
       icon: 'alert-outline',
       message: t(`toast.${notice}`),
-      action: { label: t('toast.viewCart'), onPress: openCart },
+      action: isCartOpen
+        ? undefined
+        : { label: t('toast.viewCart'), onPress: openCart },
     });
   });
 

@@ -60,7 +60,7 @@ export default function PickupStoreList({
             <ListRow
               key={id}
               title={localize(name)}
-              subtitle={[localize(address), hours].filter(Boolean).join(' · ')}
+              subtitle={[localize(address), hours].filter(Boolean).join('\n')}
             >
               <Badge
                 tone={suppliedCount === lines.length ? 'success' : 'warning'}

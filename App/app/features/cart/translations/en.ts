@@ -42,7 +42,7 @@ export default {
     stores_other: 'Everything is in stock at {{count}} stores',
     noStore: 'No single store has everything',
     nothingInStores: 'No store has enough stock right now',
-    feeNote: 'The delivery fee is shown at checkout. Pickup is free.',
+    feeNote: 'Any delivery fee is shown at checkout.',
     partialNote:
       'At checkout you can order what a store has and keep the rest in your cart.',
   },
