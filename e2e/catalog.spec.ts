@@ -133,9 +133,9 @@ test('a swipe shows the next photo, and a tap opens it full screen', async ({
   await page.goto('/products/AV100001');
   await page
     .getByRole('img', { name: 'Photo 1 of 3' })
-    .hover({ position: { x: 330, y: 150 } });
+    .hover({ position: { x: 280, y: 150 } });
   await page.mouse.down();
-  await page.mouse.move(40, 220, { steps: 12 });
+  await page.mouse.move(40, 220, { steps: 4 });
   await page.mouse.up();
   await expect(
     page.getByRole('tab', { name: 'Photo 2 of 3', selected: true }),

@@ -11,6 +11,7 @@ import {
 const LIGHT_COLORS = {
   page: '#F2F2F6',
   card: '#FFFFFF',
+  sheet: '#F2F2F6',
   fill: '#E9E9EE',
   separator: '#D9D9DE',
   outline: '#8A8A8E',
@@ -45,6 +46,7 @@ const DARK_COLORS: Colors = {
   ...LIGHT_COLORS,
   page: '#000000',
   card: '#1C1C1E',
+  sheet: '#101012',
   fill: '#2C2C2F',
   separator: '#3E3E40',
   outline: '#75757B',

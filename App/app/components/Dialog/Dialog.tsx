@@ -66,6 +66,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
     borderRadius: RADIUS.lg,
-    backgroundColor: colors.page,
+    backgroundColor: colors.sheet,
   },
 }));

@@ -28,7 +28,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADIUS.lg,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
-    backgroundColor: colors.page,
+    backgroundColor: colors.sheet,
   },
   handle: {
     height: HANDLE_HEIGHT,

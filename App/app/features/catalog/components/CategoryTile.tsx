@@ -32,7 +32,11 @@ export default function CategoryTile({
       hoverStyle={styles.hoveredTile}
       style={[styles.tile, { width }]}
     >
-      <ProductImage url={category.image} size={Math.round(width * 0.6)} />
+      <ProductImage
+        url={category.image}
+        size={Math.round(width * 0.64)}
+        style={styles.image}
+      />
       <Text
         variant={width < 140 ? 'caption' : 'callout'}
         weight="medium"
@@ -51,11 +55,12 @@ const useStyles = createThemedStyles(colors => ({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: 10,
+    padding: SPACING.xs,
+    paddingBottom: 10,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
   hoveredTile: { boxShadow: FLOATING_SHADOW },
+  image: { width: '100%', borderRadius: RADIUS.sm },
   name: { marginVertical: 'auto' },
 }));

@@ -14,6 +14,7 @@ import GridSkeleton from '../components/GridSkeleton';
 import FeedLink from '../components/home/FeedLink';
 import HomeBanner from '../components/home/HomeBanner';
 import ServiceList from '../components/home/ServiceList';
+import SiteFooter from '../components/home/SiteFooter';
 import ProductGridRow from '../components/ProductGridRow';
 import { calculateProductGrid, splitIntoRows } from '../utils/grid';
 
@@ -55,6 +56,7 @@ export default function HomeScreen(): ReactElement {
         </View>
       )}
       <ServiceList />
+      {isWide && <SiteFooter />}
     </SearchableScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '@app/components/IconButton';
@@ -19,6 +19,12 @@ export default function SearchScreen({
   const text = getParam(params, 'q');
   const isBlank = Object.keys(params).length === 0;
   const isTabRoot = navigation.getState().routes[0]?.key === route.key;
+
+  const title = text ? t('resultsTitle', { text }) : t('productsTitle');
+
+  useLayoutEffect(() => {
+    if (text) navigation.setOptions({ title });
+  }, [navigation, text, title]);
 
   return (
     <SearchableScreen
@@ -42,7 +48,7 @@ export default function SearchScreen({
       ) : (
         <ProductListing
           key={text}
-          title={text ? t('resultsTitle', { text }) : t('allProducts')}
+          title={title}
           params={params}
           onChange={navigation.replaceParams}
         />

@@ -2,7 +2,7 @@ import type mn from './mn';
 
 export default {
   placeholder: 'Search products',
-  allProducts: 'All products',
+  productsTitle: 'Products',
   resultsTitle: 'Results for “{{text}}”',
   suggestions: {
     title: 'Suggestions',
@@ -15,6 +15,8 @@ export default {
   notices: {
     corrected: 'Showing results for “{{text}}”.',
     dropped: 'Nothing matches “{{text}}”, so we searched without it.',
+    partialCount_one: '{{formattedCount}} partial match',
+    partialCount_other: '{{formattedCount}} partial matches',
     partialTitle: 'Partial matches',
     partialMessage: 'These items match some of your words.',
   },

@@ -1,6 +1,6 @@
 export default {
   placeholder: 'Бараа, брэнд хайх',
-  allProducts: 'Бүх бараа',
+  productsTitle: 'Бараа',
   resultsTitle: '«{{text}}» хайлтын илэрц',
   suggestions: {
     title: 'Санал болгох хайлт',
@@ -13,6 +13,8 @@ export default {
   notices: {
     corrected: '«{{text}}» гэсэн илэрцийг харуулж байна.',
     dropped: '«{{text}}» олдсонгүй тул хасаж хайлаа.',
+    partialCount_one: 'хэсэгчлэн тохирсон {{formattedCount}}',
+    partialCount_other: 'хэсэгчлэн тохирсон {{formattedCount}}',
     partialTitle: 'Хэсэгчлэн тохирсон бараа',
     partialMessage: 'Эдгээр нь хайсан үгсийн заримтай тохирч байна.',
   },

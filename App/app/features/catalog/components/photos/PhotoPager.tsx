@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,7 +6,6 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import IconButton from '@app/components/IconButton';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
@@ -20,6 +19,15 @@ interface PhotoPagerProps {
   height: number;
   isSwipeEnabled?: boolean;
   renderPhoto: (url: string, index: number) => ReactElement;
+}
+
+/** The seconds of release velocity added to a drag: a flick turns one page, and rarely two. */
+const SNAP_MOMENTUM = 0.12;
+
+// Leaves vertical drags to the page that contains the pager.
+function configurePanGesture(gesture: CarouselPanGesture): void {
+  gesture.activeOffsetX([-10, 10]);
+  gesture.config.touchAction = 'pan-y';
 }
 
 export default function PhotoPager({
@@ -40,31 +48,6 @@ export default function PhotoPager({
       carouselRef.current?.scrollTo({ index, animated: true });
   }, [index]);
 
-  const configurePanGesture = useCallback(
-    (gesture: CarouselPanGesture) => {
-      // Leaves vertical drags to the page that contains the pager.
-      gesture.activeOffsetX([-10, 10]);
-      gesture.config.touchAction = 'pan-y';
-
-      // The carousel undoes a drag that pauses before its release, however long the drag was.
-      const completeDrag = (distance: number): void => {
-        const nextIndex = index - Math.sign(distance);
-        if (
-          Math.abs(distance) > width / 2 &&
-          nextIndex >= 0 &&
-          nextIndex < urls.length
-        ) {
-          carouselRef.current?.scrollTo({ index: nextIndex, animated: true });
-        }
-      };
-      gesture.onEnd(event => {
-        'worklet';
-        scheduleOnRN(completeDrag, event.translationX);
-      });
-    },
-    [index, urls.length, width],
-  );
-
   return (
     <View style={styles.pager}>
       <Carousel
@@ -75,6 +58,9 @@ export default function PhotoPager({
         defaultIndex={index}
         itemSize={width}
         loop={false}
+        // The `page` mode undoes a drag that pauses before its release, however long it was.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM}
         renderWindowSize={3}
         scrollEnabled={isSwipeEnabled && urls.length > 1}
         onConfigurePanGesture={configurePanGesture}

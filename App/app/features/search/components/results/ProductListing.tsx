@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import ChipRow from '@app/components/ChipRow';
 import Text from '@app/components/Text';
-import { useFormatItemCount } from '@app/features/catalog/hooks/useFormatItemCount';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { SPACING } from '@app/theme';
 
 import { useListProductsInfiniteQuery } from '../../api';
 import {
+  listFilters,
   type ListingControl,
   scopeToCategory,
 } from '../../utils/listingParams';
@@ -18,6 +18,7 @@ import FilterButton from '../filters/FilterButton';
 import FilterPanel, { FILTER_PANEL_WIDTH } from '../filters/FilterPanel';
 import NoResults from './NoResults';
 import QueryNotices from './QueryNotices';
+import ResultCount from './ResultCount';
 import ResultGrid from './ResultGrid';
 import SortControl from './SortControl';
 
@@ -39,7 +40,7 @@ export default function ProductListing({
 }: ProductListingProps): ReactElement {
   const { isWide } = useBreakpoint();
   const { contentWidth, gutter } = useContentFrame('wide');
-  const formatItemCount = useFormatItemCount();
+
   const query = useListProductsInfiniteQuery(
     scopeToCategory(control.params, categoryId),
   );
@@ -64,13 +65,13 @@ export default function ProductListing({
       )}
       {subcategories}
       {firstPage && <QueryNotices page={firstPage} />}
-      <View style={styles.summary}>
-        <Text role="status" variant="callout" color="secondaryText">
-          {firstPage ? formatItemCount(firstPage.totalCount) : ' '}
-        </Text>
-        {isWide && <SortControl {...control} />}
-      </View>
-      {isWide && (
+      {firstPage?.totalCount !== 0 && (
+        <View style={styles.summary}>
+          <ResultCount page={firstPage} />
+          {isWide && <SortControl {...control} />}
+        </View>
+      )}
+      {isWide && listFilters(control.params).length > 0 && (
         <ChipRow>
           <ActiveFilters {...filterProps} />
         </ChipRow>
@@ -116,7 +117,7 @@ const styles = StyleSheet.create({
   listing: { flex: 1 },
   wideListing: { flexDirection: 'row' },
   toolbar: { paddingVertical: SPACING.xs },
-  header: { gap: SPACING.xs },
+  header: { gap: SPACING.sm },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
