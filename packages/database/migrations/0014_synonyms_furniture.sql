@@ -32,7 +32,7 @@ INSERT INTO search_synonyms (term, synonyms) VALUES
   ('dressing table', '{makeup vanity, vanity table, гоо сайхны ширээ, будгийн ширээ, толин ширээ, трюмо, туалетный столик}'),
   -- Storage
   ('wardrobe', '{armoire, хувцасны шүүгээ, хувцасны шкаф, шкаф, шкаф купе, гардероб, шифоньер}'),
-  ('closet', '{хувцасны шүүгээ}'),
+  ('closet', '{wardrobe}'),
   ('cabinet', '{cupboard, шүүгээ, шкаф, шкафчик, тумба}'),
   ('dresser', '{chest of drawers, drawer chest, комод, шургуулгатай шүүгээ, татуургатай шүүгээ}'),
   ('drawer', '{шургуулга, татуурга, ящик}'),

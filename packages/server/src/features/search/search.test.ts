@@ -197,7 +197,7 @@ describe('matching', () => {
 
   test('the response names a converted layout and a dropped word', async () => {
     expect(await searchProducts({ q: 'm-l-.npkj хямдхан' })).toMatchObject({
-      correctedQuery: 'телевизор хямдхан',
+      correctedQuery: 'телевизор',
       droppedWords: ['хямдхан'],
       totalCount: 5,
     });
@@ -283,6 +283,11 @@ describe('facets', () => {
     ]);
   });
 
+  test('the category that the query names is listed first', async () => {
+    const { facets } = await searchProducts({ q: 'desk chair' });
+    expect(getCounts(facets.categories)).toEqual(['chairs: 2', 'desks: 3']);
+  });
+
   test('a range converts units', async () => {
     const { items } = await searchProducts({
       specs: { storage: { min: 512 } },
@@ -326,6 +331,15 @@ describe('suggestions', () => {
       { type: 'product', product: { id: 'tv-55-sold-out', price: 100_000 } },
     ]);
   });
+
+  test.each(['телви', 'telvi', 'm-l-', 'зура'])(
+    'the unfinished "%s" suggests televisions',
+    async query => {
+      expect((await getSuggestions(query))[0]).toMatchObject({
+        categoryId: 'tv',
+      });
+    },
+  );
 
   test('the last word is completed from the matching products', async () => {
     expect((await getSuggestions('apple iph'))[0]).toMatchObject({

@@ -40,6 +40,7 @@ const AMBIGUOUS_SPELLINGS: Rewrite[] = [
   [/(?<![aeiou])v(?=[iy])/g, 'u'],
   [/[vw]/g, 'u'],
   [/[ou]e/g, 'u'],
+  [/y(?![aeou])/g, 'u'],
   [/c(?!h)/g, 'k'],
   [/c(?!h)|q/g, 'ch'],
   [/tz|tc/g, 'ts'],
@@ -69,7 +70,14 @@ export function foldLetters(word: string): string {
 
 /** Shortens long vowels and double consonants, which shoppers type either way. */
 export function collapseLetters(foldedWord: string): string {
-  return foldedWord.replace(/(.)\1/g, '$1').replaceAll('ie', 'e');
+  let key = '';
+  for (let index = 0; index < foldedWord.length; index++) {
+    const letter = foldedWord.charAt(index);
+    if (foldedWord.charAt(index + 1) === letter) index++;
+    // Е is typed as "e" or "ye".
+    if (letter !== 'i' || foldedWord.charAt(index + 1) !== 'e') key += letter;
+  }
+  return key;
 }
 
 /** Returns the key that all spellings of `word` share. */

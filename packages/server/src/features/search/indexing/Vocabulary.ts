@@ -31,7 +31,7 @@ export class Vocabulary {
   readonly formsByWord = new Map<Term, ReadonlyMap<Term, number>>();
   /** Radix trees over the first two maps, for prefix and fuzzy lookup. */
   readonly textTree = new SearchableMap<Term>();
-  readonly foldedKeyTree = new SearchableMap<Term[]>();
+  readonly foldedKeyTree = new SearchableMap<WordTerm[]>();
   readonly codeTree = new SearchableMap<Term>();
 
   private readonly codesByText = new Map<string, Term>();

@@ -165,15 +165,22 @@ function unitePair(left: MatchList, right: MatchList): MatchList {
 
 /** Returns the documents of any list, each with its highest score. */
 export function uniteMatches(lists: MatchList[]): MatchList {
-  const pendingLists = lists.filter(hasMatches);
+  const queue = lists.filter(hasMatches);
   // Merging the two shortest lists first copies each match the fewest times.
-  while (pendingLists.length > 1) {
-    if (pendingLists.length > 2) {
-      pendingLists.sort((a, b) => countMatches(b) - countMatches(a));
+  if (queue.length > 2) queue.sort((a, b) => countMatches(b) - countMatches(a));
+  while (queue.length > 1) {
+    const union = unitePair(queue.pop()!, queue.pop()!);
+    let index = queue.length;
+    for (
+      ;
+      index > 0 && countMatches(queue[index - 1]!) < countMatches(union);
+      index--
+    ) {
+      queue[index] = queue[index - 1]!;
     }
-    pendingLists.push(unitePair(pendingLists.pop()!, pendingLists.pop()!));
+    queue[index] = union;
   }
-  return pendingLists[0] ?? NO_MATCHES;
+  return queue[0] ?? NO_MATCHES;
 }
 
 export function subtractMatches(

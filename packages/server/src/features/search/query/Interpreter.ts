@@ -13,8 +13,6 @@ import {
 export const MAX_QUERY_WORDS = 24;
 /** The words that one request may evaluate, summed over all the corrections that it tries. */
 const MAX_EVALUATED_WORDS = 72;
-/** A lone prefix has no other word to narrow its completions, so only the likeliest are searched. */
-const MAX_LONE_COMPLETIONS = 6;
 
 /** One reading of the typed text, with its results. */
 export interface Interpretation {
@@ -64,19 +62,23 @@ export class Interpreter {
     this.evaluatedWordCount += wordCount;
   }
 
+  isUnfinished(text: string, token: Token | undefined): boolean {
+    return !!this.options.completesLastWord && token?.end === text.length;
+  }
+
   interpretText(text: string, looseIndex = -1): Interpretation {
     const { index, options } = this;
     const tokens = tokenizeText(text);
     const excessTokens = tokens.splice(MAX_QUERY_WORDS);
     this.spendBudget(tokens.length);
 
-    const isTyping =
-      options.completesLastWord && tokens.at(-1)?.end === text.length;
-    const clauses = buildClauses(index, tokens, {
-      looseIndexes: [looseIndex, isTyping ? tokens.length - 1 : -1],
-      maxCompletions:
-        isTyping && tokens.length === 1 ? MAX_LONE_COMPLETIONS : undefined,
-    });
+    const isTyping = this.isUnfinished(text, tokens.at(-1));
+    const clauses = buildClauses(
+      index,
+      tokens,
+      looseIndex,
+      isTyping ? tokens.length - 1 : -1,
+    );
     const matchedClauses = weighClauses(
       index,
       clauses.filter(isMatched),

@@ -6,7 +6,7 @@ import type { WeightedClause } from './scoring';
 
 // Bonuses for the product type that a query names, as shares of the text score.
 const HEAD_SHARE = 0.35;
-const COVERAGE_SHARE = 0.35;
+const COVERAGE_SHARE = 0.4;
 /** Applies when the type's noun is only a modifier in the query: "desk" in "desk chair". */
 const MODIFIER_FACTOR = 0.4;
 /** Applies to accessories that the query does not ask for: "iphone" means the phone, not its case. */
@@ -55,7 +55,8 @@ export function createCategoryBonus(
   labelMatches.forEach((match, { subject, wordCount }) => {
     if (typeof subject === 'string' || match.headClauseBits === 0) return;
     const share =
-      (HEAD_SHARE + (COVERAGE_SHARE * countBits(match.positions)) / wordCount) *
+      (HEAD_SHARE +
+        COVERAGE_SHARE * (countBits(match.positions) / wordCount) ** 2) *
       (match.headClauseBits & (1 << queryHeadIndex) ? 1 : MODIFIER_FACTOR) *
       match.headQuality;
     const bonus =

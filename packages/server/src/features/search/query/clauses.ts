@@ -20,17 +20,12 @@ export interface Clause {
   terms: TermMatches;
   /** The token's folded key, once `terms` includes completions and loose matches. */
   prefixKey: string | undefined;
-  /** Whether the token matches a product without those. */
+  /** Whether the token matches a product without those, or is unfinished and matches with them. */
   isStrictMatch: boolean;
-  alternatives: Alternative[];
+  /** Keyed by target, so that each has only its best quality. */
+  alternatives: Map<object, Alternative>;
   /** The products of each alternative that has any. */
   matchLists: MatchList[];
-}
-
-export interface ClauseOptions {
-  /** Indexes of the tokens to match loosely even if they match strictly. */
-  looseIndexes: number[];
-  maxCompletions?: number;
 }
 
 export function isMatched(clause: Clause): boolean {
@@ -53,12 +48,9 @@ function addAlternative(
 ): void {
   for (let index = start; index < end; index++) {
     const { alternatives } = clauses[index]!;
-    const duplicateIndex = alternatives.findIndex(
-      ({ target }) => target === alternative.target,
-    );
-    if (duplicateIndex < 0) alternatives.push(alternative);
-    else if (alternative.quality > alternatives[duplicateIndex]!.quality) {
-      alternatives[duplicateIndex] = alternative;
+    const { target, quality } = alternative;
+    if (quality > (alternatives.get(target)?.quality ?? 0)) {
+      alternatives.set(target, alternative);
     }
   }
 }
@@ -161,43 +153,54 @@ function resolveAlternatives(index: SearchIndex, clauses: Clause[]): void {
     if (start + 1 < clauses.length) addJoinedTokens(index, clauses, start);
   });
   for (const clause of clauses) {
-    clause.matchLists = clause.alternatives
-      .map(alternative =>
-        matchAlternative(index.postings, index.vocabulary, alternative),
-      )
-      .filter(hasMatches);
+    clause.matchLists = [];
+    for (const alternative of clause.alternatives.values()) {
+      const matches = matchAlternative(
+        index.postings,
+        index.vocabulary,
+        alternative,
+      );
+      if (hasMatches(matches)) clause.matchLists.push(matches);
+    }
   }
 }
 
-/** Builds one clause per token. A token that matches no product strictly is matched loosely. */
+/**
+ * Builds one clause per token. A token is matched loosely if it matches no product strictly,
+ * or is at `looseIndex` or `unfinishedIndex`.
+ */
 export function buildClauses(
   index: SearchIndex,
   tokens: Token[],
-  { looseIndexes, maxCompletions }: ClauseOptions,
+  looseIndex: number,
+  unfinishedIndex: number,
 ): Clause[] {
   const clauses = tokens.map((token): Clause => ({
     token,
     terms: matchToken(index.vocabulary, token),
     prefixKey: undefined,
     isStrictMatch: false,
-    alternatives: [],
+    alternatives: new Map(),
     matchLists: [],
   }));
   resolveAlternatives(index, clauses);
 
   clauses.forEach((clause, tokenIndex) => {
     clause.isStrictMatch = isMatched(clause);
-    if (!clause.isStrictMatch || looseIndexes.includes(tokenIndex)) {
+    const isUnfinished = tokenIndex === unfinishedIndex;
+    if (!clause.isStrictMatch || isUnfinished || tokenIndex === looseIndex) {
       clause.prefixKey = foldWord(clause.token.text);
-      clause.terms = matchTokenLoosely(
-        index,
-        clause.token,
-        clause.terms,
-        maxCompletions,
-      );
+      clause.terms = matchTokenLoosely(index, clause.token, clause.terms, {
+        isUnfinished,
+        isAlone: clauses.length === 1,
+      });
     }
   });
-  if (clauses.some(clause => clause.prefixKey !== undefined))
+  if (clauses.some(clause => clause.prefixKey !== undefined)) {
     resolveAlternatives(index, clauses);
+  }
+  const unfinishedClause = clauses[unfinishedIndex];
+  if (unfinishedClause)
+    unfinishedClause.isStrictMatch = isMatched(unfinishedClause);
   return clauses;
 }

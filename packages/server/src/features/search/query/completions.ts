@@ -1,5 +1,5 @@
 import { foldWord } from '../analysis/folding';
-import { isCyrillic } from '../analysis/letters';
+import { analyzeWord } from '../analysis/wordShape';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term } from '../indexing/Vocabulary';
 
@@ -22,10 +22,11 @@ function measureImportance(index: SearchIndex, term: Term): number {
 export function sortByImportance(
   index: SearchIndex,
   terms: Iterable<Term>,
+  getLikelihood: (term: Term) => number = () => 1,
 ): Term[] {
   return Array.from(terms, term => ({
     term,
-    importance: measureImportance(index, term),
+    importance: measureImportance(index, term) * getLikelihood(term),
   }))
     .filter(({ importance }) => importance > 0)
     .sort(
@@ -57,14 +58,20 @@ function foldPrefix(prefix: string): string[] {
 function rankCompletions(index: SearchIndex, prefix: string): Term[] {
   const { textTree, foldedKeyTree, wordsByText } = index.vocabulary;
   const terms = new Set(textTree.atPrefix(prefix).values());
-  const isLatin = !isCyrillic(prefix);
+  const { isCyrillic, hasLongRoot } = analyzeWord(prefix);
   // A word that is valid as typed, such as "tv", is not the start of one in another spelling.
   for (const key of wordsByText.has(prefix) ? [] : foldPrefix(prefix)) {
     // A doubled letter folds to a single one, which would start too many words.
     if (key.length < Math.min(prefix.length, 2)) continue;
     for (const foldedTerms of foldedKeyTree.atPrefix(key).values()) {
       for (const term of foldedTerms) {
-        if (!isLatin || isCyrillic(term.text)) terms.add(term);
+        const { shape } = term;
+        if (
+          (isCyrillic || shape.isCyrillic) &&
+          (!hasLongRoot || shape.hasLongRoot)
+        ) {
+          terms.add(term);
+        }
       }
     }
   }

@@ -27,7 +27,7 @@ export function matchLabels(
   const { postings, labels } = index.labelIndex;
   const labelMatches = new Map<Label, LabelMatch>();
   clauses.forEach(({ alternatives }, clauseIndex) => {
-    for (const alternative of alternatives) {
+    for (const alternative of alternatives.values()) {
       const { data, start, end, scale } = matchAlternative(
         postings,
         index.vocabulary,

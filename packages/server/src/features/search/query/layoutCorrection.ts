@@ -14,7 +14,11 @@ type WordTest = (index: SearchIndex, word: string) => boolean;
 /** A conversion yields arbitrary letters, so a folded look-alike is not enough: the spelling must agree. */
 export const isExactWord: WordTest = (index, word) =>
   [...matchWord(index.vocabulary, word).keys()].some(
-    term => index.isInUse(term) && word.startsWith(term.text.slice(0, MIN_PREFIX_LENGTH)),
+    term =>
+      index.isInUse(term) &&
+      (word.length < MIN_APPROXIMATE_LENGTH
+        ? word === term.text
+        : word.startsWith(term.text.slice(0, MIN_PREFIX_LENGTH))),
   );
 
 export const isApproximateWord: WordTest = (index, word) => {

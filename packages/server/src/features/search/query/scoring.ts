@@ -39,7 +39,9 @@ export function weighClauses(
       fixedWeights.length === clauses.length
         ? fixedWeights[clauseIndex]!
         : Math.round(
-            MIN_CLAUSE_WEIGHT + IDF_SCALE * Math.log(1 + productCount / estimateDocumentCount(clause)),
+            MIN_CLAUSE_WEIGHT +
+              IDF_SCALE *
+                Math.log(1 + productCount / estimateDocumentCount(clause)),
           ),
   }));
 }
@@ -57,15 +59,19 @@ function getAdjacencyBonus(
   );
 }
 
+function estimateUnionCost({ clause: { matchLists } }: WeightedClause): number {
+  return (
+    matchLists.length *
+    matchLists.reduce((sum, list) => sum + countMatches(list), 0)
+  );
+}
+
 /** Returns the products that match every clause. */
 export function findFullMatches(clauses: WeightedClause[]): MatchList {
   if (clauses.length === 0) return NO_MATCHES;
   // Growing outwards from the rarest clause keeps each intermediate list short and word order intact.
-  const rarestIndex = clauses.reduce(
-    (best, { weight }, index) =>
-      weight > clauses[best]!.weight ? index : best,
-    0,
-  );
+  const costs = clauses.map(estimateUnionCost);
+  const rarestIndex = costs.indexOf(Math.min(...costs));
   let matches = uniteMatches(getWeightedLists(clauses[rarestIndex]!));
   for (let index = rarestIndex + 1; index < clauses.length; index++) {
     const bonus = getAdjacencyBonus(clauses[index - 1]!, clauses[index]!);
@@ -95,7 +101,7 @@ export function isSignificant(
     !token.isNumber &&
     !token.isCodePart &&
     token.text.length > 1 &&
-    alternatives.some(
+    [...alternatives.values()].some(
       ({ type, target }) =>
         type === 'synonyms' ||
         (type === 'term' &&

@@ -1,10 +1,12 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
 import { foldWord } from '../analysis/folding';
 import { isCyrillic } from '../analysis/letters';
 import { isStopWord } from '../analysis/stopWords';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term } from '../indexing/Vocabulary';
-import { sortByImportance } from './completions';
-import { matchWord } from './wordMatching';
+import { findCompletions, sortByImportance } from './completions';
+import { matchWord, QUALITY } from './wordMatching';
 
 export const MIN_CORRECTED_LENGTH = 3;
 const MIN_FOLDED_EDIT_LENGTH = 5;
@@ -12,11 +14,19 @@ const MIN_TWO_EDIT_LENGTH = 8;
 const MAX_CORRECTED_LENGTH = 35;
 const MIN_PART_LENGTH = 2;
 const MAX_PART_COUNT = 3;
+/** A missing or swapped letter is this many times as likely as one particular wrong letter. */
+const COMMON_TYPO_FACTOR = 10;
 
-export function isKnownWord(index: SearchIndex, word: string): boolean {
-  return [...matchWord(index.vocabulary, word).keys()].some(term =>
-    index.isInUse(term),
-  );
+/** Whether the shop uses `word` in some spelling. By default an inflection does not count, as typos resemble one. */
+export function isKnownWord(
+  index: SearchIndex,
+  word: string,
+  minQuality = QUALITY.folded,
+): boolean {
+  for (const [term, quality] of matchWord(index.vocabulary, word)) {
+    if (quality >= minQuality && index.isInUse(term)) return true;
+  }
+  return false;
 }
 
 function listTranspositions(word: string): string[] {
@@ -44,7 +54,8 @@ function splitWord(
       continue;
     if (isStopWord(head) || isStopWord(tail) || !isKnownWord(index, head))
       continue;
-    if (isKnownWord(index, tail)) splits.push(`${head} ${tail}`);
+    if (isKnownWord(index, tail, QUALITY.inflected))
+      splits.push(`${head} ${tail}`);
     else if (partCount > 2) {
       splits.push(
         ...splitWord(index, tail, partCount - 1).map(rest => `${head} ${rest}`),
@@ -54,10 +65,27 @@ function splitWord(
   return splits;
 }
 
+/** Finds the likely words that begin with `prefix` after one edit, which must spare its first letters. */
+function findFuzzyCompletions(index: SearchIndex, prefix: string): Term[] {
+  const key = foldWord(prefix);
+  const beginnings = new SearchableMap<Term>();
+  // In reverse, a more important word overwrites others with the same beginning.
+  for (const term of findCompletions(
+    index,
+    prefix.slice(0, MIN_PART_LENGTH),
+  ).toReversed()) {
+    for (let length = key.length - 1; length <= key.length + 1; length++) {
+      beginnings.set(term.shape!.foldedKey.slice(0, length), term);
+    }
+  }
+  return [...beginnings.fuzzyGet(key, 1).values()].map(([term]) => term);
+}
+
 /** Yields what `word` may be a misspelling of, closest first. Costlier lookups run only when reached. */
 export function* generateCorrections(
   index: SearchIndex,
   word: string,
+  isUnfinished: boolean,
 ): Generator<string> {
   if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH)
     return;
@@ -70,9 +98,14 @@ export function* generateCorrections(
   // Most three-letter strings are one edit from some word, so only category and brand words qualify.
   const isPlausible = (term: Term): boolean =>
     word.length > MIN_CORRECTED_LENGTH ||
-    (term.text[0] === word[0] && index.isLabelTerm(term));
+    ((term.text[0] === word[0] || transpositions.includes(term.text)) &&
+      index.isLabelTerm(term));
   const rankTerms = (terms: Term[]): string[] =>
-    sortByImportance(index, terms.filter(isPlausible))
+    sortByImportance(index, terms.filter(isPlausible), ({ text }) =>
+      text.length > word.length || transpositions.includes(text)
+        ? COMMON_TYPO_FACTOR
+        : 1,
+    )
       .map(term => term.text)
       .filter(text => !seenTexts.has(text) && seenTexts.add(text));
   const findByText = (distance: number): Term[] =>
@@ -96,6 +129,7 @@ export function* generateCorrections(
       : []),
   ]);
   if (word.length < MIN_FOLDED_EDIT_LENGTH || isKnownWord(index, word)) return;
+  if (isUnfinished) yield* rankTerms(findFuzzyCompletions(index, word));
   yield* splitWord(index, word, MAX_PART_COUNT);
   if (key.length > MIN_CORRECTED_LENGTH) yield* rankTerms(findByKey(1));
   if (word.length >= MIN_TWO_EDIT_LENGTH) yield* rankTerms(findByText(2));

@@ -3,7 +3,7 @@ import { isCyrillic, replaceCyrillicHomoglyphs } from '../analysis/letters';
 import { MAX_CODE_LETTERS, type Token } from '../analysis/tokenizer';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term, Vocabulary } from '../indexing/Vocabulary';
-import { findCompletions, sortByImportance } from './completions';
+import { findCompletions } from './completions';
 import {
   matchWord,
   matchWordLoosely,
@@ -11,6 +11,8 @@ import {
   type TermMatches,
 } from './wordMatching';
 
+/** A lone prefix has no other word to narrow its completions, so suggestions search only the likeliest. */
+const MAX_LONE_COMPLETIONS = 4;
 const MAX_CODE_COMPLETIONS = 128;
 
 /** Finds `token` as a part of a model code, whose Latin letters shoppers also type in Cyrillic. */
@@ -47,7 +49,7 @@ export function matchTokenLoosely(
   index: SearchIndex,
   token: Token,
   strictMatches: TermMatches,
-  maxCompletions: number | undefined,
+  { isUnfinished, isAlone }: { isUnfinished: boolean; isAlone: boolean },
 ): TermMatches {
   const { vocabulary } = index;
   const matches = new Map(strictMatches);
@@ -59,17 +61,25 @@ export function matchTokenLoosely(
   if (!token.unit || token.isCodePart)
     addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
   if (token.isCodePart) {
-    // Letters that read as a unit end the number before them.
-    if (token.unit) return matches;
-    const codeParts = vocabulary.codeTree.atPrefix(token.text).values();
-    addTerms(
-      sortByImportance(index, codeParts).slice(0, MAX_CODE_COMPLETIONS),
-      QUALITY.loose,
-    );
+    // Letters that read as a unit end the number before them, and one digit starts too many numbers.
+    if (token.unit || (token.isNumber && token.text.length === 1))
+      return matches;
+    for (const term of vocabulary.codeTree.atPrefix(token.text).values()) {
+      if (matches.size >= MAX_CODE_COMPLETIONS) break;
+      addTerms([term], QUALITY.loose);
+    }
   } else if (!token.isNumber) {
     const completions = findCompletions(index, token.text);
-    addTerms(completions.slice(0, maxCompletions), QUALITY.prefix);
-    addTerms(matchWordLoosely(vocabulary, token.text), QUALITY.loose);
+    addTerms(
+      isUnfinished && isAlone
+        ? completions.slice(0, MAX_LONE_COMPLETIONS)
+        : completions,
+      QUALITY.prefix,
+    );
+    // A word that is still being typed has no ending yet.
+    if (!isUnfinished || completions.length === 0) {
+      addTerms(matchWordLoosely(vocabulary, token.text), QUALITY.loose);
+    }
   }
   return matches;
 }

@@ -66,6 +66,16 @@ function findByIdentifier(
     : undefined;
 }
 
+function removeTokens(text: string, tokens: Token[]): string {
+  return tokens
+    .reduceRight(
+      (rest, { start, end }) =>
+        rest.slice(0, start).trimEnd() + rest.slice(end),
+      text,
+    )
+    .trim();
+}
+
 export function searchCandidates(
   index: SearchIndex,
   text: string,
@@ -114,7 +124,8 @@ export function searchCandidates(
         }
       : undefined,
     weights: matchedClauses.map(({ weight }) => weight),
-    correctedQuery: plan.text === text ? null : plan.text,
+    correctedQuery:
+      plan.text === text ? null : removeTokens(plan.text, droppedTokens),
     droppedWords: droppedTokens.map(({ start, end }) =>
       plan.text.slice(start, end),
     ),

@@ -6,9 +6,10 @@ import {
   type SpecDefinition,
   type SpecValue,
 } from '../../catalog/specs';
-import type { Facet } from '../indexing/AttributeTable';
+import type { Attribute, Facet } from '../indexing/AttributeTable';
 import { appendToGroup } from '../indexing/groups';
 import type { SearchIndex } from '../indexing/SearchIndex';
+import type { CategoryBonus } from '../query/categoryBonus';
 import { type EncodedJson, encodeJsonPrefix } from './encodedJson';
 import type { CompiledFilters } from './filters';
 import type { ResultCollector } from './ResultCollector';
@@ -23,7 +24,7 @@ const MIN_SPEC_COVERAGE = 0.2;
 const MIN_NUMERIC_SHARE = 0.8;
 
 interface ValueCount {
-  attribute: SpecValue & { jsonPrefix?: string };
+  attribute: SpecValue & Partial<Attribute>;
   count: number;
   isSelected: boolean;
 }
@@ -124,6 +125,7 @@ export function encodeFacets(
   { attributes, definitions }: SearchIndex,
   { selectedBrands, selectedSpecs }: CompiledFilters,
   collector: ResultCollector,
+  getCategoryBonus: CategoryBonus = () => 0,
 ): EncodedJson {
   const valuesByFacet = new Map<Facet | undefined, ValueCount[]>();
   for (let id = 0; id < attributes.list.length; id++) {
@@ -193,9 +195,13 @@ export function encodeFacets(
       ),
     );
 
+  const compareCategories = (a: ValueCount, b: ValueCount): number =>
+    getCategoryBonus(b.attribute.id!) - getCategoryBonus(a.attribute.id!) ||
+    compareByCount(a, b);
+
   return (
     `{"brands":${encodeValues(listValues(attributes.brands, selectedBrands), MAX_BRAND_VALUES)},` +
-    `"categories":${encodeValues(listValues(attributes.categories), MAX_CATEGORY_VALUES)},` +
+    `"categories":${encodeValues(listValues(attributes.categories), MAX_CATEGORY_VALUES, compareCategories)},` +
     `"price":${encodeRange(collector.minPrice, collector.maxPrice)},` +
     `"specs":[${specFacets.join()}],"inStockCount":${collector.inStockCount}}`
   );

@@ -57,18 +57,13 @@ export function searchProducts(
   const { weights, correctedQuery, droppedWords } = candidates;
 
   const top = new TopDocuments(index.documents, limit + 1, cursor);
-  const collector = new ResultCollector(
-    index,
-    filters,
-    sort,
-    top,
-  );
+  const collector = new ResultCollector(index, filters, sort, top);
   for (const matches of candidates.fullMatches)
     collector.collectMatches(matches, 0);
   const fullMatchCount = collector.totalCount;
   if (candidates.partialMatches) {
- collector.collectMatches(candidates.partialMatches, PARTIAL_MATCH_OFFSET);
-}
+    collector.collectMatches(candidates.partialMatches, PARTIAL_MATCH_OFFSET);
+  }
 
   const { items, nextCursor } = createPage(
     top.entries,
@@ -82,6 +77,12 @@ export function searchProducts(
     }),
   );
   const { totalCount } = collector;
+  const facets = encodeFacets(
+    index,
+    filters,
+    collector,
+    candidates.fullMatches[0]?.getCategoryBonus,
+  );
   return createJsonBuffer(
     encodeJsonPrefix({
       nextCursor,
@@ -91,6 +92,6 @@ export function searchProducts(
       droppedWords,
     }) +
       `"items":[${items.map(item => encodeProductSummary(index, item.document)).join()}],` +
-      `"facets":${encodeFacets(index, filters, collector)}}`,
+      `"facets":${facets}}`,
   );
 }

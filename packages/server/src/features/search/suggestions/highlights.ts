@@ -1,12 +1,18 @@
 import type { TextRange } from '@avdar/domain';
 
 import { foldWord } from '../analysis/folding';
-import { tokenizeText } from '../analysis/tokenizer';
 import type { Clause } from '../query/clauses';
 import { QUALITY } from '../query/wordMatching';
 
+interface MatchedWord {
+  word: string;
+  /** What was typed for it, if that is only its beginning. */
+  prefix: string | undefined;
+  highlightLength: number | undefined;
+}
+
 /** Returns how many letters of `word` the typed `prefix` stands for, which may be in the other script. */
-function measurePrefix(word: string, prefix: string): number {
+function measureHighlight({ word, prefix = word }: MatchedWord): number {
   if (word.startsWith(prefix)) return prefix.length;
   const keyLength = foldWord(prefix).length;
   // A letter folds to at most two characters.
@@ -19,35 +25,52 @@ function measurePrefix(word: string, prefix: string): number {
   return length;
 }
 
-/** Returns a function that finds the parts of a text that the clauses match. */
-export function createHighlighter(
-  clauses: Clause[],
-): (text: string) => TextRange[] {
-  // The value is the typed prefix, or null if the whole word matches.
-  const prefixesByWord = new Map<string, string | null>();
+function listMatchedWords(clauses: Clause[]): MatchedWord[] {
+  const words: MatchedWord[] = [];
   for (const { token, alternatives } of clauses) {
-    for (const { type, target, quality } of alternatives) {
-      if (type === 'term') {
+    for (const { type, target, quality } of alternatives.values()) {
+      if (type === 'synonyms') continue;
+      for (const { text } of type === 'term' ? [target] : target) {
         const isPrefix =
-          quality === QUALITY.prefix || target.text.startsWith(token.text);
-        prefixesByWord.set(target.text, isPrefix ? token.text : null);
-      } else if (type === 'phrase') {
-        for (const { text } of target) prefixesByWord.set(text, null);
+          quality === QUALITY.prefix || text.startsWith(token.text);
+        words.push({
+          word: text,
+          prefix: isPrefix ? token.text : undefined,
+          highlightLength: undefined,
+        });
       }
     }
   }
+  return words;
+}
 
+function isWholeToken(text: string, start: number, word: string): boolean {
+  const neighbours = text.charAt(start - 1) + text.charAt(start + word.length);
+  return !(/^\d/.test(word) ? /\d/ : /\p{L}/u).test(neighbours);
+}
+
+/** Returns a function that finds the parts of a text that the clauses match, in order. */
+export function createHighlighter(
+  clauses: Clause[],
+): (text: string) => TextRange[] {
+  const matchedWords = listMatchedWords(clauses).filter(({ word }) => word);
   return text => {
+    const lowercaseText = text.toLowerCase();
     const ranges: TextRange[] = [];
-    for (const { text: word, start, end, isNumber } of tokenizeText(text)) {
-      const prefix = prefixesByWord.get(word);
-      if (prefix === undefined) continue;
-      const isWhole = prefix === null || (isNumber && prefix === word);
-      ranges.push({
-        start,
-        end: isWhole ? end : Math.min(end, start + measurePrefix(word, prefix)),
-      });
+    for (const matchedWord of matchedWords) {
+      const { word } = matchedWord;
+      for (
+        let start = -1;
+        (start = lowercaseText.indexOf(word, start + 1)) >= 0;
+      ) {
+        if (!isWholeToken(lowercaseText, start, word)) continue;
+        const end =
+          start +
+          (matchedWord.highlightLength ??= measureHighlight(matchedWord));
+        if (!ranges.some(range => range.start < end && start < range.end))
+          ranges.push({ start, end });
+      }
     }
-    return ranges;
+    return ranges.sort((a, b) => a.start - b.start);
   };
 }

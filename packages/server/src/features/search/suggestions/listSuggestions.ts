@@ -81,24 +81,21 @@ function encodeSuggestions(
     }
   }
 
-  return [
-    ...suggestions.map(suggestion =>
-      encodeJson({
-        ...suggestion,
-        highlights: findHighlights(suggestion.text),
-      }),
-    ),
-    ...topDocuments.map(document => {
-      const { nameMn, nameEn } = index.documents.getProduct(document);
-      const text = localizeText({ mn: nameMn, en: nameEn }, language);
-      const prefix = encodeJsonPrefix({
-        type: 'product',
-        text,
-        highlights: findHighlights(text),
-      });
-      return `${prefix}"product":${encodeProductSummary(index, document)}}`;
-    }),
-  ];
+  for (const suggestion of suggestions)
+    suggestion.highlights = findHighlights(suggestion.text);
+  const items =
+    suggestions.length > 0 ? [encodeJson(suggestions).slice(1, -1)] : [];
+  for (const document of topDocuments) {
+    const { nameMn, nameEn } = index.documents.getProduct(document);
+    const text = localizeText({ mn: nameMn, en: nameEn }, language);
+    const prefix = encodeJsonPrefix({
+      type: 'product',
+      text,
+      highlights: findHighlights(text),
+    });
+    items.push(`${prefix}"product":${encodeProductSummary(index, document)}}`);
+  }
+  return items;
 }
 
 /** Returns a page of the API's `Suggestion` as UTF-8 JSON: categories, brands, terms, then products. */

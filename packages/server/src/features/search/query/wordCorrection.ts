@@ -1,0 +1,155 @@
+import type { Token } from '../analysis/tokenizer';
+import { hasMatches } from '../indexing/matchList';
+import { type Clause, estimateDocumentCount, isMatched } from './clauses';
+import {
+  countUnmatched,
+  type Interpretation,
+  type Interpreter,
+  isComplete,
+} from './Interpreter';
+import { matchLabels } from './labelMatching';
+import {
+  generateCorrections,
+  isKnownWord,
+  MIN_CORRECTED_LENGTH,
+} from './spelling';
+
+const MAX_CORRECTIONS_PER_WORD = 4;
+/** The cost of looking up one word's corrections, in evaluated words. */
+const CORRECTION_LOOKUP_COST = 4;
+const MAX_RELAXED_QUERY_WORDS = 4;
+/** A word that products contain is taken for a typo only of a word this many times as frequent. */
+const MIN_FREQUENCY_RATIO = 10;
+
+const isPlainWord = ({ token }: Clause): boolean =>
+  !token.isNumber && !token.isCodePart;
+
+/** Yields the readings of the query with `token` replaced by each of its likeliest corrections. */
+function* generateRespellings(
+  interpreter: Interpreter,
+  { text }: Interpretation,
+  token: Token,
+): Generator<Interpretation> {
+  if (!interpreter.hasBudget()) return;
+  interpreter.spendBudget(CORRECTION_LOOKUP_COST);
+  let count = 0;
+  for (const correction of generateCorrections(
+    interpreter.index,
+    token.text,
+    interpreter.isUnfinished(text, token),
+  )) {
+    yield interpreter.interpretText(
+      text.slice(0, token.start) + correction + text.slice(token.end),
+    );
+    if (++count === MAX_CORRECTIONS_PER_WORD || !interpreter.hasBudget())
+      return;
+  }
+}
+
+/** Corrects unknown words, preferring a correction that occurs together with the other words. */
+export function correctUnknownWords(
+  interpreter: Interpreter,
+  initial: Interpretation,
+): Interpretation {
+  let current = initial;
+  // From the end, so that a replacement leaves the offsets of the remaining tokens valid.
+  for (let index = initial.clauses.length - 1; index >= 0; index--) {
+    const clause = current.clauses[index];
+    if (!clause || isMatched(clause) || !isPlainWord(clause)) continue;
+    if (isKnownWord(interpreter.index, clause.token.text)) continue;
+    let best: Interpretation | undefined;
+    for (const candidate of generateRespellings(
+      interpreter,
+      current,
+      clause.token,
+    )) {
+      const isImproved = countUnmatched(candidate) < countUnmatched(current);
+      if (isImproved && hasMatches(candidate.fullMatches)) {
+        best = candidate;
+        break;
+      }
+      // Without that evidence, accept only a word of a product type or brand, and no split.
+      const replacement = candidate.clauses.slice(index, index + 1);
+      if (
+        isImproved &&
+        candidate.clauses.length === current.clauses.length &&
+        matchLabels(interpreter.index, replacement).size > 0
+      ) {
+        best ??= candidate;
+      }
+    }
+    current = best ?? current;
+  }
+  return current;
+}
+
+function loosenKnownWord(
+  interpreter: Interpreter,
+  { text, clauses }: Interpretation,
+): Interpretation | undefined {
+  const { wordsByText } = interpreter.index.vocabulary;
+  for (
+    let index = clauses.length - 1;
+    index >= 0 && interpreter.hasBudget();
+    index--
+  ) {
+    const { token, prefixKey } = clauses[index]!;
+    const isLast = index === clauses.length - 1;
+    const mayBeLoose = token.isNumber
+      ? isLast && token.isCodePart
+      : !wordsByText.has(token.text) ||
+        (isLast && token.text.length >= MIN_CORRECTED_LENGTH);
+    if (prefixKey !== undefined || !mayBeLoose) continue;
+    const candidate = interpreter.interpretText(text, index);
+    if (isComplete(candidate)) return candidate;
+  }
+}
+
+function respellKnownWord(
+  interpreter: Interpreter,
+  current: Interpretation,
+): Interpretation | undefined {
+  const { vocabulary, postings } = interpreter.index;
+  const wordClauses = current.clauses
+    .filter(isPlainWord)
+    .sort((a, b) => estimateDocumentCount(a) - estimateDocumentCount(b));
+  for (const clause of wordClauses) {
+    const term = vocabulary.wordsByText.get(clause.token.text);
+    // Unknown words have had their turn. Of the correctly spelled ones, only the rarest is suspect.
+    const isSuspect = term
+      ? clause === wordClauses[0]
+      : isMatched(clause) || isKnownWord(interpreter.index, clause.token.text);
+    if (!isSuspect) continue;
+    const minDocumentCount = term
+      ? postings.countDocuments(term) * MIN_FREQUENCY_RATIO
+      : 0;
+    for (const candidate of generateRespellings(
+      interpreter,
+      current,
+      clause.token,
+    )) {
+      const replacement = candidate.clauses[current.clauses.indexOf(clause)];
+      if (
+        replacement &&
+        isComplete(candidate) &&
+        estimateDocumentCount(replacement) >= minDocumentCount
+      ) {
+        return candidate;
+      }
+    }
+  }
+}
+
+/** Rereads one valid word as a prefix, a homophone or a typo, if that lets some product match every word. */
+export function relaxKnownWord(
+  interpreter: Interpreter,
+  current: Interpretation,
+): Interpretation {
+  const wordCount = current.clauses.length;
+  if (wordCount < 2 || wordCount > MAX_RELAXED_QUERY_WORDS) return current;
+  return (
+    loosenKnownWord(interpreter, current) ??
+    respellKnownWord(interpreter, current) ??
+    current
+  );
+}
