@@ -5,7 +5,7 @@ import iconv from 'iconv-lite';
 
 import { ImportError } from '../diagnostics';
 import type { Importer } from '../importer';
-import { listKnownColumns } from './header';
+import { findHeaderIndex, listKnownColumns } from './header';
 import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, type Sheet } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -57,37 +57,34 @@ function validateRecord(record: string[], rowIndex: number): void {
   }
 }
 
-/** Returns the delimiter under which the leading rows have the most known column names. */
-function selectDelimiter(
-  input: Buffer,
-  importer: Importer,
-): string | undefined {
-  const columnCounts = DELIMITERS.map(delimiter => {
-    const records = parse(input, {
-      ...PARSE_OPTIONS,
-      delimiter,
-      to: HEADER_SEARCH_ROW_COUNT,
-      skip_records_with_error: true,
-    });
-    return listKnownColumns(records, importer).flat().length;
+/** Chooses the delimiter under which the leading rows have the most known column names. */
+function detectLayout(input: Buffer, importer: Importer): { delimiter: string; headerIndex: number } {
+  const layouts = DELIMITERS.map(delimiter => {
+    const records = parse(input, { ...PARSE_OPTIONS, delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true });
+    return { delimiter, headerIndex: findHeaderIndex(records, importer), columnCount: listKnownColumns(records, importer).flat().length };
   });
-  return DELIMITERS[columnCounts.indexOf(Math.max(...columnCounts))];
+  return layouts.sort((left, right) => right.columnCount - left.columnCount)[0]!;
 }
 
-export function parseCsv(
-  content: Buffer,
-  importer: Importer,
-  encoding?: string,
-): Sheet {
+function parseRecords(input: Buffer, importer: Importer): string[][] {
+  const { delimiter, headerIndex } = detectLayout(input, importer);
+  const records = parse(input, {
+    ...PARSE_OPTIONS,
+    delimiter,
+    // Allows a space before an opening quote. The parser trims bytes, which would misalign UTF-16.
+    ltrim: isUtf8(input),
+    // The parser builds an Error for each row that is wider than the first, so a title would double its time.
+    from_line: Math.max(headerIndex, 0) + 1,
+    to: headerIndex < 0 ? HEADER_SEARCH_ROW_COUNT : MAX_ROW_COUNT + 1,
+  });
+  const skippedCount = Math.max(headerIndex - findHeaderIndex(records, importer), 0);
+  return Array<string[]>(skippedCount).fill([]).concat(records);
+}
+
+export function parseCsv(content: Buffer, importer: Importer, encoding?: string): Sheet {
   const input = encoding ? Buffer.from(decodeText(content, encoding)) : content;
   try {
-    const records = parse(input, {
-      ...PARSE_OPTIONS,
-      delimiter: selectDelimiter(input, importer),
-      // Allows a space before an opening quote. The parser trims bytes, which would misalign UTF-16.
-      ltrim: isUtf8(input),
-      to: MAX_ROW_COUNT + 1,
-    });
+    const records = parseRecords(input, importer);
     records.forEach(validateRecord);
     return records;
   } catch (error) {

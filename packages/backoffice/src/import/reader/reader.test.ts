@@ -123,7 +123,7 @@ test.each([
 test('numbers rows as a spreadsheet does, and stops at 200 errors', async () => {
   const { stderr } = await backoffice.importCsv(
     'products',
-    `Title\n\nid,name_mn,price\nA,"Two\nlines",5\n${'B,Sofa,free\n'.repeat(500)}`,
+    `"A title\non three\nlines"\n\nid,name_mn,price\nA,"Two\nlines",5\n${'B,Sofa,free\n'.repeat(500)}`,
   );
   expect(stderr.match(/^Row \d+/gm)).toEqual(
     Array.from({ length: 200 }, (_, index) => `Row ${index + 5}`),
