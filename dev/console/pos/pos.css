@@ -87,12 +87,15 @@ button:is(:active, :disabled) {
 }
 dl {
   display: grid;
-  grid-template-columns: 1fr auto;
+  grid-template-columns: minmax(0, 1fr) auto;
   align-items: baseline;
   gap: 4px;
   margin: 0 0 16px;
   padding-top: 12px;
   border-top: 1px dashed var(--separator);
+}
+dt {
+  white-space: nowrap;
 }
 dd {
   text-align: right;

@@ -58,12 +58,26 @@ function validateRecord(record: string[], rowIndex: number): void {
 }
 
 /** Chooses the delimiter under which the leading rows have the most known column names. */
-function detectLayout(input: Buffer, importer: Importer): { delimiter: string; headerIndex: number } {
+function detectLayout(
+  input: Buffer,
+  importer: Importer,
+): { delimiter: string; headerIndex: number } {
   const layouts = DELIMITERS.map(delimiter => {
-    const records = parse(input, { ...PARSE_OPTIONS, delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true });
-    return { delimiter, headerIndex: findHeaderIndex(records, importer), columnCount: listKnownColumns(records, importer).flat().length };
+    const records = parse(input, {
+      ...PARSE_OPTIONS,
+      delimiter,
+      to: HEADER_SEARCH_ROW_COUNT,
+      skip_records_with_error: true,
+    });
+    return {
+      delimiter,
+      headerIndex: findHeaderIndex(records, importer),
+      columnCount: listKnownColumns(records, importer).flat().length,
+    };
   });
-  return layouts.sort((left, right) => right.columnCount - left.columnCount)[0]!;
+  return layouts.sort(
+    (left, right) => right.columnCount - left.columnCount,
+  )[0]!;
 }
 
 function parseRecords(input: Buffer, importer: Importer): string[][] {
@@ -77,11 +91,18 @@ function parseRecords(input: Buffer, importer: Importer): string[][] {
     from_line: Math.max(headerIndex, 0) + 1,
     to: headerIndex < 0 ? HEADER_SEARCH_ROW_COUNT : MAX_ROW_COUNT + 1,
   });
-  const skippedCount = Math.max(headerIndex - findHeaderIndex(records, importer), 0);
+  const skippedCount = Math.max(
+    headerIndex - findHeaderIndex(records, importer),
+    0,
+  );
   return Array<string[]>(skippedCount).fill([]).concat(records);
 }
 
-export function parseCsv(content: Buffer, importer: Importer, encoding?: string): Sheet {
+export function parseCsv(
+  content: Buffer,
+  importer: Importer,
+  encoding?: string,
+): Sheet {
   const input = encoding ? Buffer.from(decodeText(content, encoding)) : content;
   try {
     const records = parseRecords(input, importer);
