@@ -1,5 +1,6 @@
 import type { AppFeature } from '@app/redux';
 
+import { accountFeature } from './account/feature';
 import { cartFeature } from './cart/feature';
 import { catalogFeature } from './catalog/feature';
 import { checkoutFeature } from './checkout/feature';
@@ -27,6 +28,7 @@ export const FEATURES: AppFeature[] = [
   languageFeature,
   realtimeFeature,
   pushFeature,
+  accountFeature,
   catalogFeature,
   searchFeature,
   cartFeature,

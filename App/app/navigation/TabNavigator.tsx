@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   getFocusedRouteNameFromRoute,
@@ -37,7 +38,8 @@ export default function TabNavigator(): ReactElement {
   const { isWide } = useBreakpoint();
   return (
     <Tab.Navigator
-      backBehavior="fullHistory"
+      // A browser retraces every tab visit; Android's back button returns to Home.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{
         headerShown: false,
         tabBarPosition: isWide ? 'top' : 'bottom',

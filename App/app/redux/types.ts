@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type {
+  Action,
   Reducer,
   Store,
   ThunkAction,
@@ -20,7 +21,11 @@ export interface RootState extends FeatureStates {
   api: ReturnType<typeof api.reducer>;
 }
 
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+/** Dispatching `addListener` returns the function that removes the listener. */
+export type AppDispatch = ((
+  action: Action<'listenerMiddleware/add'>,
+) => Unsubscribe) &
+  ThunkDispatch<RootState, Services, UnknownAction>;
 
 export type AppThunk<Result = void> = ThunkAction<
   Result,

@@ -15,6 +15,7 @@ import Button from '@app/components/Button';
 import Card from '@app/components/Card';
 import { useToast } from '@app/components/OverlayProvider';
 import RequestErrorNotice from '@app/components/RequestErrorNotice';
+import Text from '@app/components/Text';
 import TextField from '@app/components/TextField';
 import { saveSession } from '@app/features/session';
 import { useCountdown } from '@app/hooks/useCountdown';
@@ -103,18 +104,19 @@ export default function CodeForm({
         isLoading={verification.isLoading}
         onPress={() => void submitCode()}
       />
-      <Button
-        variant="neutral"
-        size="small"
-        label={
-          canResend
-            ? t('signIn.resend')
-            : t('signIn.resendIn', { time: formatDuration(resendSeconds) })
-        }
-        disabled={!canResend}
-        isLoading={resending.isLoading}
-        onPress={resendCode}
-      />
+      {canResend ? (
+        <Button
+          variant="neutral"
+          size="small"
+          label={t('signIn.resend')}
+          isLoading={resending.isLoading}
+          onPress={resendCode}
+        />
+      ) : (
+        <Text variant="callout" color="secondaryText" align="center">
+          {t('signIn.resendIn', { time: formatDuration(resendSeconds) })}
+        </Text>
+      )}
       <Button
         variant="plain"
         size="small"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProductSummary } from '@avdar/domain';
 
@@ -11,6 +12,7 @@ import ProductRow from '@app/components/ProductRow';
 import StockBadge from '@app/components/StockBadge';
 import { useCartActions } from '@app/features/cart';
 import { useOpenTab } from '@app/navigation';
+import { SPACING } from '@app/theme';
 
 import { useWishlistItem } from '../hooks/useWishlistItem';
 
@@ -51,26 +53,27 @@ export default function WishlistRow({
       productId={product.id}
       name={product.name}
       imageUrl={product.images[0]}
-      trailing={
-        <IconButton
-          icon="trash-can-outline"
-          color="secondaryText"
-          label={t('remove')}
-          disabled={!isSaved}
-          onPress={removeItem}
-        />
-      }
       footer={
-        product.availability !== 'sold_out' && (
-          <Button
-            variant="secondary"
-            size="small"
-            icon="cart-plus"
-            label={t('moveToCart')}
+        <View style={styles.actions}>
+          {product.availability !== 'sold_out' && (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="cart-plus"
+              label={t('moveToCart')}
+              disabled={!isSaved}
+              onPress={moveToCart}
+              style={styles.moveButton}
+            />
+          )}
+          <IconButton
+            icon="trash-can-outline"
+            color="secondaryText"
+            label={t('remove')}
             disabled={!isSaved}
-            onPress={moveToCart}
+            onPress={removeItem}
           />
-        )
+        </View>
       }
     >
       <Price amount={product.price} />
@@ -78,3 +81,12 @@ export default function WishlistRow({
     </ProductRow>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
+  moveButton: { flexShrink: 1 },
+});
