@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Avdar</title>
-    <link rel="icon" href="../assets/logo.svg" type="image/svg+xml" />
+    <link rel="icon" href="/logo.svg" type="image/svg+xml" />
     <!--head-->
   </head>
   <body>

@@ -57,7 +57,7 @@ body {
 
 /* The launch screen, until React renders. */
 #root:empty {
-  background: url('../assets/logo.svg') center / 72px no-repeat;
+  background: url('/logo.svg') center / 72px no-repeat;
 }
 
 @media (prefers-color-scheme: dark) {

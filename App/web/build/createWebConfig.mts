@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
 
@@ -16,6 +18,7 @@ export function createWebConfig(mode: string): UserConfig {
   };
   return {
     define,
+    publicDir: path.join(APP_DIRECTORY, '../assets'),
     resolve: {
       alias: [
         { find: '@app', replacement: APP_DIRECTORY },

@@ -10,7 +10,7 @@ export function generateServiceWorker(): Plugin[] {
     injectRegister: false,
     manifest: false,
     workbox: {
-      globPatterns: ['index.html', 'assets/*.{js,css,svg,woff2}'],
+      globPatterns: ['index.html', 'logo.svg', 'assets/*.{js,css,woff2}'],
       modifyURLPrefix: { 'index.html': OFFLINE_PAGE_URL },
       inlineWorkboxRuntime: true,
       navigateFallback: null,
