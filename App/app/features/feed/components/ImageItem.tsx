@@ -5,7 +5,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { useResolveMediaUrl } from '@app/api';
 import Spinner from '@app/components/Spinner';
@@ -18,7 +18,7 @@ interface ImageItemProps {
   url: string;
   fit: MediaFit;
   onDoubleTap: () => void;
-  /** Replaces the loading and failure states. */
+  /** Replaces the failure state. */
   overlay?: ReactNode;
 }
 
@@ -37,19 +37,15 @@ export default function ImageItem({
   const handleLoad = useCallback(() => setStatus('loaded'), []);
   const handleError = useCallback(() => setStatus('failed'), []);
 
-  const statusOverlays = {
-    loading: <Spinner size="large" color="secondaryText" />,
-    loaded: null,
-    failed: (
-      <LoadFailure
-        message={t('photo.failed')}
-        onRetry={() => setStatus('loading')}
-      />
-    ),
-  };
+  const failure = status === 'failed' && (
+    <LoadFailure message={t('photo.failed')} onRetry={() => setStatus('loading')} />
+  );
 
   return (
     <>
+      {status === 'loading' && (
+        <View style={styles.placeholder}><Spinner size="large" color="secondaryText" /></View>
+      )}
       {status !== 'failed' && (
         <Image
           accessible
@@ -62,8 +58,10 @@ export default function ImageItem({
         />
       )}
       <TapSurface onDoubleTap={onDoubleTap}>
-        {overlay ?? statusOverlays[status]}
+        {overlay ?? failure}
       </TapSurface>
     </>
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { flex: 1, justifyContent: 'center' } });

@@ -1,0 +1,76 @@
+import { decidePlayback } from './playbackPolicy';
+import { selectAdjacentUrls } from './selectAdjacentUrls';
+
+const BOOLEANS = [false, true];
+
+const listCombinations = valuesByKey =>
+  Object.entries(valuesByKey).reduce(
+    (rows, [key, values]) => rows.flatMap(row => values.map(value => ({ ...row, [key]: value }))),
+    [{}],
+  );
+
+const INPUTS = listCombinations({
+  type: ['wifi', 'cellular', 'ethernet', 'none', 'unknown'],
+  isMetered: BOOLEANS,
+  visibility: ['visible', 'adjacent', 'distant'],
+  isAppActive: BOOLEANS,
+  isScreenFocused: BOOLEANS,
+  isPausedByUser: BOOLEANS,
+  isRequestedByUser: BOOLEANS,
+});
+
+const VISIBLE_ON_WIFI = { visibility: 'visible', type: 'wifi' };
+const VISIBLE_AND_REQUESTED = { visibility: 'visible', isRequestedByUser: true };
+
+// For each output, the first row that matches an input gives the expected value.
+const DECISION_TABLES = {
+  player: [
+    [{ isAppActive: false }, 'released'],
+    [{ isScreenFocused: false }, 'released'],
+    [{ ...VISIBLE_ON_WIFI, isPausedByUser: false }, 'playing'],
+    [{ ...VISIBLE_AND_REQUESTED, isPausedByUser: false }, 'playing'],
+    [VISIBLE_ON_WIFI, 'paused'],
+    [VISIBLE_AND_REQUESTED, 'paused'],
+    [{ visibility: 'adjacent', type: 'wifi', isMetered: false }, 'paused'],
+    [{}, 'released'],
+  ],
+  rendition: [
+    [{ type: 'cellular' }, 'small'],
+    [{ isMetered: true }, 'small'],
+    [{}, 'full'],
+  ],
+  playButton: [
+    [{ ...VISIBLE_ON_WIFI, isPausedByUser: true }, 'resume'],
+    [{ ...VISIBLE_AND_REQUESTED, isPausedByUser: true }, 'resume'],
+    [{ type: 'wifi' }, 'none'],
+    [VISIBLE_AND_REQUESTED, 'none'],
+    [{}, 'download'],
+  ],
+};
+
+test.each(Object.entries(DECISION_TABLES))('%s follows its table for all 480 inputs', (output, table) => {
+  expect(INPUTS).toHaveLength(480);
+  for (const input of INPUTS) {
+    const [, expected] = table.find(([condition]) =>
+      Object.entries(condition).every(([key, value]) => input[key] === value),
+    );
+    const decision = decidePlayback({ ...input, connection: input });
+    expect([input, decision[output]]).toEqual([input, expected]);
+  }
+});
+
+test('at most two videos are adjacent, the forward ones first', () => {
+  const createPost = (id, ...types) => ({
+    id,
+    media: types.map((type, index) => ({ type, url: `${id}${index}` })),
+  });
+  const posts = [
+    createPost('a', 'image', 'video'),
+    createPost('b', 'video', 'video', 'video'),
+    createPost('c', 'video'),
+    createPost('d'),
+  ];
+  expect(selectAdjacentUrls(posts, 1, { a: 1, b: 1 })).toEqual(['c0', 'b2']);
+  expect(selectAdjacentUrls(posts, 1, { b: 2 })).toEqual(['c0', 'b1']);
+  expect(selectAdjacentUrls(posts, 2, { b: 2 })).toEqual(['b2']);
+});
