@@ -7,7 +7,13 @@ import { copyNewestVideoPost } from '@avdar/dev/testing/posts';
 import { swipeByTouch } from '@avdar/dev/testing/touch';
 import type { Post } from '@avdar/domain';
 
-import { expectCaption, expectPlayback, getButton, getVisiblePost, test } from './support/feed';
+import {
+  expectCaption,
+  expectPlayback,
+  getButton,
+  getVisiblePost,
+  test,
+} from './support/feed';
 import { expect } from './support/fixtures';
 import { setNetworkMode } from './support/network';
 import { completeSignIn, openAs } from './support/session';
@@ -15,14 +21,22 @@ import { completeSignIn, openAs } from './support/session';
 async function publishPhotos(author: ApiClient, caption: string, count = 1) {
   const media = [];
   while (media.length < count)
-    media.push({ url: (await uploadMedia(author, await createPhoto())).body.url });
+    media.push({
+      url: (await uploadMedia(author, await createPhoto())).body.url,
+    });
   return (await author.post<Post>('/posts', { media, caption })).body;
 }
 
-test('a double tap likes once without pausing, and the heart toggles', async ({ page, shop }) => {
+test('a double tap likes once without pausing, and the heart toggles', async ({
+  page,
+  shop,
+}) => {
   await copyNewestVideoPost(shop, 1);
   const customer = await shop.signIn();
-  const listLikes = () => shop.query('SELECT FROM post_likes WHERE user_id = $1', [customer.ownerKey]);
+  const listLikes = () =>
+    shop.query('SELECT FROM post_likes WHERE user_id = $1', [
+      customer.ownerKey,
+    ]);
   await page.clock.install();
   await openAs(page, customer, '/feed');
   await expectPlayback(page);
@@ -44,7 +58,10 @@ test('a double tap likes once without pausing, and the heart toggles', async ({ 
   await expect.poll(listLikes).toHaveLength(0);
 });
 
-test('a guest who likes signs in and returns to the same post, though another was published', async ({ page, shop }) => {
+test('a guest who likes signs in and returns to the same post, though another was published', async ({
+  page,
+  shop,
+}) => {
   await copyNewestVideoPost(shop, 3);
   await page.goto('/feed');
   await expectCaption(page, 'Video 0');
@@ -64,10 +81,17 @@ test('a guest who likes signs in and returns to the same post, though another wa
 test.describe('on a phone', () => {
   test.use({ hasTouch: true });
 
-  test('pull to refresh, sideways swipes and a long caption', async ({ page, shop }) => {
+  test('pull to refresh, sideways swipes and a long caption', async ({
+    page,
+    shop,
+  }) => {
     await page.goto('/feed');
     await expectPlayback(page);
-    await publishPhotos(await shop.signIn(), `${'Шинэ буйдан. '.repeat(160)}The end`, 3);
+    await publishPhotos(
+      await shop.signIn(),
+      `${'Шинэ буйдан. '.repeat(160)}The end`,
+      3,
+    );
     await swipeByTouch(page, { y: 250 });
     await expectCaption(page, '1 / 3');
     await swipeByTouch(page, { x: -200 });
@@ -79,13 +103,20 @@ test.describe('on a phone', () => {
     await expect(getButton(page, 'Show less')).toBeInViewport();
     await swipeByTouch(page, { y: -300 });
     await expect
-      .poll(() => page.getByText('The end').evaluate(text => text.closest('[tabindex]')?.scrollTop))
+      .poll(() =>
+        page
+          .getByText('The end')
+          .evaluate(text => text.closest('[tabindex]')?.scrollTop),
+      )
       .toBeGreaterThan(0);
     await expectCaption(page, '2 / 3');
   });
 });
 
-test('on a desktop, the wheel, the keys and the buttons move one post', async ({ page, shop }) => {
+test('on a desktop, the wheel, the keys and the buttons move one post', async ({
+  page,
+  shop,
+}) => {
   await copyNewestVideoPost(shop, 4);
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.goto('/feed');
@@ -101,12 +132,21 @@ test('on a desktop, the wheel, the keys and the buttons move one post', async ({
   await expectCaption(page, 'Video 1');
   await expectPlayback(page);
 
-  const { violations } = await new AxeBuilder({ page }).include('section').analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .include('section')
+    .analyze();
   expect(violations).toEqual([]);
 });
 
-test('a shared link opens its post until staff hide it after a report', async ({ page, context, shop }) => {
-  const { id } = await publishPhotos(await shop.signIn(), 'Shared <b>photo</b>');
+test('a shared link opens its post until staff hide it after a report', async ({
+  page,
+  context,
+  shop,
+}) => {
+  const { id } = await publishPhotos(
+    await shop.signIn(),
+    'Shared <b>photo</b>',
+  );
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openAs(page, await shop.signIn(), '/feed');
   await getButton(page, 'Share').click();
@@ -121,13 +161,19 @@ test('a shared link opens its post until staff hide it after a report', async ({
   await getButton(page, 'Spam or advertising').click();
   await expect(page.getByText('We will review this post')).toBeVisible();
 
-  await shop.queryAsBackoffice('UPDATE posts SET hidden = true FROM reported_posts WHERE id = post_id AND id = $1', [id]);
+  await shop.queryAsBackoffice(
+    'UPDATE posts SET hidden = true FROM reported_posts WHERE id = post_id AND id = $1',
+    [id],
+  );
   await page.reload();
   await getButton(page, 'See other posts').click();
   await expectCaption(page, 'Video 0');
 });
 
-test('an author deletes a post, and the next one takes its place', async ({ page, shop }) => {
+test('an author deletes a post, and the next one takes its place', async ({
+  page,
+  shop,
+}) => {
   const author = await shop.signIn();
   await publishPhotos(author, 'Kept');
   const { id } = await publishPhotos(author, 'Deleted');
@@ -138,7 +184,10 @@ test('an author deletes a post, and the next one takes its place', async ({ page
   expect((await author.get(`/posts/${id}`)).status).toBe(404);
 });
 
-test('offline, loaded posts stay readable after a restart, and a like is reverted', async ({ page, shop }) => {
+test('offline, loaded posts stay readable after a restart, and a like is reverted', async ({
+  page,
+  shop,
+}) => {
   const customer = await shop.signIn();
   await publishPhotos(customer, 'Saved');
   await openAs(page, customer, '/feed');

@@ -31,7 +31,10 @@ test('acceptance check 11: video autoplay', async ({ page }) => {
   await expect.poll(() => new Set(videoRequests).size).toBe(2);
 });
 
-test('20 video posts on cellular request no video, and a tap plays one small rendition', async ({ page, shop }) => {
+test('20 video posts on cellular request no video, and a tap plays one small rendition', async ({
+  page,
+  shop,
+}) => {
   await copyNewestVideoPost(shop, 22);
   const videoRequests = recordVideoRequests(page);
   await page.goto('/cart');
@@ -48,16 +51,26 @@ test('20 video posts on cellular request no video, and a tap plays one small ren
   await expectPlayback(page);
   await swipeByTouch(page, { y: -300 });
   await expectPlayButton(page);
-  expect([...new Set(videoRequests)]).toEqual([expect.stringMatching(/video-small\.mp4$/)]);
+  expect([...new Set(videoRequests)]).toEqual([
+    expect.stringMatching(/video-small\.mp4$/),
+  ]);
 });
 
-test('the poster and a spinner cover a slow load, and leaving Wi-Fi aborts the downloads', async ({ page }) => {
+test('the poster and a spinner cover a slow load, and leaving Wi-Fi aborts the downloads', async ({
+  page,
+}) => {
   const pendingUrls = new Set<string>();
-  await page.route('**/*.mp4', route => void pendingUrls.add(route.request().url()));
+  await page.route(
+    '**/*.mp4',
+    route => void pendingUrls.add(route.request().url()),
+  );
   page.on('requestfailed', request => pendingUrls.delete(request.url()));
   await page.goto('/feed');
   await expect(getVisiblePost(page).getByRole('progressbar')).toBeVisible();
-  await expect(getVisiblePost(page).getByTestId('video-poster')).toHaveCSS('z-index', '1');
+  await expect(getVisiblePost(page).getByTestId('video-poster')).toHaveCSS(
+    'z-index',
+    '1',
+  );
   await expect.poll(() => pendingUrls.size).toBe(2);
 
   await setNetworkMode(page, 'Cellular');
@@ -65,7 +78,9 @@ test('the poster and a spinner cover a slow load, and leaving Wi-Fi aborts the d
   await expect.poll(() => pendingUrls.size).toBe(0);
 });
 
-test('a tap pauses, the bar seeks, and the pause outlasts a loss of Wi-Fi', async ({ page }) => {
+test('a tap pauses, the bar seeks, and the pause outlasts a loss of Wi-Fi', async ({
+  page,
+}) => {
   await page.goto('/feed');
   await expectPlayback(page);
   await page.touchscreen.tap(100, 250);
@@ -82,11 +97,15 @@ test('a tap pauses, the bar seeks, and the pause outlasts a loss of Wi-Fi', asyn
   await expectPlayback(page);
 });
 
-test('fast swipes, a modal and a tab change leave at most one video playing', async ({ page, shop }) => {
+test('fast swipes, a modal and a tab change leave at most one video playing', async ({
+  page,
+  shop,
+}) => {
   await copyNewestVideoPost(shop, 8);
   await page.goto('/feed');
   await expectCaption(page, 'Video 0');
-  for (let index = 0; index < 6; index++) await page.keyboard.press('ArrowDown');
+  for (let index = 0; index < 6; index++)
+    await page.keyboard.press('ArrowDown');
   await expectCaption(page, 'Video 6');
   await expectPlayback(page);
   await expect(page.locator('video')).toHaveCount(3);
@@ -102,24 +121,38 @@ test('fast swipes, a modal and a tab change leave at most one video playing', as
   await expectPlayback(page);
 });
 
-test('swiping back to a released video does not download it again', async ({ page, shop }) => {
+test('swiping back to a released video does not download it again', async ({
+  page,
+  shop,
+}) => {
   await copyNewestVideoPost(shop, 5);
   const servedPaths: (string | undefined)[] = [];
   const recordPath = ({ url }: { url?: string }) => servedPaths.push(url);
   shop.app.server.on('request', recordPath);
   await page.goto('/feed');
-  const firstUrl = await getVisiblePost(page).locator('video').getAttribute('src');
-  for (const [key, index] of [['ArrowDown', 1], ['ArrowDown', 2], ['ArrowUp', 1], ['ArrowUp', 0]] as const) {
+  const firstUrl = await getVisiblePost(page)
+    .locator('video')
+    .getAttribute('src');
+  for (const [key, index] of [
+    ['ArrowDown', 1],
+    ['ArrowDown', 2],
+    ['ArrowUp', 1],
+    ['ArrowUp', 0],
+  ] as const) {
     await expectPlayback(page);
     await page.keyboard.press(key);
     await expectCaption(page, `Video ${index}`);
   }
   await expectPlayback(page);
   shop.app.server.off('request', recordPath);
-  expect(servedPaths.filter(path => shop.baseUrl + path === firstUrl)).toHaveLength(1);
+  expect(
+    servedPaths.filter(path => shop.baseUrl + path === firstUrl),
+  ).toHaveLength(1);
 });
 
-test('the sound setting covers all posts and persists, and refused sound plays muted', async ({ page }) => {
+test('the sound setting covers all posts and persists, and refused sound plays muted', async ({
+  page,
+}) => {
   await page.goto('/feed');
   await getButton(page, 'Turn sound on').click();
   await page.keyboard.press('ArrowDown');

@@ -1,15 +1,26 @@
 import { startDevServer } from '@avdar/dev/server/devServer';
 import { buildProductionWebsite } from '@avdar/dev/testing/productionWebsite';
 
-import { expectPlayback, expectPlayButton, recordVideoRequests } from './support/feed';
+import {
+  expectPlayback,
+  expectPlayButton,
+  recordVideoRequests,
+} from './support/feed';
 import { expect, test } from './support/fixtures';
 
-test('acceptance check 11: video autoplay, on the production website', async ({ page, shop }) => {
+test('acceptance check 11: video autoplay, on the production website', async ({
+  page,
+  shop,
+}) => {
   test.slow();
   const server = await startDevServer({
     website: await buildProductionWebsite('feed-test'),
     qpay: shop.qpay,
-    environment: { PORT: '0', DATABASE_URL: shop.databaseUrl, MEDIA_DIRECTORY: shop.mediaDirectory },
+    environment: {
+      PORT: '0',
+      DATABASE_URL: shop.databaseUrl,
+      MEDIA_DIRECTORY: shop.mediaDirectory,
+    },
   });
   const videoRequests = recordVideoRequests(page);
   const reportConnectionType = (type: string) =>

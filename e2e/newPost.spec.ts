@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createPhoto, renderWithFfmpeg, SHOULD_SKIP_FFMPEG_TESTS } from '@avdar/dev/testing/media';
+import {
+  createPhoto,
+  renderWithFfmpeg,
+  SHOULD_SKIP_FFMPEG_TESTS,
+} from '@avdar/dev/testing/media';
 
 import { expectCaption, expectPlayback, getButton, test } from './support/feed';
 import { expect } from './support/fixtures';
@@ -10,7 +14,15 @@ import { openAs } from './support/session';
 async function pickFiles(page: Page, mimeType: string, buffers: Buffer[]) {
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose photos or videos').click();
-  await (await chooser).setFiles(buffers.map((buffer, index) => ({ name: `file-${index}`, mimeType, buffer })));
+  await (
+    await chooser
+  ).setFiles(
+    buffers.map((buffer, index) => ({
+      name: `file-${index}`,
+      mimeType,
+      buffer,
+    })),
+  );
 }
 
 async function writeTextPost(page: Page, text: string) {
@@ -34,7 +46,10 @@ test('acceptance check 12: text-only post', async ({ page, shop }) => {
   await expectCaption(page, 'Шинэ зурагт авлаа 🎉');
 });
 
-test('publishing is disabled offline and past the limit, and a lost response makes one post', async ({ page, shop }) => {
+test('publishing is disabled offline and past the limit, and a lost response makes one post', async ({
+  page,
+  shop,
+}) => {
   const author = await shop.signIn();
   await openAs(page, author, '/new-post');
   await writeTextPost(page, '👍🏽'.repeat(501));
@@ -58,15 +73,28 @@ test('publishing is disabled offline and past the limit, and a lost response mak
   await page.reload();
   await getButton(page, 'Publish').click();
   await expectCaption(page, '👍🏽'.repeat(500));
-  expect(await shop.query('SELECT FROM posts WHERE author_id = $1', [author.ownerKey])).toHaveLength(1);
+  expect(
+    await shop.query('SELECT FROM posts WHERE author_id = $1', [
+      author.ownerKey,
+    ]),
+  ).toHaveLength(1);
 });
 
-test('a failed upload is retried alone, and the draft survives a reload', async ({ page, shop }) => {
+test('a failed upload is retried alone, and the draft survives a reload', async ({
+  page,
+  shop,
+}) => {
   await openAs(page, await shop.signIn(), '/new-post');
   let uploadCount = 0;
-  await page.route('**/api/media', route => (++uploadCount === 1 ? route.abort() : route.continue()));
+  await page.route('**/api/media', route =>
+    ++uploadCount === 1 ? route.abort() : route.continue(),
+  );
   const photo = await createPhoto(600, 800);
-  await pickFiles(page, 'image/jpeg', [photo, photo, Buffer.from('not a photo at all')]);
+  await pickFiles(page, 'image/jpeg', [
+    photo,
+    photo,
+    Buffer.from('not a photo at all'),
+  ]);
   await page.getByRole('textbox', { name: 'Caption' }).fill('Our new sofa');
   await expect(page.getByText('This format is not supported')).toBeVisible();
   await getButton(page, 'Remove Photo 3').click();
@@ -81,10 +109,15 @@ test('a failed upload is retried alone, and the draft survives a reload', async 
   expect(uploadCount).toBe(4);
 });
 
-test('a published video plays once it is transcoded', async ({ page, shop }) => {
+test('a published video plays once it is transcoded', async ({
+  page,
+  shop,
+}) => {
   test.skip(SHOULD_SKIP_FFMPEG_TESTS, 'FFmpeg is not installed');
   await openAs(page, await shop.signIn(), '/new-post');
-  await pickFiles(page, 'video/quicktime', [await renderWithFfmpeg('-f lavfi -i testsrc=s=180x320:d=3', 'mov')]);
+  await pickFiles(page, 'video/quicktime', [
+    await renderWithFfmpeg('-f lavfi -i testsrc=s=180x320:d=3', 'mov'),
+  ]);
   await page.getByRole('textbox', { name: 'Caption' }).fill('Unboxing');
   await getButton(page, 'Publish').click();
   await expectCaption(page, 'Unboxing');

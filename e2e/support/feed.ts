@@ -8,7 +8,9 @@ export const test = baseTest.extend<{ restoreFeed: void }>({
     async ({ shop }, use) => {
       const posts = await shop.query('SELECT id FROM posts');
       await use();
-      await shop.query('DELETE FROM posts WHERE id <> ALL($1)', [posts.map(post => post.id)]);
+      await shop.query('DELETE FROM posts WHERE id <> ALL($1)', [
+        posts.map(post => post.id),
+      ]);
     },
     { auto: true },
   ],
@@ -21,7 +23,9 @@ export const getButton = (page: Page, name: string | RegExp) =>
 export const getVisiblePost = (page: Page) => page.getByRole('article');
 
 export const expectCaption = (page: Page, caption: string) =>
-  expect(getVisiblePost(page).getByText(caption, { exact: true })).toBeInViewport();
+  expect(
+    getVisiblePost(page).getByText(caption, { exact: true }),
+  ).toBeInViewport();
 
 /** Returns a live list of the URLs of the page's video requests. */
 export function recordVideoRequests(page: Page) {
@@ -35,11 +39,17 @@ export function recordVideoRequests(page: Page) {
 export const getVideoState = (page: Page) =>
   getVisiblePost(page)
     .locator('video')
-    .evaluate(({ currentTime, muted, paused }: HTMLVideoElement) => ({ currentTime, muted, paused }));
+    .evaluate(({ currentTime, muted, paused }: HTMLVideoElement) => ({
+      currentTime,
+      muted,
+      paused,
+    }));
 
 /** Asserts that the visible video advances, and that no other plays. */
 export async function expectPlayback(page: Page, { muted = true } = {}) {
-  await expect.poll(() => getVideoState(page)).toMatchObject({ paused: false, muted });
+  await expect
+    .poll(() => getVideoState(page))
+    .toMatchObject({ paused: false, muted });
   let previousTime = Infinity;
   await expect
     .poll(async () => {
@@ -51,12 +61,16 @@ export async function expectPlayback(page: Page, { muted = true } = {}) {
     .toBe(true);
   const pausedStates = await page
     .locator('video')
-    .evaluateAll((videos: HTMLVideoElement[]) => videos.map(video => video.paused));
+    .evaluateAll((videos: HTMLVideoElement[]) =>
+      videos.map(video => video.paused),
+    );
   expect(pausedStates.length).toBeLessThanOrEqual(3);
   expect(pausedStates.filter(isPaused => !isPaused)).toHaveLength(1);
 }
 
 export async function expectPlayButton(page: Page) {
-  await expect(getButton(page, /^Play video, \d:\d\d · \d+\.\d MB$/)).toBeVisible();
+  await expect(
+    getButton(page, /^Play video, \d:\d\d · \d+\.\d MB$/),
+  ).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
 }

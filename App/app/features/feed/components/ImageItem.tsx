@@ -38,13 +38,18 @@ export default function ImageItem({
   const handleError = useCallback(() => setStatus('failed'), []);
 
   const failure = status === 'failed' && (
-    <LoadFailure message={t('photo.failed')} onRetry={() => setStatus('loading')} />
+    <LoadFailure
+      message={t('photo.failed')}
+      onRetry={() => setStatus('loading')}
+    />
   );
 
   return (
     <>
       {status === 'loading' && (
-        <View style={styles.placeholder}><Spinner size="large" color="secondaryText" /></View>
+        <View style={styles.placeholder}>
+          <Spinner size="large" color="secondaryText" />
+        </View>
       )}
       {status !== 'failed' && (
         <Image
@@ -57,11 +62,11 @@ export default function ImageItem({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <TapSurface onDoubleTap={onDoubleTap}>
-        {overlay ?? failure}
-      </TapSurface>
+      <TapSurface onDoubleTap={onDoubleTap}>{overlay ?? failure}</TapSurface>
     </>
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, justifyContent: 'center' },
+});

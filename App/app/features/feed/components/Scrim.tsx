@@ -6,10 +6,10 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 const OPACITIES = [0, 0.04, 0.15, 0.34, 0.55, 0.64, 0.68, 0.7];
 
 /** Darkens the bottom of a picture, beneath the author and the caption. */
-function Scrim(): ReactElement {
+function Scrim({ height }: { height: number }): ReactElement {
   const gradientId = useId();
   return (
-    <View aria-hidden style={styles.scrim}>
+    <View aria-hidden style={[styles.scrim, { height }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: 260,
     pointerEvents: 'none',
   },
 });

@@ -11,6 +11,7 @@ import Scrim from './Scrim';
 
 const DOUBLE_TAP_DELAY_MS = 260;
 const MAX_TAP_DISTANCE = 40;
+const CAPTION_SCRIM_HEIGHT = 240;
 
 interface TapSurfaceProps {
   /** Offers `onTap` to screen readers and the keyboard under this name. */
@@ -18,6 +19,7 @@ interface TapSurfaceProps {
   /** Runs only once no second tap can follow. */
   onTap?: () => void;
   onDoubleTap: () => void;
+  scrimHeight?: number;
   /** Centred above the surface. */
   children?: ReactNode;
 }
@@ -27,6 +29,7 @@ export default function TapSurface({
   tapLabel,
   onTap,
   onDoubleTap,
+  scrimHeight = CAPTION_SCRIM_HEIGHT,
   children,
 }: TapSurfaceProps): ReactElement {
   const [heart, setHeart] = useState({ x: 0, y: 0, count: 0 });
@@ -60,7 +63,7 @@ export default function TapSurface({
 
   return (
     <View style={styles.layer}>
-      <Scrim />
+      <Scrim height={scrimHeight} />
       <GestureDetector gesture={gesture}>
         <View
           role="button"

@@ -47,7 +47,7 @@ export default function TextItem({
           {text}
         </Text>
       </View>
-      <TapSurface onDoubleTap={onDoubleTap} />
+      <TapSurface scrimHeight={2 * MARGIN} onDoubleTap={onDoubleTap} />
     </>
   );
 }

@@ -5,7 +5,8 @@ const BOOLEANS = [false, true];
 
 const listCombinations = valuesByKey =>
   Object.entries(valuesByKey).reduce(
-    (rows, [key, values]) => rows.flatMap(row => values.map(value => ({ ...row, [key]: value }))),
+    (rows, [key, values]) =>
+      rows.flatMap(row => values.map(value => ({ ...row, [key]: value }))),
     [{}],
   );
 
@@ -20,7 +21,10 @@ const INPUTS = listCombinations({
 });
 
 const VISIBLE_ON_WIFI = { visibility: 'visible', type: 'wifi' };
-const VISIBLE_AND_REQUESTED = { visibility: 'visible', isRequestedByUser: true };
+const VISIBLE_AND_REQUESTED = {
+  visibility: 'visible',
+  isRequestedByUser: true,
+};
 
 // For each output, the first row that matches an input gives the expected value.
 const DECISION_TABLES = {
@@ -48,16 +52,19 @@ const DECISION_TABLES = {
   ],
 };
 
-test.each(Object.entries(DECISION_TABLES))('%s follows its table for all 480 inputs', (output, table) => {
-  expect(INPUTS).toHaveLength(480);
-  for (const input of INPUTS) {
-    const [, expected] = table.find(([condition]) =>
-      Object.entries(condition).every(([key, value]) => input[key] === value),
-    );
-    const decision = decidePlayback({ ...input, connection: input });
-    expect([input, decision[output]]).toEqual([input, expected]);
-  }
-});
+test.each(Object.entries(DECISION_TABLES))(
+  '%s follows its table for all 480 inputs',
+  (output, table) => {
+    expect(INPUTS).toHaveLength(480);
+    for (const input of INPUTS) {
+      const [, expected] = table.find(([condition]) =>
+        Object.entries(condition).every(([key, value]) => input[key] === value),
+      );
+      const decision = decidePlayback({ ...input, connection: input });
+      expect([input, decision[output]]).toEqual([input, expected]);
+    }
+  },
+);
 
 test('at most two videos are adjacent, the forward ones first', () => {
   const createPost = (id, ...types) => ({

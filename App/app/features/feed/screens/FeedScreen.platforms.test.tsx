@@ -1,6 +1,9 @@
 import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import Video from 'react-native-video';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -36,28 +39,41 @@ const createVideoPost = id => ({
   ],
 });
 
-async function renderFeed({ posts = [...'abcde'].map(createVideoPost), routes, ...options } = {}) {
+async function renderFeed({
+  posts = [...'abcde'].map(createVideoPost),
+  routes,
+  ...options
+} = {}) {
   const app = await renderApp({
     path: '/feed',
     routes: { 'GET /posts': { items: posts, nextCursor: null }, ...routes },
     ...options,
   });
   await screen.findByText('Post a');
-  return { ...app, setConnection: connection => act(async () => app.services.setConnection(connection)) };
+  return {
+    ...app,
+    setConnection: connection =>
+      act(async () => app.services.setConnection(connection)),
+  };
 }
 
-const listVideoProps = () => screen.UNSAFE_queryAllByType(Video).map(video => video.props);
+const listVideoProps = () =>
+  screen.UNSAFE_queryAllByType(Video).map(video => video.props);
 
 const expectPlayers = expected =>
   waitFor(() =>
     expect(
       Object.fromEntries(
-        listVideoProps().map(({ source, paused }) => [source.uri.split('/').pop(), paused ? 'paused' : 'playing']),
+        listVideoProps().map(({ source, paused }) => [
+          source.uri.split('/').pop(),
+          paused ? 'paused' : 'playing',
+        ]),
       ),
     ).toEqual(expected),
   );
 
-const pressButton = label => act(async () => fireEvent.press(screen.getByLabelText(label)));
+const pressButton = label =>
+  act(async () => void fireEvent.press(screen.getByLabelText(label)));
 
 const swipeBy = translationY =>
   act(async () =>
@@ -109,7 +125,9 @@ test('on cellular a tap plays only that video, and only on that connection', asy
 });
 
 test('a metered hotspot plays the small rendition without preloading, and an unknown connection nothing', async () => {
-  const { setConnection } = await renderFeed({ connection: { ...WIFI, isMetered: true } });
+  const { setConnection } = await renderFeed({
+    connection: { ...WIFI, isMetered: true },
+  });
   await expectPlayers({ 'a-small': 'playing' });
   await setConnection({ type: 'unknown', isMetered: false });
   await expectPlayers({});
@@ -117,16 +135,23 @@ test('a metered hotspot plays the small rendition without preloading, and an unk
 
 test('muted playback takes no audio focus, and unplugging headphones mutes', async () => {
   await renderFeed();
-  expect(listVideoProps()[0]).toMatchObject({ muted: true, disableFocus: true, repeat: true });
+  expect(listVideoProps()[0]).toMatchObject({
+    muted: true,
+    disableFocus: true,
+    repeat: true,
+  });
   await pressButton('Turn sound on');
-  expect(listVideoProps()).toMatchObject(Array(2).fill({ muted: false, disableFocus: false }));
+  expect(listVideoProps()).toMatchObject(
+    Array(2).fill({ muted: false, disableFocus: false }),
+  );
   act(() => listVideoProps()[0].onAudioBecomingNoisy());
   expect(listVideoProps()[0].muted).toBe(true);
 });
 
 test('the poster covers the player until its first frame', async () => {
   await renderFeed();
-  const getPoster = () => screen.getAllByTestId('video-poster', { includeHiddenElements: true })[0];
+  const getPoster = () =>
+    screen.getAllByTestId('video-poster', { includeHiddenElements: true })[0];
   expect(getPoster()).toHaveStyle({ zIndex: 1 });
   await act(async () => listVideoProps()[0].onReadyForDisplay());
   expect(getPoster()).not.toHaveStyle({ zIndex: 1 });
@@ -150,11 +175,15 @@ test('rapid taps on the heart send one request at a time, and end in the last ch
   const { server, services } = await renderFeed({
     user: CUSTOMER,
     routes: {
-      'PUT /posts/a/like': () => new Promise(resolve => (confirmLike = resolve)),
+      'PUT /posts/a/like': () =>
+        new Promise(resolve => (confirmLike = resolve)),
       'DELETE /posts/a/like': { likeCount: 7, isLiked: false },
     },
   });
-  const listLikeRoutes = () => server.requests.map(({ route }) => route).filter(route => route.endsWith('/like'));
+  const listLikeRoutes = () =>
+    server.requests
+      .map(({ route }) => route)
+      .filter(route => route.endsWith('/like'));
   for (let index = 0; index < 2; index++) {
     await pressButton('Like, 2 likes');
     await pressButton('Unlike, 3 likes');
@@ -164,5 +193,8 @@ test('rapid taps on the heart send one request at a time, and end in the last ch
 
   confirmLike({ likeCount: 8, isLiked: true });
   await screen.findByLabelText('Like, 7 likes');
-  expect(listLikeRoutes()).toEqual(['PUT /posts/a/like', 'DELETE /posts/a/like']);
+  expect(listLikeRoutes()).toEqual([
+    'PUT /posts/a/like',
+    'DELETE /posts/a/like',
+  ]);
 });

@@ -7,18 +7,30 @@ test('only portrait media fills a portrait screen', () => {
   expect(getMediaFit({ width: 720, height: 1280 }, PHONE)).toBe('cover');
   expect(getMediaFit({ width: 1080, height: 1080 }, PHONE)).toBe('contain');
   expect(getMediaFit({ width: 1280, height: 720 }, PHONE)).toBe('contain');
-  expect(getMediaFit(PHONE, getStage({ width: 844, height: 340 }))).toBe('contain');
+  expect(getMediaFit(PHONE, getStage({ width: 844, height: 340 }))).toBe(
+    'contain',
+  );
 });
 
 test('a phone uses its whole screen, and a desktop a 9:16 column', () => {
   expect(getStage(PHONE)).toEqual({ ...PHONE, isColumn: false });
-  expect(getStage({ width: 1280, height: 832 })).toEqual({ width: 450, height: 800, isColumn: true });
+  expect(getStage({ width: 1280, height: 832 })).toEqual({
+    width: 450,
+    height: 800,
+    isColumn: true,
+  });
 });
 
 test('a text post shrinks to fit, and loses its line breaks only when they cannot fit', () => {
   const area = { width: 270, height: 670 };
-  expect(fitText('Сайн\nуу', area)).toMatchObject({ text: 'Сайн\nуу', fontSize: 32 });
+  expect(fitText('Сайн\nуу', area)).toMatchObject({
+    text: 'Сайн\nуу',
+    fontSize: 32,
+  });
   expect(fitText('үг '.repeat(166), area).fontSize).toBe(18);
   expect(fitText('a\n'.repeat(200), area).text).toBe('a '.repeat(200));
-  expect(['#FACC15', '#1d4ed8'].map(getTextColor)).toEqual(['#000000', '#FFFFFF']);
+  expect(['#FACC15', '#1d4ed8'].map(getTextColor)).toEqual([
+    '#000000',
+    '#FFFFFF',
+  ]);
 });
