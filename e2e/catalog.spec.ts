@@ -127,33 +127,40 @@ test('a typed and stepped quantity reaches the cart', async ({ page }) => {
   );
 });
 
-test('a swipe shows the next photo, and a tap opens it full screen', async ({
+test('photos follow a swipe, and open full screen on a tap', async ({
   page,
+  shop,
 }) => {
-  await page.goto('/products/AV100001');
-  await page
-    .getByRole('img', { name: 'Photo 1 of 3' })
-    .hover({ position: { x: 280, y: 150 } });
+  const { images } = (await shop.api.get('/products/AV100001')).body;
+  const productId = await openNewProduct(page, shop, {
+    images: [...images, ...images],
+  });
+  await page.getByTestId('photo-0').hover({ position: { x: 280, y: 150 } });
   await page.mouse.down();
-  await page.mouse.move(40, 220, { steps: 4 });
+  await page.mouse.move(20, 220, { steps: 6 });
+  // The vertical leg leaves no horizontal velocity, so only the distance counts.
+  await page.mouse.move(20, 260, { steps: 20 });
   await page.mouse.up();
   await expect(
-    page.getByRole('tab', { name: 'Photo 2 of 3', selected: true }),
+    page.getByRole('tab', { name: 'Photo 2 of 6', selected: true }),
   ).toBeVisible();
 
-  await page.getByRole('img', { name: 'Photo 2 of 3' }).click();
+  await page.getByRole('tab', { name: 'Photo 5 of 6' }).click();
+  await expect(page.getByTestId('photo-4')).toBeInViewport({ ratio: 0.99 });
+  await page.getByTestId('photo-4').click();
   const gallery = page.getByTestId('product-gallery');
-  const photo = gallery.getByRole('img', { name: 'Photo 2 of 3' });
-  await expect(photo).toBeInViewport({ ratio: 0.99 });
+  await expect(gallery.getByTestId('photo-4')).toBeInViewport({ ratio: 0.99 });
+  await page.keyboard.press('ArrowRight');
+  await expect(gallery.getByTestId('photo-5')).toBeInViewport({ ratio: 0.99 });
   await gallery.getByRole('button', { name: 'Zoom in' }).click();
+  const image = gallery.getByTestId('photo-5').locator('img');
   await expect
-    .poll(async () => (await photo.boundingBox())?.width)
+    .poll(async () => (await image.boundingBox())?.width)
     .toBeGreaterThan(900);
-  await gallery.getByRole('button', { name: 'Close' }).click();
-  await expect(page).toHaveURL('/products/AV100001');
-  await expect(page.getByRole('img', { name: 'Photo 2 of 3' })).toBeInViewport({
-    ratio: 0.99,
-  });
+
+  await page.keyboard.press('Escape');
+  await expect(page).toHaveURL(`/products/${productId}`);
+  await expect(page.getByTestId('photo-4')).toBeInViewport({ ratio: 0.99 });
 });
 
 test('an unknown product leads back to the catalog', async ({ page }) => {

@@ -9,6 +9,7 @@ import {
 
 import Button from '@app/components/Button';
 import ErrorState from '@app/components/ErrorState';
+import FocusActivity from '@app/components/FocusActivity';
 import ListSkeleton from '@app/components/ListSkeleton';
 import Spinner from '@app/components/Spinner';
 import { useContentFrame } from '@app/hooks/useContentFrame';
@@ -59,39 +60,41 @@ export default function PagedList<Item>({
   };
 
   return (
-    <FlashList
-      data={items}
-      contentInsetAdjustmentBehavior="automatic"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      ListEmptyComponent={items ? emptyState : pendingState}
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <View style={styles.footer}>
-            {hasFailed ? (
-              <Button
-                variant="secondary"
-                size="small"
-                icon="refresh"
-                label={t('actions.retry')}
-                onPress={loadNextPage}
-              />
-            ) : (
-              <Spinner />
-            )}
-          </View>
-        ) : null
-      }
-      {...refreshProps}
-      {...listProps}
-      contentContainerStyle={[
-        styles.content,
-        { paddingLeft: gutter, paddingRight: gutter },
-        contentContainerStyle,
-      ]}
-    />
+    <FocusActivity>
+      <FlashList
+        data={items}
+        contentInsetAdjustmentBehavior="automatic"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        ListEmptyComponent={items ? emptyState : pendingState}
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <View style={styles.footer}>
+              {hasFailed ? (
+                <Button
+                  variant="secondary"
+                  size="small"
+                  icon="refresh"
+                  label={t('actions.retry')}
+                  onPress={loadNextPage}
+                />
+              ) : (
+                <Spinner />
+              )}
+            </View>
+          ) : null
+        }
+        {...refreshProps}
+        {...listProps}
+        contentContainerStyle={[
+          styles.content,
+          { paddingLeft: gutter, paddingRight: gutter },
+          contentContainerStyle,
+        ]}
+      />
+    </FocusActivity>
   );
 }
 

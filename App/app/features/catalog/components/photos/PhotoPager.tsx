@@ -50,24 +50,37 @@ export default function PhotoPager({
 
   return (
     <View style={styles.pager}>
-      <Carousel
-        // The carousel keeps its first size, so a rotation or a resize remounts it.
-        key={width}
-        ref={carouselRef}
-        data={urls}
-        defaultIndex={index}
-        itemSize={width}
-        loop={false}
-        // The `page` mode undoes a drag that pauses before its release, however long it was.
-        snapMode="nearest"
-        snapMomentum={SNAP_MOMENTUM}
-        renderWindowSize={3}
-        scrollEnabled={isSwipeEnabled && urls.length > 1}
-        onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={onIndexChange}
-        renderItem={slide => renderPhoto(slide.item, slide.index)}
-        style={{ width, height }}
-      />
+      <View
+        accessible
+        role="img"
+        aria-label={t('photos.label', {
+          number: index + 1,
+          total: urls.length,
+        })}
+      >
+        <Carousel
+          // The carousel keeps its first size, so a rotation or a resize remounts it.
+          key={width}
+          ref={carouselRef}
+          data={urls}
+          defaultIndex={index}
+          itemSize={width}
+          loop={false}
+          // The `page` mode undoes a drag that pauses before its release, however long it was.
+          snapMode="nearest"
+          snapMomentum={SNAP_MOMENTUM}
+          renderWindowSize={3}
+          scrollEnabled={isSwipeEnabled && urls.length > 1}
+          onConfigurePanGesture={configurePanGesture}
+          onSnapToItem={onIndexChange}
+          renderItem={slide => (
+            <View testID={`photo-${slide.index}`} style={styles.slide}>
+              {renderPhoto(slide.item, slide.index)}
+            </View>
+          )}
+          style={{ width, height }}
+        />
+      </View>
       {isWide && index > 0 && (
         <IconButton
           variant="filled"
@@ -92,6 +105,7 @@ export default function PhotoPager({
 
 const styles = StyleSheet.create({
   pager: { justifyContent: 'center' },
+  slide: { flex: 1 },
   previousButton: { position: 'absolute', left: SPACING.lg },
   nextButton: { position: 'absolute', right: SPACING.lg },
 });

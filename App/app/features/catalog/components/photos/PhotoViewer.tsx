@@ -62,14 +62,7 @@ export default function PhotoViewer({
                 isZoomed={isZoomed && photoIndex === index}
                 onZoomChange={setIsZoomed}
               >
-                <ProductImage
-                  url={url}
-                  size={size}
-                  label={t('photos.label', {
-                    number: photoIndex + 1,
-                    total: urls.length,
-                  })}
-                />
+                <ProductImage url={url} size={size} />
               </ZoomablePhoto>
             )}
           />

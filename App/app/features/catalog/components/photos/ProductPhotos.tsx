@@ -58,10 +58,7 @@ export default function ProductPhotos({
               <ProductImage
                 url={url}
                 size={height}
-                label={t('photos.label', {
-                  number: photoIndex + 1,
-                  total: urls.length,
-                })}
+
                 style={{ width }}
               />
             </TappablePhoto>

@@ -45,7 +45,7 @@ export default function BoundInput({
   };
   const commitLatestText = useEffectEvent(commitText);
   useEffect(() => {
-    if (typingDelayMs === 0) return commitLatestText();
+    if (typingDelayMs === 0) return;
     const timer = setTimeout(() => commitLatestText(), typingDelayMs);
     return () => clearTimeout(timer);
   }, [text, typingDelayMs]);
@@ -61,7 +61,11 @@ export default function BoundInput({
       value={text}
       error={isInvalid ? t('filters.invalidNumber') : error}
       enterKeyHint="done"
-      onChangeText={setText}
+      onChangeText={newText => {
+        setText(newText);
+        // In the same render as the text: a bound that lagged a keystroke would overwrite it.
+        if (typingDelayMs === 0) onChange(parseValue(newText));
+      }}
       onBlur={() => {
         commitText();
         if (typedValue !== undefined) setText(formatValue(Number(typedValue)));

@@ -40,16 +40,6 @@ export default function FilterForm({
         isOn={'inStock' in params}
         onChange={() => onChange(toggleParam(params, 'inStock', 'true'))}
       />
-      {!categoryId && (categories.length > 1 || 'category' in params) && (
-        <FilterGroup title={t('filters.category')}>
-          <FacetOptions
-            {...control}
-            role="radio"
-            paramName="category"
-            options={categories}
-          />
-        </FilterGroup>
-      )}
       <FilterGroup title={t('filters.price')}>
         <RangeFilter
           {...control}
@@ -64,6 +54,16 @@ export default function FilterForm({
       {brands.length > 0 && (
         <FilterGroup title={t('filters.brand')}>
           <FacetOptions {...control} paramName="brand" options={brands} />
+        </FilterGroup>
+      )}
+      {!categoryId && (categories.length > 1 || 'category' in params) && (
+        <FilterGroup title={t('filters.category')}>
+          <FacetOptions
+            {...control}
+            role="radio"
+            paramName="category"
+            options={categories}
+          />
         </FilterGroup>
       )}
       {specs.map((facet, index) => (
