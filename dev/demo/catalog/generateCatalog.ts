@@ -53,12 +53,17 @@ export function generateCatalog({
 }): DemoCatalog {
   const random = createRandom(seed);
   const templates = [...CATEGORY_TEMPLATES];
+  // After one product in each category, a category's share follows its number of brands.
+  const weightedTemplates = templates.flatMap(entry =>
+    Object.keys(entry[1].brands).map(() => entry),
+  );
   const usedNames = new Set<string>();
   const hasUsedName = ({ nameMn, nameEn }: DemoProduct): boolean =>
     usedNames.has(nameMn) || usedNames.has(nameEn);
 
   const products = Array.from({ length: productCount }, (_, index) => {
-    const [categoryId, categoryTemplate] = templates[index % templates.length]!;
+    const [categoryId, categoryTemplate] =
+      templates[index] ?? random.pickItem(weightedTemplates);
     const promotedColor =
       index < templates.length && PROMOTED_COLORS[categoryId];
     const template = promotedColor
