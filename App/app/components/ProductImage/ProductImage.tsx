@@ -25,15 +25,13 @@ interface ProductImageProps {
   url: string | null | undefined;
   /** The side of the square in points, which selects the rendition. */
   size: number;
-  /** Omit it when the product's name is beside the image. */
-  label?: string;
+
   style?: StyleProp<ViewStyle>;
 }
 
 export default function ProductImage({
   url,
   size,
-  label,
   style,
 }: ProductImageProps): ReactElement {
   const styles = useStyles();
@@ -57,9 +55,7 @@ export default function ProductImage({
 
   return (
     <View
-      {...(label
-        ? { accessible: true, role: 'img', 'aria-label': label }
-        : { 'aria-hidden': true })}
+      aria-hidden
       style={[styles.tile, { width: size, height: size }, style]}
     >
       {/* The key also stops a recycled list cell from showing the previous product's photo. */}

@@ -53,7 +53,7 @@ export default function ProductPhotos({
           onIndexChange={setIndex}
           width={width}
           height={height}
-          renderPhoto={(url, photoIndex) => (
+          renderPhoto={url => (
             <TappablePhoto onTap={openGallery}>
               <ProductImage
                 url={url}
