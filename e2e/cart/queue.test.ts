@@ -61,8 +61,7 @@ const editInStore = (...operations) =>
     device.state.cart.serverCart.ownerKey,
     ...operations,
   );
-const listStorageKeys = prefix =>
-  [...device.storage.rows.keys()].filter(key => key.startsWith(prefix));
+
 const listRejectionCodes = () =>
   device.state.cart.rejections.map(rejection => rejection.code);
 
@@ -77,6 +76,11 @@ function respondWith(status, data) {
 
 function dropResponses() {
   device.interceptRequest = request => network.faults.dropResponse(request);
+}
+
+function dropCartRequests() {
+  device.interceptRequest = ({ url }) =>
+    url.startsWith('/cart') ? Promise.reject(createNetworkError()) : undefined;
 }
 
 async function restoreNetwork() {
@@ -112,7 +116,7 @@ test('a first launch without a network has an empty cart and keeps edits across 
 
   await restoreNetwork();
   expect(await fetchServerQuantities()).toEqual({ tv: 6 });
-  await expect.poll(() => listStorageKeys('cart/queue/')).toEqual([]);
+  await expect.poll(() => device.listStorageKeys('cart/queue/')).toEqual([]);
 });
 
 test('an edit whose response is lost is applied once and never displayed twice', async () => {
@@ -289,8 +293,7 @@ test("a guest's queued edits reach the account once", async () => {
   await addAndSync('stand');
   dropResponses();
   await addAndSync('tv');
-  device.interceptRequest = ({ url }) =>
-    url.startsWith('/cart') ? Promise.reject(createNetworkError()) : undefined;
+  dropCartRequests();
   device.dispatch(setQuantity(device.findLine('stand'), 4));
   await addAndSync('cable');
 
@@ -299,6 +302,23 @@ test("a guest's queued edits reach the account once", async () => {
   await restoreNetwork();
   expect(await fetchServerQuantities()).toEqual({ tv: 3, stand: 4, cable: 1 });
   expect(listRejectionCodes()).toEqual([]);
+});
+
+test("a guest's queue that full storage could not move does not return after sign-out", async () => {
+  await addAndSync('tv');
+  dropCartRequests();
+  await addAndSync('stand');
+  vi.spyOn(device.storage, 'setItem').mockRejectedValue(
+    new Error('quota exceeded'),
+  );
+  await device.signIn(shop, generatePhone());
+  await restoreNetwork();
+  expect(device.quantities).toEqual({ tv: 1, stand: 1 });
+
+  await device.signOut();
+  await device.syncCart();
+  expect(listRejectionCodes()).toEqual([]);
+  expect(device.listStorageKeys('cart/')).toEqual([]);
 });
 
 test('a revoked token keeps the queue for its owner, and from everyone else', async () => {
@@ -341,7 +361,7 @@ test('sign-out leaves nothing for the next user, even from a response in flight'
   expect(await interruptedSync).toMatchObject({ code: 'CANCELLED' });
   await restoreNetwork();
   expect(device.quantities).toEqual({});
-  expect(listStorageKeys('cart/')).toEqual([]);
+  expect(device.listStorageKeys('cart/')).toEqual([]);
 
   await device.signIn(shop, generatePhone());
   await device.syncCart();

@@ -121,7 +121,13 @@ export class HistoryChecker {
     };
     expect(
       Object.keys(violations).filter(name => violations[name]),
-      JSON.stringify(edit.operation),
+      JSON.stringify({
+        ...edit,
+        queue: edit.queue.userId,
+        ownerKey,
+        version,
+        rejectionCode,
+      }),
     ).toEqual([]);
     edit.queue.lastIndex = edit.index;
     this.counts[rejectionCode ? 'rejected' : 'applied'] += 1;

@@ -49,15 +49,17 @@ export class SimulatedDevice {
   async startApp() {
     const process = { isKilled: false };
     this.process = process;
-    // Each call yields first, so that a kill can land between any two storage calls.
+    // Storage and network calls pass through this, so a kill can land between any two and ends the process there.
+    const yieldUnlessKilled = async () => {
+      await yieldToEventLoop();
+      if (process.isKilled) await new Promise(() => {});
+    };
     const storage = new Proxy(this.storage, {
       get:
         (target, method) =>
         async (...parameters) => {
-          await yieldToEventLoop();
-          return process.isKilled
-            ? new Promise(() => {})
-            : target[method](...parameters);
+          await yieldUnlessKilled();
+          return target[method](...parameters);
         },
     });
     const services = {
@@ -72,9 +74,9 @@ export class SimulatedDevice {
       networkMonitor: { onConnectionChange: () => () => {} },
       httpAdapter: async request => {
         if (!this.isConnected) throw createNetworkError();
-        return (
-          this.interceptRequest?.(request) ?? this.network.sendRequest(request)
-        );
+        const response =
+          this.interceptRequest?.(request) ?? this.network.sendRequest(request);
+        return Promise.resolve(response).finally(yieldUnlessKilled);
       },
     };
     this.app = await startStore(services, [
@@ -149,6 +151,10 @@ export class SimulatedDevice {
         qty,
       ),
     );
+  }
+
+  listStorageKeys(prefix) {
+    return [...this.storage.rows.keys()].filter(key => key.startsWith(prefix));
   }
 
   findLine(productId) {

@@ -45,7 +45,9 @@ export class CartStorage {
     return this.runInOrder(async () => {
       const snapshotKey = getSnapshotKey(owner);
       const snapshotKeys = await this.listKeys(SNAPSHOT_PREFIX);
-      await this.storage.removeMany(snapshotKeys.filter(key => key !== snapshotKey));
+      await this.storage.removeMany(
+        snapshotKeys.filter(key => key !== snapshotKey),
+      );
       if (owner) {
         for (const pending of await this.readOperations(null)) {
           await this.writeOperation(owner, pending);
@@ -76,11 +78,18 @@ export class CartStorage {
 
   /** Also removes the operations in `snapshot.settledIds` from the queue. */
   saveSnapshot(owner: Owner, snapshot: Snapshot): Promise<void> {
-    return this.runInOrder(() =>
-      this.storage
-        .setItem(getSnapshotKey(owner), JSON.stringify(snapshot))
-        .finally(() => this.removeOperations(owner, snapshot.settledIds)),
-    );
+    return this.runInOrder(async () => {
+      try {
+        await this.storage.setItem(
+          getSnapshotKey(owner),
+          JSON.stringify(snapshot),
+        );
+      } finally {
+        await this.removeOperations(owner, snapshot.settledIds);
+        // If storage was full at sign-in, the operations are still in the guest's queue.
+        if (owner) await this.removeOperations(null, snapshot.settledIds);
+      }
+    });
   }
 
   deleteCart(owner: Owner): Promise<void> {
