@@ -1,9 +1,13 @@
 import { useCallback } from 'react';
+import { Platform } from 'react-native';
 
 import { useAppNavigation } from '@app/navigation';
 import { useAppStore } from '@app/redux';
 
 import { selectUserId } from '../slice';
+
+// iOS refuses to present a modal while it dismisses another, and does not tell this screen when it has.
+const RESUME_DELAY_MS = Platform.OS === 'ios' ? 600 : 0;
 
 /**
  * Returns a function that runs `action` for a customer. For a guest it opens the sign-in modal,
@@ -18,7 +22,9 @@ export function useRequireSignIn(): (action?: () => void) => void {
       if (selectUserId(store.getState())) return action?.();
       const removeListener = navigation.addListener('focus', () => {
         removeListener();
-        if (selectUserId(store.getState())) action?.();
+        if (action && selectUserId(store.getState())) {
+          setTimeout(action, RESUME_DELAY_MS);
+        }
       });
       navigation.navigate('SignIn');
     },
