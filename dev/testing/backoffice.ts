@@ -52,7 +52,7 @@ export async function createTestBackoffice(): Promise<TestBackoffice> {
       await writeFile(filePath, content);
       return filePath;
     },
-    async importCsv(kind, content, ...options) {
+    async importCsv(this: TestBackoffice, kind, content, ...options) {
       return this.runCommand(
         `import-${kind}`,
         await this.saveFile(`${kind}.csv`, content),
