@@ -43,6 +43,7 @@ function scanTokens(text: string): Token[] {
     const tokenText = digits?.includes('.')
       ? String(Number(digits))
       : (digits ?? normalizeWord(match[0]));
+    if (!tokenText) continue;
     tokens.push({
       text: tokenText.slice(0, MAX_TOKEN_LENGTH),
       isNumber: digits !== undefined,

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import {
   copyMatches,
   MATCH_SIZE,
@@ -7,6 +9,9 @@ import {
   SCORE_OFFSET,
 } from './matchList';
 import { ensureCapacity } from './typedArrays';
+
+const MAX_DERIVED_BYTES = 32 * 2 ** 20;
+const LIST_OVERHEAD_BYTES = 1024;
 
 interface PostingList {
   data: Int32Array;
@@ -18,7 +23,10 @@ interface PostingList {
 /** Maps keys to the documents that contain them. Documents must be added in ascending order. */
 export class InvertedIndex {
   private readonly postingLists = new Map<object, PostingList>();
-  private readonly derivedLists = new Map<object, MatchList>();
+  private readonly derivedLists = new LRUCache<object | string, MatchList>({
+    maxSize: MAX_DERIVED_BYTES,
+    sizeCalculation: ({ data }) => data.byteLength + LIST_OVERHEAD_BYTES,
+  });
   private removedFlags = new Int32Array(0);
   private removedCount = 0;
 
@@ -59,7 +67,10 @@ export class InvertedIndex {
   }
 
   /** Returns a posting list that is computed from others, and keeps it until the index changes. */
-  getDerivedMatches(key: object, computeMatches: () => MatchList): MatchList {
+  getDerivedMatches(
+    key: object | string,
+    computeMatches: () => MatchList,
+  ): MatchList {
     let matches = this.derivedLists.get(key);
     if (!matches) {
       matches = copyMatches(computeMatches());

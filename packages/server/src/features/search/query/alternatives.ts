@@ -73,3 +73,24 @@ export function matchAlternative(
   );
   return scaleMatches(groupMatches, quality);
 }
+
+const targetIds = new WeakMap<object, number>();
+let targetCount = 0;
+
+/** Merges the `matchLists` of `alternatives` into a posting list that the index keeps for other queries with that word. */
+export function mergeAlternatives(
+  postings: InvertedIndex,
+  alternatives: Iterable<Alternative>,
+  matchLists: MatchList[],
+): MatchList[] {
+  if (matchLists.length < 2) return matchLists;
+  let key = '';
+  for (const { type, target, quality } of alternatives) {
+    // Model codes and numbers seldom recur, and the rarest word of a query narrows them cheaply.
+    if (type === 'phrase' || (type === 'term' && target.kind !== 'word'))
+      return matchLists;
+    if (!targetIds.has(target)) targetIds.set(target, ++targetCount);
+    key += `${targetIds.get(target)}:${Math.round(quality * 1000)} `;
+  }
+  return [postings.getDerivedMatches(key, () => uniteMatches(matchLists))];
+}

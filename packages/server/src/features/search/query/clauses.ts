@@ -8,7 +8,11 @@ import {
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term } from '../indexing/Vocabulary';
-import { type Alternative, matchAlternative } from './alternatives';
+import {
+  type Alternative,
+  matchAlternative,
+  mergeAlternatives,
+} from './alternatives';
 import { findCodeParts, matchToken, matchTokenLoosely } from './tokenMatching';
 import { matchWord, QUALITY, type TermMatches } from './wordMatching';
 
@@ -24,20 +28,14 @@ export interface Clause {
   isStrictMatch: boolean;
   /** Keyed by target, so that each has only its best quality. */
   alternatives: Map<object, Alternative>;
-  /** The products of each alternative that has any. */
+  /** Nonempty lists whose union is the products of all alternatives. */
   matchLists: MatchList[];
+  /** The document frequency of the most common alternative. */
+  documentCount: number;
 }
 
 export function isMatched(clause: Clause): boolean {
   return clause.matchLists.length > 0;
-}
-
-/** The document frequency of the clause's most common alternative. */
-export function estimateDocumentCount({ matchLists }: Clause): number {
-  return matchLists.reduce(
-    (count, list) => Math.max(count, countMatches(list)),
-    0,
-  );
 }
 
 function addAlternative(
@@ -160,7 +158,12 @@ function resolveAlternatives(index: SearchIndex, clauses: Clause[]): void {
         index.vocabulary,
         alternative,
       );
-      if (hasMatches(matches)) clause.matchLists.push(matches);
+      if (!hasMatches(matches)) continue;
+      clause.matchLists.push(matches);
+      clause.documentCount = Math.max(
+        clause.documentCount,
+        countMatches(matches),
+      );
     }
   }
 }
@@ -182,6 +185,7 @@ export function buildClauses(
     isStrictMatch: false,
     alternatives: new Map(),
     matchLists: [],
+    documentCount: 0,
   }));
   resolveAlternatives(index, clauses);
 
@@ -193,6 +197,7 @@ export function buildClauses(
       clause.terms = matchTokenLoosely(index, clause.token, clause.terms, {
         isUnfinished,
         isAlone: clauses.length === 1,
+        isLast: tokenIndex === clauses.length - 1,
       });
     }
   });
@@ -202,5 +207,12 @@ export function buildClauses(
   const unfinishedClause = clauses[unfinishedIndex];
   if (unfinishedClause)
     unfinishedClause.isStrictMatch = isMatched(unfinishedClause);
+  for (const clause of clauses) {
+    clause.matchLists = mergeAlternatives(
+      index.postings,
+      clause.alternatives.values(),
+      clause.matchLists,
+    );
+  }
   return clauses;
 }

@@ -10,7 +10,7 @@ import {
   uniteMatches,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
-import { type Clause, estimateDocumentCount } from './clauses';
+import { type Clause } from './clauses';
 
 const IDF_SCALE = 10;
 /** What any word is worth, so that two ordinary words outweigh one rare word. */
@@ -18,6 +18,8 @@ const MIN_CLAUSE_WEIGHT = 35;
 export const MAX_CLAUSE_WEIGHT = 300;
 /** The bonus for two adjacent words, as a share of their average score. */
 const ADJACENCY_SHARE = 0.3;
+/** The commonest words of a longer query cost the most and tell the least. */
+const MAX_PARTIAL_CLAUSES = 8;
 
 /** A clause that matches some product. */
 export interface WeightedClause {
@@ -40,8 +42,7 @@ export function weighClauses(
         ? fixedWeights[clauseIndex]!
         : Math.round(
             MIN_CLAUSE_WEIGHT +
-              IDF_SCALE *
-                Math.log(1 + productCount / estimateDocumentCount(clause)),
+              IDF_SCALE * Math.log(1 + productCount / clause.documentCount),
           ),
   }));
 }
@@ -114,9 +115,13 @@ export function isSignificant(
 /** Returns the products that match a significant clause but not every clause. */
 export function findPartialMatches(
   index: SearchIndex,
-  clauses: WeightedClause[],
+  allClauses: WeightedClause[],
   fullMatches: MatchList,
 ): MatchList {
+  const rarestClauses = allClauses
+    .toSorted((a, b) => b.weight - a.weight)
+    .slice(0, MAX_PARTIAL_CLAUSES);
+  const clauses = allClauses.filter(clause => rarestClauses.includes(clause));
   let matches = NO_MATCHES;
   const significantLists: MatchList[] = [];
   const excludedLists = [fullMatches];

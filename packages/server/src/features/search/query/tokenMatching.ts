@@ -14,6 +14,14 @@ import {
 /** A lone prefix has no other word to narrow its completions, so suggestions search only the likeliest. */
 const MAX_LONE_COMPLETIONS = 4;
 const MAX_CODE_COMPLETIONS = 128;
+const MIN_INNER_PREFIX_LENGTH = 3;
+
+interface TokenContext {
+  isAlone: boolean;
+  isLast: boolean;
+  /** Whether the shopper is still typing the token. */
+  isUnfinished: boolean;
+}
 
 /** Finds `token` as a part of a model code, whose Latin letters shoppers also type in Cyrillic. */
 export function findCodeParts(
@@ -24,7 +32,9 @@ export function findCodeParts(
   const spellings = isCyrillic(text)
     ? [text, replaceCyrillicHomoglyphs(text), transliterateWord(text)]
     : [text];
-  return spellings.flatMap(spelling => vocabulary.findCode(spelling) ?? []);
+  return spellings
+    .map(spelling => vocabulary.findCode(spelling))
+    .filter(term => term !== undefined);
 }
 
 /** Finds the terms that `token` plainly means. Digits are never approximate. */
@@ -49,7 +59,7 @@ export function matchTokenLoosely(
   index: SearchIndex,
   token: Token,
   strictMatches: TermMatches,
-  { isUnfinished, isAlone }: { isUnfinished: boolean; isAlone: boolean },
+  { isUnfinished, isAlone, isLast }: TokenContext,
 ): TermMatches {
   const { vocabulary } = index;
   const matches = new Map(strictMatches);
@@ -58,9 +68,8 @@ export function matchTokenLoosely(
       if (quality > (matches.get(term) ?? 0)) matches.set(term, quality);
     }
   };
-  if (!token.unit || token.isCodePart)
-    addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
   if (token.isCodePart) {
+    addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
     // Letters that read as a unit end the number before them, and one digit starts too many numbers.
     if (token.unit || (token.isNumber && token.text.length === 1))
       return matches;
@@ -69,7 +78,8 @@ export function matchTokenLoosely(
       addTerms([term], QUALITY.loose);
     }
   } else if (!token.isNumber) {
-    const completions = findCompletions(index, token.text);
+    const mayBePrefix = isLast || token.text.length >= MIN_INNER_PREFIX_LENGTH;
+    const completions = mayBePrefix ? findCompletions(index, token.text) : [];
     addTerms(
       isUnfinished && isAlone
         ? completions.slice(0, MAX_LONE_COMPLETIONS)
@@ -79,6 +89,9 @@ export function matchTokenLoosely(
     // A word that is still being typed has no ending yet.
     if (!isUnfinished || completions.length === 0) {
       addTerms(matchWordLoosely(vocabulary, token.text), QUALITY.loose);
+    }
+    if (!isAlone || completions.length === 0) {
+      addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
     }
   }
   return matches;

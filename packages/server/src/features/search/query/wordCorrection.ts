@@ -1,6 +1,6 @@
 import type { Token } from '../analysis/tokenizer';
 import { hasMatches } from '../indexing/matchList';
-import { type Clause, estimateDocumentCount, isMatched } from './clauses';
+import { type Clause, isMatched } from './clauses';
 import {
   countUnmatched,
   type Interpretation,
@@ -112,7 +112,7 @@ function respellKnownWord(
   const { vocabulary, postings } = interpreter.index;
   const wordClauses = current.clauses
     .filter(isPlainWord)
-    .sort((a, b) => estimateDocumentCount(a) - estimateDocumentCount(b));
+    .sort((a, b) => a.documentCount - b.documentCount);
   for (const clause of wordClauses) {
     const term = vocabulary.wordsByText.get(clause.token.text);
     // Unknown words have had their turn. Of the correctly spelled ones, only the rarest is suspect.
@@ -132,7 +132,7 @@ function respellKnownWord(
       if (
         replacement &&
         isComplete(candidate) &&
-        estimateDocumentCount(replacement) >= minDocumentCount
+        replacement.documentCount >= minDocumentCount
       ) {
         return candidate;
       }

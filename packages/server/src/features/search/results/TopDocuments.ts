@@ -7,7 +7,7 @@ export interface SortPosition {
   productId: string;
 }
 
-export interface RankedDocument extends SortPosition {
+export interface RankedDocument extends Omit<SortPosition, 'productId'> {
   document: number;
 }
 
@@ -15,7 +15,7 @@ export interface RankedDocument extends SortPosition {
 export class TopDocuments {
   readonly entries: RankedDocument[] = [];
   /** The last entry once `entries` is full; most documents are rejected by one comparison with it. */
-  private threshold: SortPosition | undefined;
+  private threshold: RankedDocument | undefined;
 
   constructor(
     private readonly documents: DocumentTable,
@@ -47,8 +47,7 @@ export class TopDocuments {
     ) {
       entries[index] = entries[index - 1]!;
     }
-    const productId = this.documents.getProduct(document).id;
-    entries[index] = { sortKey, tieBreak, productId, document };
+    entries[index] = { sortKey, tieBreak, document };
     if (entries.length === capacity) this.threshold = entries[capacity - 1];
   }
 
@@ -57,12 +56,16 @@ export class TopDocuments {
     document: number,
     sortKey: number,
     tieBreak: number,
-    position: SortPosition,
+    position: SortPosition | RankedDocument,
   ): number {
     const difference =
       position.sortKey - sortKey || position.tieBreak - tieBreak;
     if (difference !== 0) return difference;
     const { id } = this.documents.getProduct(document);
-    return Number(id > position.productId) - Number(id < position.productId);
+    const otherId =
+      'productId' in position
+        ? position.productId
+        : this.documents.getProduct(position.document).id;
+    return Number(id > otherId) - Number(id < otherId);
   }
 }

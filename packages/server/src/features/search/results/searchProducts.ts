@@ -68,11 +68,11 @@ export function searchProducts(
   const { items, nextCursor } = createPage(
     top.entries,
     limit,
-    ({ sortKey, tieBreak, productId }) => ({
+    ({ sortKey, tieBreak, document }) => ({
       sort,
       sortKey,
       tieBreak,
-      productId,
+      productId: index.documents.getProduct(document).id,
       weights,
     }),
   );

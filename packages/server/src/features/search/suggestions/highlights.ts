@@ -11,6 +11,8 @@ interface MatchedWord {
   highlightLength: number | undefined;
 }
 
+const isNumber = (word: string): boolean => /^\d/.test(word);
+
 /** Returns how many letters of `word` the typed `prefix` stands for, which may be in the other script. */
 function measureHighlight({ word, prefix = word }: MatchedWord): number {
   if (word.startsWith(prefix)) return prefix.length;
@@ -30,15 +32,18 @@ function listMatchedWords(clauses: Clause[]): MatchedWord[] {
   for (const { token, alternatives } of clauses) {
     for (const { type, target, quality } of alternatives.values()) {
       if (type === 'synonyms') continue;
-      for (const { text } of type === 'term' ? [target] : target) {
-        const isPrefix =
-          quality === QUALITY.prefix || text.startsWith(token.text);
-        words.push({
-          word: text,
-          prefix: isPrefix ? token.text : undefined,
-          highlightLength: undefined,
-        });
-      }
+      // A phrase is the letters and the digits of a model code, one of which is this token's.
+      const { text } =
+        type === 'term'
+          ? target
+          : target.find(term => isNumber(term.text) === token.isNumber)!;
+      const isPrefix =
+        quality === QUALITY.prefix || text.startsWith(token.text);
+      words.push({
+        word: text,
+        prefix: isPrefix ? token.text : undefined,
+        highlightLength: undefined,
+      });
     }
   }
   return words;
@@ -46,14 +51,14 @@ function listMatchedWords(clauses: Clause[]): MatchedWord[] {
 
 function isWholeToken(text: string, start: number, word: string): boolean {
   const neighbours = text.charAt(start - 1) + text.charAt(start + word.length);
-  return !(/^\d/.test(word) ? /\d/ : /\p{L}/u).test(neighbours);
+  return !(isNumber(word) ? /\d/ : /\p{L}/u).test(neighbours);
 }
 
 /** Returns a function that finds the parts of a text that the clauses match, in order. */
 export function createHighlighter(
   clauses: Clause[],
 ): (text: string) => TextRange[] {
-  const matchedWords = listMatchedWords(clauses).filter(({ word }) => word);
+  const matchedWords = listMatchedWords(clauses);
   return text => {
     const lowercaseText = text.toLowerCase();
     const ranges: TextRange[] = [];

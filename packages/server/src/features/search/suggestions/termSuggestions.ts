@@ -11,7 +11,8 @@ export const MAX_TERM_SUGGESTIONS = 3;
 
 /** Lowercases a capitalized word, but not an abbreviation such as TV. */
 function decapitalize(text: string): string {
-  return text.replace(/^\p{Lu}(?=\p{Ll})/u, letter => letter.toLowerCase());
+  const beginning = text.slice(0, 2).toLowerCase();
+  return beginning[1] === text[1] ? beginning + text.slice(2) : text;
 }
 
 /** Suggests "brand + product type" queries that contain every typed word: `sams` gives "Samsung телевизор". */
