@@ -178,6 +178,25 @@ test('the sound setting covers all posts and persists, and refused sound plays m
   await expectPlayback(page, { muted: false });
 });
 
+test('the next video starts during the drag, and a cancelled drag returns to the first', async ({
+  page,
+  shop,
+}) => {
+  await copyNewestVideoPost(shop, 2);
+  await page.goto('/feed');
+  await expectPlayback(page);
+  await page.mouse.move(120, 500);
+  await page.mouse.down();
+  await page.mouse.move(120, 200, { steps: 5 });
+  await expect(page.locator('video').first()).toHaveJSProperty('paused', true);
+  await expect(page.locator('video').last()).toHaveJSProperty('paused', false);
+
+  await page.mouse.move(120, 420, { steps: 5 });
+  await page.mouse.up();
+  await expectCaption(page, 'Video 0');
+  await expectPlayback(page);
+});
+
 test('a failed video offers a retry', async ({ page }) => {
   await page.route('**/*.mp4', route => route.abort());
   await page.goto('/feed');

@@ -40,7 +40,9 @@ export default function AuthorLine({ post }: { post: Post }): ReactElement {
       <Text weight="semibold" numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      <Text variant="footnote">{formatAge()}</Text>
+      <Text variant="footnote" style={styles.age}>
+        {formatAge()}
+      </Text>
     </View>
   );
 }
@@ -63,4 +65,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.accent,
   },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 }));

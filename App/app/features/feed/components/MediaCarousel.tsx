@@ -9,7 +9,7 @@ import { MIN_TARGET_SIZE, SPACING } from '@app/theme';
 
 import { useKeyboardShortcuts } from '../browser/useKeyboardShortcuts';
 import { useWheelPaging } from '../browser/useWheelPaging';
-import Pager from '../pager/Pager';
+import Pager, { type PageState } from '../pager/Pager';
 import PagerButton from '../pager/PagerButton';
 import { usePager } from '../pager/usePager';
 import type { Stage } from '../utils/layout';
@@ -21,7 +21,7 @@ interface MediaCarouselProps {
   stage: Stage;
   isVisible: boolean;
   onIndexChange: (index: number) => void;
-  renderItem: (item: PostMedia, isCurrent: boolean) => ReactElement;
+  renderItem: (item: PostMedia, state: PageState) => ReactElement;
 }
 
 export default function MediaCarousel({

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { getPreviewUrl, type Post, type PostMedia } from '@avdar/domain';
 
 import { useLike } from '../hooks/useLike';
+import type { PageState } from '../pager/Pager';
+import type { Visibility } from '../playback/playbackPolicy';
 import VideoItem from '../playback/VideoItem';
 import { getMediaFit, type Stage } from '../utils/layout';
 import ImageItem from './ImageItem';
@@ -16,7 +18,7 @@ import TextItem from './TextItem';
 interface PostPageProps {
   post: Post;
   stage: Stage;
-  isVisible: boolean;
+  state: PageState;
   itemIndex: number;
   adjacentUrls: string[];
   onItemIndexChange: (index: number) => void;
@@ -25,7 +27,7 @@ interface PostPageProps {
 export default function PostPage({
   post,
   stage,
-  isVisible,
+  state,
   itemIndex,
   adjacentUrls,
   onItemIndexChange,
@@ -33,7 +35,13 @@ export default function PostPage({
   const { setIsLiked } = useLike(post);
   const likePost = (): void => setIsLiked(true);
 
-  function renderItem(media: PostMedia, isCurrent: boolean): ReactElement {
+  function getVisibility(url: string, itemState: PageState): Visibility {
+    if (state === 'offScreen' || itemState === 'offScreen')
+      return adjacentUrls.includes(url) ? 'adjacent' : 'distant';
+    return state === 'visible' ? itemState : state;
+  }
+
+  function renderItem(media: PostMedia, itemState: PageState): ReactElement {
     const itemProps = { fit: getMediaFit(media, stage), onDoubleTap: likePost };
     if (post.status !== 'ready') {
       const overlay = <ProcessingStatus post={post} />;
@@ -47,8 +55,7 @@ export default function PostPage({
     }
     if (media.type === 'image')
       return <ImageItem url={media.url} {...itemProps} />;
-    const proximity = adjacentUrls.includes(media.url) ? 'adjacent' : 'distant';
-    const visibility = isVisible && isCurrent ? 'visible' : proximity;
+    const visibility = getVisibility(media.url, itemState);
     return <VideoItem media={media} visibility={visibility} {...itemProps} />;
   }
 
@@ -56,13 +63,13 @@ export default function PostPage({
     const [firstItem, secondItem] = post.media;
     if (!firstItem)
       return <TextItem post={post} stage={stage} onDoubleTap={likePost} />;
-    if (!secondItem) return renderItem(firstItem, true);
+    if (!secondItem) return renderItem(firstItem, 'visible');
     return (
       <MediaCarousel
         items={post.media}
         index={itemIndex}
         stage={stage}
-        isVisible={isVisible}
+        isVisible={state === 'visible'}
         onIndexChange={onItemIndexChange}
         renderItem={renderItem}
       />

@@ -77,11 +77,11 @@ export default function PostPager({
             pager={pager}
             items={posts}
             getKey={post => post.id}
-            renderItem={(post, isCurrent) => (
+            renderItem={(post, state) => (
               <PostPage
                 post={post}
                 stage={stage}
-                isVisible={isCurrent}
+                state={state}
                 itemIndex={itemIndexes[post.id] ?? 0}
                 adjacentUrls={adjacentUrls}
                 onItemIndexChange={itemIndex =>

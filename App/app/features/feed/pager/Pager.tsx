@@ -1,9 +1,19 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { PagerController } from './usePager';
+import { useDebounce } from '@app/hooks/useDebounce';
+
+import { type PagerController, SETTLE_DURATION_MS } from './usePager';
+
+/** During a drag that is about to turn the page, one page is `leaving` and another `entering`. */
+export type PageState = 'visible' | 'leaving' | 'entering' | 'offScreen';
+
+function getPageState(step: number, pendingStep: number): PageState {
+  if (step === 0) return pendingStep === 0 ? 'visible' : 'leaving';
+  return step === pendingStep ? 'entering' : 'offScreen';
+}
 
 interface PageProps {
   pager: PagerController;
@@ -37,7 +47,7 @@ interface PagerProps<Item> {
   pager: PagerController;
   items: Item[];
   getKey: (item: Item) => string;
-  renderItem: (item: Item, isCurrent: boolean) => ReactElement;
+  renderItem: (item: Item, state: PageState) => ReactElement;
 }
 
 /** Mounts the current item and its two neighbours, however long the list is. */
@@ -47,28 +57,39 @@ export default function Pager<Item>({
   getKey,
   renderItem,
 }: PagerProps<Item>): ReactElement {
-  // The new neighbour mounts in a later render, so it does not delay the video that arrived.
-  const deferredSlot = useDeferredValue(pager.slot);
+  const { index, slot, pendingStep } = pager;
+  // The mounted range follows once the page has settled, so that mounting does not interrupt the animation.
+  const centerStep = clamp(
+    useDebounce(slot, SETTLE_DURATION_MS) - slot,
+    Math.max(0, pendingStep) - 1,
+    Math.min(0, pendingStep) + 1,
+  );
 
   function renderPage(step: number): ReactElement | null {
-    const item = items[pager.index + step];
-    const slot = pager.slot + step;
-    const isDeferred = step !== 0 && Math.abs(slot - deferredSlot) > 1;
-    return item === undefined || isDeferred ? null : (
-      <Page key={getKey(item)} pager={pager} slot={slot}>
-        {renderItem(item, step === 0)}
+    const item = items[index + step];
+    return item === undefined ? null : (
+      <Page key={getKey(item)} pager={pager} slot={slot + step}>
+        {renderItem(item, getPageState(step, pendingStep))}
       </Page>
     );
   }
 
   return (
     <GestureDetector gesture={pager.gesture}>
-      <View style={styles.viewport}>{[-1, 0, 1].map(renderPage)}</View>
+      <View style={styles.viewport}>
+        {[centerStep - 1, centerStep, centerStep + 1].map(renderPage)}
+      </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  page: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  page: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    // Gives the page its own layer in a browser, so moving it repaints nothing.
+    backfaceVisibility: 'hidden',
+  },
 });

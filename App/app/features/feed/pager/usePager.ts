@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
+import {
+  type PanGesture,
+  type PanGestureActiveEvent,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import {
   clamp,
   Easing,
@@ -10,7 +14,11 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 const ACTIVATION_OFFSET: [number, number] = [-10, 10];
-const SETTLE_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
+export const SETTLE_DURATION_MS = 260;
+const SETTLE_ANIMATION = {
+  duration: SETTLE_DURATION_MS,
+  easing: Easing.out(Easing.cubic),
+};
 // A swipe counts if it would cover this share of a page, had it continued for this long.
 const SWIPE_FRACTION = 0.2;
 const PROJECTION_SECONDS = 0.25;
@@ -30,6 +38,8 @@ interface PagerOptions {
 export interface PagerController extends PagerOptions {
   /** The slot of the page at `index`. */
   slot: number;
+  /** The step that the drag in progress is about to make: -1, 1, or 0 for none. */
+  pendingStep: number;
   /** The scroll offset, in slots. */
   offset: SharedValue<number>;
   gesture: PanGesture;
@@ -44,6 +54,8 @@ export interface PagerController extends PagerOptions {
 export function usePager(options: PagerOptions): PagerController {
   const { axis, pageSize, pageCount, index, onIndexChange, onPull } = options;
   const [slot, setSlot] = useState(0);
+  const [pendingStep, setPendingStep] = useState(0);
+  const reportedStep = useSharedValue(0);
   const offset = useSharedValue(0);
   const targetSlot = useSharedValue(0);
   const dragOrigin = useSharedValue(0);
@@ -52,17 +64,33 @@ export function usePager(options: PagerOptions): PagerController {
   const isHorizontal = axis === 'x';
 
   const commitSlot = (nextSlot: number): void => {
+    setPendingStep(0);
     setSlot(nextSlot);
     onIndexChange(nextSlot - firstSlot);
   };
 
   const moveBy = (step: number): void => {
     'worklet';
-    const previousSlot = targetSlot.get();
-    const nextSlot = clamp(previousSlot + step, firstSlot, lastSlot);
+    const nextSlot = clamp(targetSlot.get() + step, firstSlot, lastSlot);
     targetSlot.set(nextSlot);
     offset.set(withTiming(nextSlot, SETTLE_ANIMATION));
-    if (nextSlot !== previousSlot) scheduleOnRN(commitSlot, nextSlot);
+    reportedStep.set(0);
+    scheduleOnRN(commitSlot, nextSlot);
+  };
+
+  const measureDrag = (
+    event: PanGestureActiveEvent,
+  ): { distance: number; step: number } => {
+    'worklet';
+    const distance = isHorizontal ? event.translationX : event.translationY;
+    const velocity = isHorizontal ? event.velocityX : event.velocityY;
+    // A flick against the drag cancels it.
+    const direction = Math.sign(distance);
+    const projection = (distance + velocity * PROJECTION_SECONDS) * direction;
+    return {
+      distance,
+      step: projection > pageSize * SWIPE_FRACTION ? -direction : 0,
+    };
   };
 
   const gesture = usePanGesture({
@@ -74,7 +102,7 @@ export function usePager(options: PagerOptions): PagerController {
     },
     onUpdate: event => {
       'worklet';
-      const distance = isHorizontal ? event.translationX : event.translationY;
+      const { distance, step } = measureDrag(event);
       const dragged = dragOrigin.get() - distance / pageSize;
       const bounded = clamp(
         dragged,
@@ -82,23 +110,24 @@ export function usePager(options: PagerOptions): PagerController {
         Math.min(lastSlot, targetSlot.get() + 1),
       );
       offset.set(bounded + (dragged - bounded) * OVERSCROLL_RESISTANCE);
+
+      // Only the release withdraws a step, so a hesitant drag does not toggle it.
+      if (step !== 0 && step !== reportedStep.get() && dragged === bounded) {
+        reportedStep.set(step);
+        scheduleOnRN(setPendingStep, step);
+      }
     },
     onDeactivate: event => {
       'worklet';
       if (event.canceled) return moveBy(0);
-      const distance = isHorizontal ? event.translationX : event.translationY;
-      const velocity = isHorizontal ? event.velocityX : event.velocityY;
+      const { distance, step } = measureDrag(event);
       const isPull =
         targetSlot.get() === firstSlot &&
         distance * OVERSCROLL_RESISTANCE >= PULL_DISTANCE;
       if (isPull && onPull) scheduleOnRN(onPull);
-
-      // A flick against the drag cancels it.
-      const direction = Math.sign(distance);
-      const projection = (distance + velocity * PROJECTION_SECONDS) * direction;
-      moveBy(projection > pageSize * SWIPE_FRACTION ? -direction : 0);
+      moveBy(step);
     },
   });
 
-  return { ...options, slot, offset, gesture, moveBy };
+  return { ...options, slot, pendingStep, offset, gesture, moveBy };
 }

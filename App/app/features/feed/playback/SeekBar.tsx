@@ -114,6 +114,11 @@ const useStyles = createThemedStyles(colors => ({
   },
   track: { height: 3, backgroundColor: 'rgba(255, 255, 255, 0.25)' },
   draggedTrack: { height: 8 },
-  fill: { flex: 1, transformOrigin: 'left', backgroundColor: colors.onInverse },
+  fill: {
+    flex: 1,
+    transformOrigin: 'left',
+    backfaceVisibility: 'hidden',
+    backgroundColor: colors.onInverse,
+  },
   time: { position: 'absolute', bottom: '28%', alignSelf: 'center' },
 }));

@@ -11,8 +11,9 @@ import { useDebounce } from '@app/hooks/useDebounce';
 import { useKeyboardShortcuts } from '../browser/useKeyboardShortcuts';
 import LoadFailure from '../components/LoadFailure';
 import TapSurface from '../components/TapSurface';
+import { SETTLE_DURATION_MS } from '../pager/usePager';
 import type { MediaFit } from '../utils/layout';
-import type { Visibility } from './playbackPolicy';
+import { isCurrentVideo, type Visibility } from './playbackPolicy';
 import PlayButton from './PlayButton';
 import SeekBar from './SeekBar';
 import { usePlayback } from './usePlayback';
@@ -45,9 +46,10 @@ export default function VideoItem({
       ? [media.smallUrl, media.smallByteCount]
       : [media.url, media.byteCount];
 
-  const isVisible = visibility === 'visible';
+  const isShown = isCurrentVideo(visibility) || visibility === 'entering';
+  const isOnScreen = useDebounce(isShown, SETTLE_DURATION_MS) || isShown;
   const playerKey = player === 'released' ? null : `${url}:${retryCount}`;
-  const state = usePlayerState(playerKey, isVisible);
+  const state = usePlayerState(playerKey, isOnScreen);
   const isPlaying = player === 'playing' && !state.hasFailed;
   const hasPicture = state.hasFrame && !state.hasFailed;
   const isStalled = isPlaying && (state.isBuffering || !state.hasFrame);
@@ -56,7 +58,10 @@ export default function VideoItem({
   // Only the play button, which states the size, starts a download.
   const togglePlayback =
     playButton === 'download' ? undefined : isPlaying ? pause : play;
-  useKeyboardShortcuts({ ' ': togglePlayback ?? play }, isVisible);
+  useKeyboardShortcuts(
+    { ' ': togglePlayback ?? play },
+    visibility === 'visible',
+  );
 
   return (
     <>

@@ -13,29 +13,30 @@ const listCombinations = valuesByKey =>
 const INPUTS = listCombinations({
   type: ['wifi', 'cellular', 'ethernet', 'none', 'unknown'],
   isMetered: BOOLEANS,
-  visibility: ['visible', 'adjacent', 'distant'],
+  visibility: ['visible', 'leaving', 'entering', 'adjacent', 'distant'],
   isAppActive: BOOLEANS,
   isScreenFocused: BOOLEANS,
   isPausedByUser: BOOLEANS,
   isRequestedByUser: BOOLEANS,
 });
 
-const VISIBLE_ON_WIFI = { visibility: 'visible', type: 'wifi' };
-const VISIBLE_AND_REQUESTED = {
-  visibility: 'visible',
-  isRequestedByUser: true,
-};
+const CURRENT = ['visible', 'leaving'];
+const CURRENT_ON_WIFI = { visibility: CURRENT, type: 'wifi' };
+const CURRENT_AND_REQUESTED = { visibility: CURRENT, isRequestedByUser: true };
+const UNPAUSED = { visibility: 'visible', isPausedByUser: false };
+const UNMETERED_WIFI = { type: 'wifi', isMetered: false };
 
 // For each output, the first row that matches an input gives the expected value.
 const DECISION_TABLES = {
   player: [
     [{ isAppActive: false }, 'released'],
     [{ isScreenFocused: false }, 'released'],
-    [{ ...VISIBLE_ON_WIFI, isPausedByUser: false }, 'playing'],
-    [{ ...VISIBLE_AND_REQUESTED, isPausedByUser: false }, 'playing'],
-    [VISIBLE_ON_WIFI, 'paused'],
-    [VISIBLE_AND_REQUESTED, 'paused'],
-    [{ visibility: 'adjacent', type: 'wifi', isMetered: false }, 'paused'],
+    [{ ...UNPAUSED, type: 'wifi' }, 'playing'],
+    [{ ...UNPAUSED, isRequestedByUser: true }, 'playing'],
+    [CURRENT_ON_WIFI, 'paused'],
+    [CURRENT_AND_REQUESTED, 'paused'],
+    [{ ...UNMETERED_WIFI, visibility: 'entering' }, 'playing'],
+    [{ ...UNMETERED_WIFI, visibility: 'adjacent' }, 'paused'],
     [{}, 'released'],
   ],
   rendition: [
@@ -44,21 +45,23 @@ const DECISION_TABLES = {
     [{}, 'full'],
   ],
   playButton: [
-    [{ ...VISIBLE_ON_WIFI, isPausedByUser: true }, 'resume'],
-    [{ ...VISIBLE_AND_REQUESTED, isPausedByUser: true }, 'resume'],
+    [{ ...CURRENT_ON_WIFI, isPausedByUser: true }, 'resume'],
+    [{ ...CURRENT_AND_REQUESTED, isPausedByUser: true }, 'resume'],
     [{ type: 'wifi' }, 'none'],
-    [VISIBLE_AND_REQUESTED, 'none'],
+    [CURRENT_AND_REQUESTED, 'none'],
     [{}, 'download'],
   ],
 };
 
 test.each(Object.entries(DECISION_TABLES))(
-  '%s follows its table for all 480 inputs',
+  '%s follows its table for all 800 inputs',
   (output, table) => {
-    expect(INPUTS).toHaveLength(480);
+    expect(INPUTS).toHaveLength(800);
     for (const input of INPUTS) {
       const [, expected] = table.find(([condition]) =>
-        Object.entries(condition).every(([key, value]) => input[key] === value),
+        Object.entries(condition).every(([key, value]) =>
+          [value].flat().includes(input[key]),
+        ),
       );
       const decision = decidePlayback({ ...input, connection: input });
       expect([input, decision[output]]).toEqual([input, expected]);

@@ -1,7 +1,16 @@
 import type { Connection } from '@app/services';
 
-/** `adjacent`: one swipe away, and chosen by `selectAdjacentUrls`. */
-export type Visibility = 'visible' | 'adjacent' | 'distant';
+/**
+ * - `leaving`, `entering`: partly on the screen, during a drag that is about to turn the page.
+ * - `adjacent`: one swipe away, and chosen by `selectAdjacentUrls`.
+ */
+export type Visibility =
+  'visible' | 'leaving' | 'entering' | 'adjacent' | 'distant';
+
+/** A drag can still be cancelled, so a leaving video keeps its position and the user's taps. */
+export function isCurrentVideo(visibility: Visibility): boolean {
+  return visibility === 'visible' || visibility === 'leaving';
+}
 
 export interface PlaybackIntent {
   isPausedByUser: boolean;
@@ -35,19 +44,21 @@ export function decidePlayback({
   const isWifi = connection.type === 'wifi';
   const isMetered = connection.isMetered || connection.type === 'cellular';
   const rendition = isMetered ? 'small' : 'full';
-  const isVisible = visibility === 'visible';
+  const isCurrent = isCurrentVideo(visibility);
 
-  if (!isWifi && !(isVisible && isRequestedByUser))
+  if (!isWifi && !(isCurrent && isRequestedByUser))
     return { player: 'released', rendition, playButton: 'download' };
 
-  const playButton = isVisible && isPausedByUser ? 'resume' : 'none';
+  const playButton = isCurrent && isPausedByUser ? 'resume' : 'none';
   // A suspended app is not told that Wi-Fi ended, so it may not keep even a paused player.
   if (!isAppActive || !isScreenFocused)
     return { player: 'released', rendition, playButton };
-  if (isVisible) {
-    const player = isPausedByUser ? 'paused' : 'playing';
-    return { player, rendition, playButton };
-  }
-  const isPreloaded = visibility === 'adjacent' && !isMetered;
-  return { player: isPreloaded ? 'paused' : 'released', rendition, playButton };
+  const isPreloaded = visibility !== 'distant' && !isMetered;
+  if (!isCurrent && !isPreloaded)
+    return { player: 'released', rendition, playButton };
+
+  // A player needs about 80 ms to start, which the rest of the drag hides.
+  const isPlaying =
+    visibility === 'entering' || (visibility === 'visible' && !isPausedByUser);
+  return { player: isPlaying ? 'playing' : 'paused', rendition, playButton };
 }

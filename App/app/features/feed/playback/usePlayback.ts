@@ -6,6 +6,7 @@ import { useIsAppActive } from '@app/hooks/useIsAppActive';
 
 import {
   decidePlayback,
+  isCurrentVideo,
   type PlaybackDecision,
   type PlaybackIntent,
   type Visibility,
@@ -26,18 +27,27 @@ export function usePlayback(visibility: Visibility): Playback {
   const connection = useConnection();
   const isAppActive = useIsAppActive();
   const isScreenFocused = useIsFocused();
-  const scope = { visibility, connectionType: connection.type };
+  const scope = {
+    isCurrent: isCurrentVideo(visibility),
+    connectionType: connection.type,
+  };
   const [intent, setIntent] = useState({ ...NO_INTENT, ...scope });
 
   // Adjusted while rendering, so that no player is ever committed with an outdated request.
-  if (intent.visibility !== visibility) {
+  if (intent.isCurrent !== scope.isCurrent) {
     setIntent({ ...NO_INTENT, ...scope });
   } else if (intent.connectionType !== connection.type) {
     setIntent({ ...intent, ...scope, isRequestedByUser: false });
   }
 
   return {
-    ...decidePlayback({ ...intent, connection, isAppActive, isScreenFocused }),
+    ...decidePlayback({
+      ...intent,
+      connection,
+      visibility,
+      isAppActive,
+      isScreenFocused,
+    }),
     play: () =>
       setIntent({ ...scope, isPausedByUser: false, isRequestedByUser: true }),
     pause: () => setIntent(current => ({ ...current, isPausedByUser: true })),

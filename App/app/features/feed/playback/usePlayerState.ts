@@ -33,7 +33,7 @@ interface PlayerState extends PlayerStatus {
  */
 export function usePlayerState(
   playerKey: string | null,
-  isVisible: boolean,
+  isOnScreen: boolean,
 ): PlayerState {
   const videoRef = useRef<VideoRef>(null);
   const secondsRef = useRef(0);
@@ -46,11 +46,11 @@ export function usePlayerState(
     setStatus(current => ({ ...current, ...change }));
 
   useEffect(() => {
-    if (isVisible || secondsRef.current === 0) return;
+    if (isOnScreen || secondsRef.current === 0) return;
     secondsRef.current = 0;
     animatedSeconds.set(0);
     if (status.hasFrame) videoRef.current?.seek(0);
-  }, [isVisible, status.hasFrame, animatedSeconds]);
+  }, [isOnScreen, status.hasFrame, animatedSeconds]);
 
   return {
     ...status,

@@ -7,7 +7,7 @@ export default {
   itemPosition: '{{position}}, нийт {{total}}',
   unnamedAuthor: 'Авдарын хэрэглэгч',
   age: {
-    now: 'дөнгөж сая',
+    now: 'сая',
     minute: '{{value}} мин',
     hour: '{{value}} цаг',
     day: '{{value}} өдөр',

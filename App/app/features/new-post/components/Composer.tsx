@@ -53,8 +53,8 @@ export default function Composer(): ReactElement {
       <SegmentedControl
         label={t('mode.label')}
         options={[
-          { value: 'media', label: t('mode.media'), icon: 'image-outline' },
-          { value: 'text', label: t('mode.text'), icon: 'format-text' },
+          { value: 'media', label: t('mode.media') },
+          { value: 'text', label: t('mode.text') },
         ]}
         value={mode}
         onChange={nextMode => dispatch(draftEdited({ mode: nextMode }))}

@@ -1,4 +1,6 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { execa } from 'execa';
@@ -26,17 +28,34 @@ import { inspectVideo, writeRenditions } from './processing';
 const CLIP = '-f lavfi -i testsrc=s=160x120:d=0.3';
 const ORANGE = [200, 100, 50];
 
+// Runs FFmpeg, but blocks a transcode for as long as the file `<script>.lock` exists.
+const BLOCKING_FFMPEG_SCRIPT = `#!/bin/sh
+case "$*" in *libx264*)
+  while [ -e "$0.lock" ]; do touch "$0.blocked"; sleep 0.05; done
+esac
+exec "${FFMPEG_PATHS.ffmpegPath}" "$@"
+`;
+
 describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
   let shop: TestServer;
   let author: ApiClient;
   let clip: Buffer;
+  let ffmpegPath: string;
 
   beforeAll(async () => {
-    shop = await startTestServer();
+    ffmpegPath = path.join(
+      await mkdtemp(path.join(tmpdir(), 'avdar-')),
+      'ffmpeg',
+    );
+    await writeFile(ffmpegPath, BLOCKING_FFMPEG_SCRIPT, { mode: 0o755 });
+    shop = await startTestServer({ environment: { FFMPEG_PATH: ffmpegPath } });
     author = await shop.signIn();
     clip = await renderWithFfmpeg(CLIP);
   });
-  afterAll(() => shop.close());
+  afterAll(async () => {
+    await shop.close();
+    await rm(path.dirname(ffmpegPath), { recursive: true });
+  });
 
   const getPost = async (id: string) =>
     (await author.get<Post>(`/posts/${id}`)).body;
@@ -65,17 +84,12 @@ describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
     return { media, ...(await probeFile(media.url)) };
   }
 
-  /** Keeps new transcode jobs waiting while `operation` runs. */
-  async function withDelayedJobs<Result>(operation: () => Promise<Result>) {
-    await shop.query(`
-      CREATE FUNCTION delay_job() RETURNS trigger LANGUAGE plpgsql AS
-        $$ BEGIN NEW.start_after := now() + '1 hour'; RETURN NEW; END $$;
-      CREATE TRIGGER delay_job BEFORE INSERT ON pgboss.job FOR EACH ROW
-        WHEN (NEW.name = 'transcode-video') EXECUTE FUNCTION delay_job()`);
-    const result = await operation();
-    await shop.query('DROP FUNCTION delay_job CASCADE');
-    await shop.query('UPDATE pgboss.job SET start_after = now()');
-    return result;
+  async function withBlockedTranscoding<Result>(
+    operation: () => Promise<Result>,
+  ) {
+    await rm(`${ffmpegPath}.blocked`, { force: true });
+    await writeFile(`${ffmpegPath}.lock`, '');
+    return operation().finally(() => rm(`${ffmpegPath}.lock`));
   }
 
   test('a rotated recording becomes two upright renditions and a poster, without its position', async () => {
@@ -193,7 +207,7 @@ describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
     const getNewestId = async (client: ApiClient) =>
       (await client.get<Page<Post>>('/posts')).body.items[0]?.id;
 
-    const postId = await withDelayedJobs(async () => {
+    const postId = await withBlockedTranscoding(async () => {
       const { id, status, media } = await publishVideos(clip, clip);
       expect(status).toBe('processing');
       await downloadFile(shop.baseUrl + (media[0] as VideoMedia).posterUrl);
@@ -213,7 +227,7 @@ describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
   });
 
   test('a failed transcode is shown to the author only', async () => {
-    const postId = await withDelayedJobs(async () => {
+    const postId = await withBlockedTranscoding(async () => {
       const { id, media } = await publishVideos(clip);
       const storage = createDirectoryStorage(shop.mediaDirectory);
       await writeFile(
@@ -226,5 +240,17 @@ describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
       .poll(() => getPost(postId))
       .toMatchObject({ status: 'failed' });
     expect((await shop.api.get(`/posts/${postId}`)).status).toBe(404);
+  });
+
+  // Last, because it stops the server.
+  test('a transcode that a shutdown interrupts is finished after the restart', async () => {
+    const postId = await withBlockedTranscoding(async () => {
+      const { id } = await publishVideos(clip);
+      await expect.poll(() => existsSync(`${ffmpegPath}.blocked`)).toBe(true);
+      await shop.app.close();
+      return id;
+    });
+    author = author.withBaseUrl((await shop.startReplica()).baseUrl);
+    await expect.poll(() => getPost(postId)).toMatchObject({ status: 'ready' });
   });
 });
