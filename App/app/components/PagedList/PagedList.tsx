@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -55,9 +55,14 @@ export default function PagedList<Item>({
     skeleton
   );
 
-  const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  };
+  // FlashList reports its end once, so a report during a refetch must wait for that to finish.
+  const [isPageRequested, setIsPageRequested] = useState(false);
+  const loadNextPage = (): void => setIsPageRequested(query.hasNextPage);
+  useEffect(() => {
+    if (!isPageRequested || query.isFetching) return;
+    setIsPageRequested(false);
+    if (query.hasNextPage) query.fetchNextPage();
+  }, [isPageRequested, query]);
 
   return (
     <FocusActivity>
