@@ -42,6 +42,8 @@ export default function LabeledInput({
         <BareInput
           aria-label={label}
           aria-invalid={!!error}
+          // The input grows instead, and iOS then scrolls the page to the caret.
+          {...(inputProps.multiline && { scrollEnabled: false })}
           {...inputProps}
           {...focusHandlers}
           style={[inputProps.multiline && styles.multiline, style]}

@@ -1,5 +1,5 @@
-import { Fragment, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -21,7 +21,14 @@ const DURATION_WITH_ACTION_MS = 7000;
 const BOTTOM_OFFSET = 148;
 
 // iOS presents modals above the root view.
-const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+function Layer({ children }: { children: ReactElement }): ReactElement {
+  if (Platform.OS !== 'ios') return children;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 export interface ToastOptions {
   message: string;
@@ -38,6 +45,11 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, icon, action } = toast;
+  const keyboardHeight = Keyboard.isVisible()
+    ? (Keyboard.metrics()?.height ?? 0)
+    : 0;
+  const bottom =
+    insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + SPACING.lg);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -50,9 +62,7 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
 
   return (
     <Layer>
-      <View
-        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-      >
+      <View style={[styles.container, { bottom }]}>
         <View role="alert" style={styles.toast}>
           {icon && <Icon name={icon} size={20} color="inverseAccent" />}
           <Text variant="callout" color="onInverse" style={styles.message}>

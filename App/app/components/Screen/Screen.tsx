@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -68,6 +69,8 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView
+      // A flattened view would hide the scroll view from an iOS large title.
+      collapsable={false}
       behavior="padding"
       keyboardVerticalOffset={screenTop}
       onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}
@@ -85,6 +88,7 @@ export default function Screen({
       )}
       <View style={styles.fixedContent}>
         <View
+          collapsable={false}
           aria-hidden={!!overlay}
           {...(!!overlay && { inert: true })}
           style={styles.fixedContent}
@@ -113,8 +117,10 @@ export default function Screen({
             </ScrollView>
           ) : (
             <>
-              <OfflineBanner />
+              {/* On iOS, a list extends under the header, which would cover the banner. */}
+              {Platform.OS !== 'ios' && <OfflineBanner />}
               <View style={styles.fixedContent}>{children}</View>
+              {Platform.OS === 'ios' && <OfflineBanner />}
             </>
           )}
         </View>

@@ -72,6 +72,7 @@ export default function ResultGrid({
 
   return (
     <View
+      collapsable={false}
       aria-busy={isStale}
       style={[styles.grid, isStale && styles.staleGrid]}
     >
