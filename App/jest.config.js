@@ -19,7 +19,7 @@ const createProject = (platform, testMatch) => ({
   // Projects with one id share a transform cache.
   id: 'avdar-app',
   transform: { '^.+\\.(js|ts|tsx)$': './jest/transformer.js' },
-  roots: ['<rootDir>/app'],
+  roots: ['<rootDir>/app', '<rootDir>/native'],
   testMatch,
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',

@@ -1,0 +1,4 @@
+import { registerApp } from '../../../App/native/registerApp';
+import DevApp from '../DevApp';
+
+registerApp(services => <DevApp realServices={services} />);

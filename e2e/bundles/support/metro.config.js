@@ -1,0 +1,9 @@
+import path from 'node:path';
+
+import { mergeConfig } from '@react-native/metro-config';
+
+const { default: config } = await import(process.env.BASE_METRO_CONFIG_URL);
+
+export default mergeConfig(config, {
+  transformerPath: path.join(import.meta.dirname, 'cachingTransformer.cjs'),
+});
