@@ -5,7 +5,7 @@ import path from 'node:path';
 import plist from 'plist';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import xcode from 'xcode';
+import { parse as parseProject } from '@bacons/xcode/json';
 
 import { APP_DIRECTORY, runCommand } from './support/commands';
 import { fetchAppLinkDetails, listAppFiles, parseXmlFile, readAppFile } from './support/projectFiles';
@@ -13,8 +13,7 @@ import { fetchAppLinkDetails, listAppFiles, parseXmlFile, readAppFile } from './
 const IOS_DIRECTORY = path.join(APP_DIRECTORY, 'ios');
 
 const info = plist.parse(readAppFile('ios/Avdar/Info.plist'));
-const project = xcode.project(path.join(IOS_DIRECTORY, 'Avdar.xcodeproj/project.pbxproj')).parseSync();
-const objectsById = Object.assign({}, ...Object.values(project.hash.project.objects));
+const objectsById = parseProject(readAppFile('ios/Avdar.xcodeproj/project.pbxproj')).objects;
 const listObjects = (type: string) => Object.values(objectsById).filter(({ isa }) => isa === type);
 
 test('every object and file that the Xcode project references exists', () => {
@@ -22,7 +21,7 @@ test('every object and file that the Xcode project references exists', () => {
   expect(referencedIds.filter(id => !objectsById[id])).toEqual([]);
 
   const filePaths = listObjects('PBXFileReference')
-    .filter(file => file.sourceTree.includes('<group>') && !file.path.includes('Pods'))
+    .filter(file => file.sourceTree === '<group>' && !file.path.includes('Pods'))
     .map(file => file.path);
   expect(filePaths).toContain('Avdar/Info.plist');
   expect(filePaths.filter(name => !existsSync(path.join(IOS_DIRECTORY, name)))).toEqual([]);
@@ -33,20 +32,20 @@ test.each([
   ['PBXResourcesBuildPhase', /\.(storyboard|xcassets|xcprivacy|xcstrings)$/],
 ])('%s has every file that matches %s', (type, pattern) => {
   const builtPaths = listObjects(type)[0].files.map(
-    ({ value }) => `ios/${objectsById[objectsById[value].fileRef].path}`,
+    id => `ios/${objectsById[objectsById[id].fileRef].path}`,
   );
   expect(builtPaths.sort()).toEqual(listAppFiles('ios/Avdar', pattern).sort());
 });
 
 test("a release has the server's app id, the package's version and only HTTPS", async () => {
-  const getSetting = (name: string) => project.getBuildProperty(name, 'Release');
+  const settings = listObjects('XCBuildConfiguration').find(({ name, buildSettings }) => name === 'Release' && buildSettings.PRODUCT_NAME).buildSettings;
   const { appIDs } = await fetchAppLinkDetails();
 
-  expect(appIDs).toEqual([`TEAM.${getSetting('PRODUCT_BUNDLE_IDENTIFIER')}`]);
-  expect(getSetting('MARKETING_VERSION')).toBe(JSON.parse(readAppFile('package.json')).version);
-  expect(getSetting('AVDAR_SERVER_URL')).toBe('"https://$(AVDAR_HOST)"');
+  expect(appIDs).toEqual([`TEAM.${settings.PRODUCT_BUNDLE_IDENTIFIER}`]);
+  expect(settings.MARKETING_VERSION).toBe(JSON.parse(readAppFile('package.json')).version);
+  expect(settings.AVDAR_SERVER_URL).toBe('https://$(AVDAR_HOST)');
   expect(info).not.toHaveProperty('NSAppTransportSecurity');
-  expect(plist.parse(readAppFile(`ios/${getSetting('CODE_SIGN_ENTITLEMENTS')}`))).toEqual({
+  expect(plist.parse(readAppFile(`ios/${settings.CODE_SIGN_ENTITLEMENTS}`))).toEqual({
     'com.apple.developer.associated-domains': ['applinks:$(AVDAR_HOST)'],
   });
 });
