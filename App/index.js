@@ -1,5 +1,5 @@
-import { registerApp } from './native/registerApp';
-
 import App from '@app/App';
+
+import { registerApp } from './native/registerApp';
 
 registerApp(services => <App services={services} />);

@@ -14,7 +14,9 @@ jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-share', () => ({}));
 
 test('the root component creates the services once, from the launch props', () => {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
+  const registerComponent = jest
+    .spyOn(AppRegistry, 'registerComponent')
+    .mockImplementation();
   const renderApp = jest.fn(() => null);
   registerApp(renderApp);
   const [appName, getRoot] = registerComponent.mock.lastCall;

@@ -26,7 +26,10 @@ function createAdaptiveLayer(content: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-22 -21 108 108">${content}</svg>`;
 }
 
-const logo = await readFile(path.join(APP_DIRECTORY, 'assets/logo.svg'), 'utf8');
+const logo = await readFile(
+  path.join(APP_DIRECTORY, 'assets/logo.svg'),
+  'utf8',
+);
 const artwork = logo.replace(/<\/?svg[^>]*>|<rect[^>]*>/g, '');
 // Details in the background's colour become holes.
 const artworkMask = artwork.replace(/#\w{6}/g, color =>

@@ -12,7 +12,10 @@ import { tokenStorage } from './tokenStorage';
 /** What the native project passes to the root component. */
 export type LaunchProps = Pick<Services, 'serverUrl' | 'deviceLocale'>;
 
-export function createNativeServices({ serverUrl, deviceLocale }: LaunchProps): Services {
+export function createNativeServices({
+  serverUrl,
+  deviceLocale,
+}: LaunchProps): Services {
   return {
     serverUrl,
     channel: 'app',

@@ -7,7 +7,11 @@ import {
 
 import { MAX_VIDEO_SECONDS } from '@avdar/domain';
 
-import type { MediaPicker, MediaPickerResult, PickedMedia } from '@app/services';
+import type {
+  MediaPicker,
+  MediaPickerResult,
+  PickedMedia,
+} from '@app/services';
 
 /** Above the largest size that the server keeps, and far below a camera's, which saves mobile data. */
 const MAX_PHOTO_EDGE_LENGTH = 2560;
@@ -20,7 +24,13 @@ const PHOTO_OPTIONS = {
   maxHeight: MAX_PHOTO_EDGE_LENGTH,
 } as const;
 
-function describeAsset({ uri, type, fileName, fileSize, duration }: Asset): PickedMedia {
+function describeAsset({
+  uri,
+  type,
+  fileName,
+  fileSize,
+  duration,
+}: Asset): PickedMedia {
   if (!uri) throw new Error(`The picked asset ${fileName} has no uri`);
   return {
     type: duration || type?.startsWith('video/') ? 'video' : 'image',
@@ -28,7 +38,11 @@ function describeAsset({ uri, type, fileName, fileSize, duration }: Asset): Pick
     byteCount: fileSize || null,
     durationSeconds: duration || null,
     // Android refuses to send a part without a type. The server judges the content.
-    file: { uri, name: fileName || 'upload', type: type || 'application/octet-stream' },
+    file: {
+      uri,
+      name: fileName || 'upload',
+      type: type || 'application/octet-stream',
+    },
   };
 }
 
@@ -50,7 +64,11 @@ async function pickMedia(
 export const mediaPicker: MediaPicker = {
   pickFromLibrary: maxCount =>
     pickMedia(() =>
-      launchImageLibrary({ ...PHOTO_OPTIONS, mediaType: 'mixed', selectionLimit: maxCount }),
+      launchImageLibrary({
+        ...PHOTO_OPTIONS,
+        mediaType: 'mixed',
+        selectionLimit: maxCount,
+      }),
     ),
   captureWithCamera: type =>
     pickMedia(() =>

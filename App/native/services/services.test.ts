@@ -43,12 +43,18 @@ test('the keychain holds the session on this device only, until it is cleared', 
 test.each([
   [true, 'shared'],
   [false, 'cancelled'],
-])('a share sheet with success %s resolves to %s', async (success, expected) => {
-  const link = { url: 'https://shop.test/posts/1', title: 'Avdar' };
-  Share.open.mockResolvedValue({ success });
-  expect(await shareService.shareLink(link)).toBe(expected);
-  expect(Share.open).toHaveBeenLastCalledWith({ ...link, failOnCancel: false });
-});
+])(
+  'a share sheet with success %s resolves to %s',
+  async (success, expected) => {
+    const link = { url: 'https://shop.test/posts/1', title: 'Avdar' };
+    Share.open.mockResolvedValue({ success });
+    expect(await shareService.shareLink(link)).toBe(expected);
+    expect(Share.open).toHaveBeenLastCalledWith({
+      ...link,
+      failOnCancel: false,
+    });
+  },
+);
 
 test.each([
   ['selection', 'impactLight'],
@@ -63,8 +69,19 @@ describe('mediaPicker', () => {
   test('describes each asset, also one without a name, type or size', async () => {
     launchImageLibrary.mockResolvedValue({
       assets: [
-        { uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpg', fileSize: 9 },
-        { uri: 'content://media/7', fileName: null, type: null, fileSize: 0, duration: 12.5 },
+        {
+          uri: 'file:///a.jpg',
+          fileName: 'a.jpg',
+          type: 'image/jpg',
+          fileSize: 9,
+        },
+        {
+          uri: 'content://media/7',
+          fileName: null,
+          type: null,
+          fileSize: 0,
+          duration: 12.5,
+        },
       ],
     });
     expect(await mediaPicker.pickFromLibrary(4)).toEqual({
@@ -82,7 +99,11 @@ describe('mediaPicker', () => {
           uri: 'content://media/7',
           byteCount: null,
           durationSeconds: 12.5,
-          file: { uri: 'content://media/7', name: 'upload', type: 'application/octet-stream' },
+          file: {
+            uri: 'content://media/7',
+            name: 'upload',
+            type: 'application/octet-stream',
+          },
         },
       ],
     });
@@ -103,18 +124,25 @@ describe('mediaPicker', () => {
   ])('reports %j as %s', async (response, status) => {
     launchCamera.mockResolvedValue(response);
     expect(await mediaPicker.captureWithCamera('video')).toEqual({ status });
-    expect(launchCamera.mock.lastCall[0]).toMatchObject({ mediaType: 'video', durationLimit: 60 });
+    expect(launchCamera.mock.lastCall[0]).toMatchObject({
+      mediaType: 'video',
+      durationLimit: 60,
+    });
   });
 
   test('resolves when the library throws', async () => {
     launchCamera.mockRejectedValue(new Error('Activity error'));
-    expect(await mediaPicker.captureWithCamera('image')).toEqual({ status: 'unavailable' });
+    expect(await mediaPicker.captureWithCamera('image')).toEqual({
+      status: 'unavailable',
+    });
   });
 });
 
 // Only the native half is a mock, because the reachability request is in the library's JavaScript.
 test('networkMonitor reports each connection and sends no request', async () => {
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status: 204 });
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue({ status: 204 });
   const createState = (type, isConnectionExpensive) => ({
     type,
     isConnected: true,
@@ -128,7 +156,8 @@ test('networkMonitor reports each connection and sends no request', async () => 
   };
   const { networkMonitor } = await import('./networkMonitor');
   const listener = jest.fn();
-  const emitState = state => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+  const emitState = state =>
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
 
   const unsubscribe = networkMonitor.onConnectionChange(listener);
   await new Promise(setImmediate);

@@ -9,7 +9,11 @@ const PROCESS_OPTIONS = { stdio: 'inherit' } as const;
 
 const [platform, ...runArguments] = process.argv.slice(2);
 
-const metro = spawn(process.execPath, [CLI_PATH, 'start', '--config', CONFIG_PATH], PROCESS_OPTIONS);
+const metro = spawn(
+  process.execPath,
+  [CLI_PATH, 'start', '--config', CONFIG_PATH],
+  PROCESS_OPTIONS,
+);
 try {
   execFileSync(
     process.execPath,

@@ -5,7 +5,8 @@ import { pathToFileURL } from 'node:url';
 
 import { REPOSITORY_DIRECTORY, runPackageCommand } from './commands';
 
-const resolvePath = (relativePath: string) => path.resolve(REPOSITORY_DIRECTORY, relativePath);
+const resolvePath = (relativePath: string) =>
+  path.resolve(REPOSITORY_DIRECTORY, relativePath);
 
 /** Lists the modules in the source maps under `directory`, relative to the repository. */
 export async function listBundledModules(directory: string) {
@@ -14,22 +15,35 @@ export async function listBundledModules(directory: string) {
     if (!name.endsWith('.map')) continue;
     const mapPath = await realpath(path.join(directory, name));
     for (const source of JSON.parse(await readFile(mapPath, 'utf8')).sources) {
-      modules.push(path.relative(REPOSITORY_DIRECTORY, path.resolve(path.dirname(mapPath), source)));
+      modules.push(
+        path.relative(
+          REPOSITORY_DIRECTORY,
+          path.resolve(path.dirname(mapPath), source),
+        ),
+      );
     }
   }
   return modules;
 }
 
 /** The build script reads `src/main.ts` and writes `dist`, both in its working directory. */
-export async function buildServer(sourceDirectory: string, outputDirectory: string) {
-  await symlink(resolvePath(sourceDirectory), path.join(outputDirectory, 'src'));
-  await runPackageCommand('tsx', [resolvePath('packages/server/build.ts')], { cwd: outputDirectory });
+export async function buildServer(
+  sourceDirectory: string,
+  outputDirectory: string,
+) {
+  await symlink(
+    resolvePath(sourceDirectory),
+    path.join(outputDirectory, 'src'),
+  );
+  await runPackageCommand('tsx', [resolvePath('packages/server/build.ts')], {
+    cwd: outputDirectory,
+  });
 }
 
-export async function buildWebsite(configPath: string, outputDirectory: string) {
+export async function buildWebsite(outputDirectory: string) {
   await runPackageCommand('vite', [
     'build',
-    `--config=${resolvePath(configPath)}`,
+    '--config=web/vite.config.mts',
     `--outDir=${outputDirectory}`,
     '--sourcemap',
   ]);
@@ -61,7 +75,8 @@ export async function buildPhoneBundle(build: PhoneBuild) {
     ],
     {
       environment: {
-        BASE_METRO_CONFIG_URL: pathToFileURL(resolvePath(build.configPath)).href,
+        BASE_METRO_CONFIG_URL: pathToFileURL(resolvePath(build.configPath))
+          .href,
         TRANSFORM_CACHE_DIRECTORY: build.cacheDirectory,
       },
     },

@@ -3,7 +3,9 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const transformer = require(require('../../../App/metro.config.js').transformerPath);
+const transformer = require(
+  require('../../../App/metro.config.js').transformerPath,
+);
 
 // Metro caches per platform, but only an asset or an inlined Platform member depends on it.
 const PLATFORM_MEMBER_PATTERN = /Platform\W*\.(OS|select)\b/;
@@ -22,9 +24,16 @@ exports.transform = async (config, projectRoot, fileName, source, options) => {
       .update(source)
       .digest('hex'),
   );
-  if (fs.existsSync(cachePath)) return JSON.parse(fs.readFileSync(cachePath, 'utf8'));
+  if (fs.existsSync(cachePath))
+    return JSON.parse(fs.readFileSync(cachePath, 'utf8'));
 
-  const result = await transformer.transform(config, projectRoot, fileName, source, options);
+  const result = await transformer.transform(
+    config,
+    projectRoot,
+    fileName,
+    source,
+    options,
+  );
   fs.writeFileSync(cachePath, JSON.stringify(result));
   return result;
 };

@@ -2,7 +2,10 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
+export const REPOSITORY_DIRECTORY = path.resolve(
+  import.meta.dirname,
+  '../../..',
+);
 export const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'App');
 
 export const runCommand = promisify(execFile);
@@ -13,8 +16,12 @@ export function runPackageCommand(
   commandArguments: string[],
   { cwd = APP_DIRECTORY, environment = {} } = {},
 ) {
-  return runCommand(path.join(REPOSITORY_DIRECTORY, 'node_modules/.bin', name), commandArguments, {
-    cwd,
-    env: { ...process.env, NODE_ENV: 'production', ...environment },
-  });
+  return runCommand(
+    path.join(REPOSITORY_DIRECTORY, 'node_modules/.bin', name),
+    commandArguments,
+    {
+      cwd,
+      env: { ...process.env, NODE_ENV: 'production', ...environment },
+    },
+  );
 }

@@ -8,7 +8,8 @@ import { registerAppLinks } from '../../../packages/server/src/website/appLinks'
 import { APP_DIRECTORY } from './commands';
 
 // Paths are relative to App/.
-export const readAppFile = (filePath: string) => readFileSync(path.join(APP_DIRECTORY, filePath), 'utf8');
+export const readAppFile = (filePath: string) =>
+  readFileSync(path.join(APP_DIRECTORY, filePath), 'utf8');
 
 export function listAppFiles(directory: string, pattern: RegExp) {
   return readdirSync(path.join(APP_DIRECTORY, directory), { recursive: true })
@@ -18,13 +19,21 @@ export function listAppFiles(directory: string, pattern: RegExp) {
 
 /** Throws unless the file is well-formed. */
 export function parseXmlFile(filePath: string) {
-  return new DOMParser({ onError: onWarningStopParsing }).parseFromString(readAppFile(filePath), 'text/xml');
+  return new DOMParser({ onError: onWarningStopParsing }).parseFromString(
+    readAppFile(filePath),
+    'text/xml',
+  );
 }
 
 /** Returns the app ids and the path patterns that the server publishes. */
 export async function fetchAppLinkDetails() {
   const server = fastify();
-  registerAppLinks(server, { appleTeamId: 'TEAM', androidCertificateFingerprints: [] });
-  const response = await server.inject('/.well-known/apple-app-site-association');
+  registerAppLinks(server, {
+    appleTeamId: 'TEAM',
+    androidCertificateFingerprints: [],
+  });
+  const response = await server.inject(
+    '/.well-known/apple-app-site-association',
+  );
   return response.json().applinks.details[0];
 }
