@@ -14,9 +14,10 @@ CREATE TABLE invoices (
   due_at timestamptz(3),
   reconciled_at timestamptz,
   retry_count integer NOT NULL DEFAULT 0,
-  -- QPay reported a payment that no check has returned yet; the report's payment id is unverified.
+  -- QPay reported a payment that no check has returned yet.
   is_payment_reported boolean NOT NULL DEFAULT false,
-  reported_payment_id text,
+  -- The payment ids that callbacks named, which are unverified.
+  reported_payment_ids text[] NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL DEFAULT clock_timestamp()
 );
 CREATE INDEX ON invoices (order_id);

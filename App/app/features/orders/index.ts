@@ -8,3 +8,4 @@ export { default as FulfilmentSection } from './components/FulfilmentSection';
 export { default as OrderLineRow } from './components/OrderLineRow';
 export { default as OrderTotals } from './components/OrderTotals';
 export { default as RefundNotices } from './components/RefundNotices';
+export { openOrder } from './openOrder';

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     rowGap: SPACING.sm,
   },
-  button: { flexGrow: 1, flexBasis: 140 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -40,17 +40,18 @@ export default function DestinationSection({
         value={fulfilment}
         onChange={value => dispatch(selectionChanged({ fulfilment: value }))}
       />
-      <ShortageNotice lineSelection={lineSelection} />
-      {fulfilment === 'delivery' ? (
-        <QueryBoundary query={destination.addresses}>
-          {addresses => (
-            <AddressSection checkout={checkout} addresses={addresses} />
-          )}
-        </QueryBoundary>
-      ) : (
+      {fulfilment === 'pickup' && (
         <QueryBoundary query={destination.stores}>
           {options => (
             <StoreSection options={options} lineCount={cart.lines.length} />
+          )}
+        </QueryBoundary>
+      )}
+      <ShortageNotice lineSelection={lineSelection} />
+      {fulfilment === 'delivery' && (
+        <QueryBoundary query={destination.addresses}>
+          {addresses => (
+            <AddressSection checkout={checkout} addresses={addresses} />
           )}
         </QueryBoundary>
       )}

@@ -71,7 +71,7 @@ export default function StoreSection({
           title={localize(option.store.name)}
           subtitle={[localize(option.store.address), option.store.hours]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
           isSelected={option.store.id === storeId}
           onPress={() =>
             dispatch(selectionChanged({ storeId: option.store.id }))

@@ -41,7 +41,7 @@ export default {
     kept_one: '{{count}} бараа сагсанд тань үлдэнэ.',
     kept_other: '{{count}} бараа сагсанд тань үлдэнэ.',
     keptTitle: 'Сагсанд үлдэх бараа',
-    orderRest: 'Зөвхөн бэлэн байгааг нь захиалах',
+    orderRest: 'Байгааг нь захиалах',
     editCart: 'Сагсаа засах',
   },
   contact: {

@@ -7,6 +7,8 @@ import { useToast } from '@app/components/OverlayProvider';
 import { navigationRef } from '@app/navigation';
 import { useServices } from '@app/services';
 
+import { openOrder } from '../openOrder';
+
 const announcedStatusSchema = orderStatusSchema.exclude([
   'pending_payment',
   'expired',
@@ -16,17 +18,6 @@ function isOrderOnScreen(orderId: string): boolean {
   const params =
     navigationRef.isReady() && navigationRef.getCurrentRoute()?.params;
   return !!params && 'orderId' in params && params.orderId === orderId;
-}
-
-function openOrder(orderId: string): void {
-  navigationRef.navigate(
-    'Tabs',
-    {
-      screen: 'AccountTab',
-      params: { screen: 'Order', params: { orderId }, initial: false },
-    },
-    { pop: true },
-  );
 }
 
 /** Shows the push service's order notices as toasts. */

@@ -104,12 +104,6 @@ const useStyles = createThemedStyles(colors => ({
   rail: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.separator },
   completedConnector: { backgroundColor: colors.success },
-  labels: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  spacedLabels: { paddingBottom: SPACING.lg },
+  labels: { flex: 1 },
+  spacedLabels: { paddingBottom: SPACING.md },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isConfirmedStatus } from '@avdar/domain';
@@ -6,7 +6,7 @@ import { isConfirmedStatus } from '@avdar/domain';
 import Button from '@app/components/Button';
 import QueryBoundary from '@app/components/QueryBoundary';
 import Screen from '@app/components/Screen';
-import { useGetOrderQuery } from '@app/features/orders';
+import { openOrder, useGetOrderQuery } from '@app/features/orders';
 import { type ScreenProps, useOpenTab } from '@app/navigation';
 
 import Confirmation from '../components/Confirmation';
@@ -22,11 +22,12 @@ export default function OrderConfirmedScreen({
   const { currentData, error, refetch } = useGetOrderQuery(orderId);
   useStatusRedirect(orderId, currentData?.status);
 
-  const continueShopping = (): void => {
-    // Otherwise the Cart tab would reopen on this screen.
-    navigation.popToTop();
-    openTab('Home');
-  };
+  // Otherwise the Cart tab would reopen on this screen.
+  useEffect(
+    () =>
+      navigation.getParent()?.addListener('blur', () => navigation.popToTop()),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -35,13 +36,13 @@ export default function OrderConfirmedScreen({
           <>
             <Button
               label={t('confirmed.track')}
-              onPress={() => navigation.popTo('Order', { orderId })}
+              onPress={() => openOrder(orderId)}
             />
             <Button
               variant="plain"
               size="small"
               label={t('confirmed.continueShopping')}
-              onPress={continueShopping}
+              onPress={() => openTab('Home')}
             />
           </>
         )

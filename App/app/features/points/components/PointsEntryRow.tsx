@@ -40,16 +40,20 @@ export default function PointsEntryRow({
           `reasons.${reason === 'refund' && delta < 0 ? 'reversal' : reason}`,
         )}
         subtitle={
-          formatDate(at) +
-          (orderNumber ? ` · № ${formatOrderNumber(orderNumber)}` : '')
+          orderNumber ? `№ ${formatOrderNumber(orderNumber)}` : undefined
         }
         onPress={
           orderId ? () => navigation.navigate('Order', { orderId }) : undefined
         }
         trailing={
-          <Text weight="semibold" color={delta > 0 ? 'success' : 'text'}>
-            {(delta > 0 ? '+' : '−') + formatInteger(Math.abs(delta))}
-          </Text>
+          <View style={styles.amount}>
+            <Text weight="semibold" color={delta > 0 ? 'success' : 'text'}>
+              {(delta > 0 ? '+' : '−') + formatInteger(Math.abs(delta))}
+            </Text>
+            <Text variant="footnote" color="secondaryText">
+              {formatDate(at)}
+            </Text>
+          </View>
         }
       />
     </View>
@@ -58,6 +62,7 @@ export default function PointsEntryRow({
 
 const useStyles = createThemedStyles(colors => ({
   card: { overflow: 'hidden', backgroundColor: colors.card },
+  amount: { alignItems: 'flex-end', gap: 2 },
   first: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   last: {
     borderBottomLeftRadius: RADIUS.md,

@@ -18,10 +18,9 @@ async function recoverGatewayId(
   { database, paymentGateway }: ServerContext,
   invoice: ClaimedInvoice,
 ): Promise<string | null> {
-  if (!invoice.reportedPaymentId) return null;
-  const paidInvoice = await paymentGateway.findInvoiceByPayment(
-    invoice.reportedPaymentId,
-  );
+  const [paymentId] = invoice.reportedPaymentIds;
+  if (!paymentId) return null;
+  const paidInvoice = await paymentGateway.findInvoiceByPayment(paymentId);
   if (paidInvoice?.reference !== formatInvoiceReference(invoice)) return null;
   await database
     .updateTable('invoices')
@@ -36,7 +35,7 @@ async function synchronizeInvoice(
   context: ServerContext,
   invoice: ClaimedInvoice,
 ): Promise<boolean> {
-  const { id, isPaymentReported, reportedPaymentId, retryCount, status } =
+  const { id, isPaymentReported, reportedPaymentIds, retryCount, status } =
     invoice;
   const gatewayId =
     invoice.gatewayId ?? (await recoverGatewayId(context, invoice));
@@ -49,9 +48,10 @@ async function synchronizeInvoice(
     isClosing && !isPaymentReported
       ? []
       : await verifyPayments(context, { id, gatewayId });
-  if (isClosing) {
-    const result = await cancelInvoice(context, { id, gatewayId });
-    if (result === 'cancelled') return false;
+  if (
+    isClosing &&
+    (await cancelInvoice(context, { id, gatewayId })) === 'already_paid'
+  ) {
     if (paymentIds.length === 0) return true;
     await context.database
       .updateTable('invoices')
@@ -59,12 +59,11 @@ async function synchronizeInvoice(
       .where('id', '=', id)
       .execute();
   }
-  return (
-    canRetryReport &&
-    !paymentIds.some(
-      paymentId => paymentId === (reportedPaymentId ?? paymentId),
-    )
-  );
+
+  const isReportVerified =
+    paymentIds.length > 0 &&
+    reportedPaymentIds.every(paymentId => paymentIds.includes(paymentId));
+  return canRetryReport && !isReportVerified;
 }
 
 export async function reconcileInvoice(

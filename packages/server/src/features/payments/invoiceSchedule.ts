@@ -8,6 +8,7 @@ const MAX_RETRY_DELAY_SECONDS = 30;
 // After about an hour, the cause is unlikely to be an outage.
 const FAST_RETRY_COUNT = 120;
 const SLOW_RETRY_DELAY_SECONDS = 600;
+const MAX_REPORTED_PAYMENTS = 10;
 
 export interface ClaimedInvoice {
   id: number;
@@ -15,7 +16,7 @@ export interface ClaimedInvoice {
   gatewayId: string | null;
   status: string;
   isPaymentReported: boolean;
-  reportedPaymentId: string | null;
+  reportedPaymentIds: string[];
   retryCount: number;
   /** The end of the lease. */
   dueAt: string;
@@ -63,7 +64,7 @@ export async function releaseInvoice(
             dueAt: null,
             retryCount: 0,
             isPaymentReported: false,
-            reportedPaymentId: null,
+            reportedPaymentIds: [],
           },
     )
     .where('id', '=', id)
@@ -78,7 +79,11 @@ export async function scheduleCallbackCheck(
   paymentId: string | null,
 ): Promise<number | undefined> {
   const { rows } = await sql<{ id: number }>`
-    UPDATE invoices SET due_at = now(), retry_count = 0, is_payment_reported = true, reported_payment_id = ${paymentId}
+    UPDATE invoices SET
+      due_at = now(), retry_count = 0, is_payment_reported = true,
+      reported_payment_ids = (
+        ${paymentId ? [paymentId] : []}::text[] || array_remove(reported_payment_ids, ${paymentId})
+      )[:${MAX_REPORTED_PAYMENTS}]
     WHERE callback_token = ${callbackToken}
       AND NOT EXISTS (SELECT FROM payments WHERE payments.id = ${paymentId} AND invoice_id = invoices.id)
     RETURNING id

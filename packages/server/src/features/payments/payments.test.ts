@@ -227,13 +227,11 @@ describe('deadline', () => {
   it('expires the order and cancels its invoice; a transfer that was in flight is refunded', async () => {
     const order = await createPendingOrder();
     await order.advanceClock(PAYMENT_WINDOW_SECONDS);
-    await expect
-      .poll(order.fetch)
-      .toMatchObject({
-        status: 'expired',
-        expiryReason: 'timeout',
-        invoice: null,
-      });
+    await expect.poll(order.fetch).toMatchObject({
+      status: 'expired',
+      expiryReason: 'timeout',
+      invoice: null,
+    });
     await expect(shop.qpay.payInvoice(order.invoiceId)).rejects.toThrow(
       'INVOICE_ALREADY_CANCELED',
     );
@@ -242,12 +240,10 @@ describe('deadline', () => {
       isInFlight: true,
       callbackCount: 3,
     });
-    await expect
-      .poll(order.fetch)
-      .toMatchObject({
-        status: 'expired',
-        refunds: [{ amount: order.total, reason: 'order_expired' }],
-      });
+    await expect.poll(order.fetch).toMatchObject({
+      status: 'expired',
+      refunds: [{ amount: order.total, reason: 'order_expired' }],
+    });
   });
 
   it.each([0, 1000])(
@@ -317,17 +313,18 @@ describe('refunds', () => {
     },
   );
 
-  it('refunds a second payment of one invoice', async () => {
-    const order = await createPendingOrder();
-    await shop.qpay.payInvoice(order.invoiceId, { callbackCount: 0 });
-    await shop.qpay.payInvoice(order.invoiceId, { isInFlight: true });
-    await expect
-      .poll(order.fetch)
-      .toMatchObject({
+  it.each([{ callbackCount: 0 }, { checkLagMs: 2000 }])(
+    'refunds one of two payments of an invoice, the first with %o',
+    async options => {
+      const order = await createPendingOrder();
+      await shop.qpay.payInvoice(order.invoiceId, options);
+      await shop.qpay.payInvoice(order.invoiceId, { isInFlight: true });
+      await expect.poll(order.fetch).toMatchObject({
         status: 'paid',
         refunds: [{ reason: 'duplicate_payment' }],
       });
-  });
+    },
+  );
 
   it('confirms one of two payments for the last unit, and refunds the other', async () => {
     const orders = await createCompetingOrders();
