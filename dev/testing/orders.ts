@@ -116,7 +116,7 @@ export async function advanceOrderClock(
   seconds: number,
 ): Promise<void> {
   const elapsed = sql`${seconds} * interval '1 s'`;
-  await sql`UPDATE invoices SET created_at = created_at - ${elapsed}, reconciled_at = reconciled_at - ${elapsed} WHERE order_id = ${orderId}`.execute(
+  await sql`UPDATE invoices SET created_at = created_at - ${elapsed}, reconciled_at = reconciled_at - ${elapsed}, due_at = due_at - ${elapsed} WHERE order_id = ${orderId}`.execute(
     database,
   );
   await sql`UPDATE orders SET created_at = created_at - ${elapsed}, expires_at = expires_at - ${elapsed} WHERE id = ${orderId}`.execute(

@@ -36,7 +36,7 @@ export async function claimDueInvoices(
       ORDER BY due_at LIMIT ${limit} FOR NO KEY UPDATE SKIP LOCKED
     ))
     RETURNING
-      id, gateway_id, status, is_payment_reported, reported_payment_id, retry_count, due_at,
+      id, gateway_id, status, is_payment_reported, reported_payment_ids, retry_count, due_at,
       (SELECT number FROM orders WHERE orders.id = order_id) AS order_number
   `.execute(database);
   return rows;

@@ -3,6 +3,9 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { CancellationResult } from './paymentGateway';
 
+// How long a transfer that started before the cancellation may take to appear.
+const TRANSFER_DURATION_SECONDS = 15;
+
 export interface IssuedInvoice {
   id: number;
   gatewayId: string;
@@ -30,15 +33,16 @@ export async function cancelInvoice(
   const result = await paymentGateway.cancelInvoice(invoice.gatewayId);
   const update = database
     .updateTable('invoices')
-    .set({ dueAt: sql`now()`, retryCount: 0 })
     .where('id', '=', invoice.id)
     .where('status', 'in', ['open', 'closing']);
-  await (
-    result === 'cancelled'
-      ? update.set({ status: 'cancelled' })
-      : update
-          .set({ isPaymentReported: true })
-          .where('isPaymentReported', '=', false)
-  ).execute();
+  if (result === 'cancelled') {
+    const dueAt = sql<string>`now() + CASE WHEN is_payment_reported THEN 0 ELSE ${TRANSFER_DURATION_SECONDS} END * interval '1 s'`;
+    await update.set({ status: 'cancelled', dueAt, retryCount: 0 }).execute();
+  } else {
+    await update
+      .set({ isPaymentReported: true, dueAt: sql`now()`, retryCount: 0 })
+      .where('isPaymentReported', '=', false)
+      .execute();
+  }
   return result;
 }

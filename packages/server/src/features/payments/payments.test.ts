@@ -238,8 +238,9 @@ describe('deadline', () => {
 
     await shop.qpay.payInvoice(order.invoiceId, {
       isInFlight: true,
-      callbackCount: 3,
+      callbackCount: 0,
     });
+    await order.advanceClock(15);
     await expect.poll(order.fetch).toMatchObject({
       status: 'expired',
       refunds: [{ amount: order.total, reason: 'order_expired' }],
