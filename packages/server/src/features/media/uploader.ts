@@ -59,9 +59,12 @@ export function createUploader(
       const type = await receiveFile(request, originalPath);
       return await limitDecoding(decodeOriginal, mediaId, type);
     } catch (error) {
-      // If this fails too, the cleanup job removes the files.
-      await mediaStorage.removeMedia(mediaId).catch(() => {});
-      const { syscall, code } = error as NodeJS.ErrnoException;
+      // A failed removal shows that the storage is at fault, whatever the decoder reported.
+      const removalError = await mediaStorage
+        .removeMedia(mediaId)
+        .catch((cause: unknown) => cause);
+      const { syscall, code } = (removalError ??
+        error) as NodeJS.ErrnoException;
       if (!syscall) throw error;
       request.log.error({ err: error }, 'media storage failed');
       throw createStorageError(String(code));
