@@ -13,7 +13,7 @@ import {
 } from './queries';
 import { visitInSlices } from './timeSlices';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
 /** This replica's copy of the catalog. Its methods must not run concurrently. */
 export class CatalogStore {
@@ -102,14 +102,19 @@ export class CatalogStore {
   private async visitStoredProducts(
     visitProduct: (product: ProductRecord) => void,
   ): Promise<void> {
-    let afterId: string | undefined = '';
-    while (afterId !== undefined) {
-      const products: ProductRecord[] = await selectProducts(this.database, {
-        afterId,
-        limit: BATCH_SIZE,
-      });
-      await visitInSlices(products, this.signal, visitProduct);
-      afterId = products[BATCH_SIZE - 1]?.id;
+    const selectBatch = async (
+      afterId: string | undefined,
+    ): Promise<ProductRecord[]> =>
+      afterId === undefined
+        ? []
+        : selectProducts(this.database, { afterId, limit: BATCH_SIZE });
+    let products = await selectBatch('');
+    while (products.length > 0) {
+      // PostgreSQL prepares the next batch while this one is applied.
+      [products] = await Promise.all([
+        selectBatch(products[BATCH_SIZE - 1]?.id),
+        visitInSlices(products, this.signal, visitProduct),
+      ]);
     }
   }
 }

@@ -28,28 +28,27 @@ export interface DefinitionRows {
 /** Either the products with `ids`, or one page of all products in id order. */
 type ProductSelection = { ids: string[] } | { afterId: string; limit: number };
 
-export function selectProducts(
+/** Reads the rows as one JSON value, which parses faster than columns do and into more compact objects. */
+export async function selectProducts(
   database: Database,
   selection: ProductSelection,
 ): Promise<ProductRecord[]> {
-  const query = database
-    .selectFrom('products')
-    .selectAll()
-    // JSON.parse interns short strings, so the products share one copy of each location id.
-    .select(
-      sql<string[]>`to_json(ARRAY(
-        SELECT location_id FROM available_stock WHERE product_id = products.id AND qty > 0
-      ))`.as('stockedLocationIds'),
-    )
-    .$castTo<ProductRecord>();
-  return (
+  const condition =
     'ids' in selection
-      ? query.where('id', '=', sql<string>`ANY(${selection.ids}::text[])`)
-      : query
-          .where('id', '>', selection.afterId)
-          .orderBy('id')
-          .limit(selection.limit)
-  ).execute();
+      ? sql`id = ANY(${selection.ids}::text[])`
+      : sql`id > ${selection.afterId} ORDER BY id LIMIT ${selection.limit}`;
+  const { rows } = await sql<{ products: ProductRecord[] | null }>`
+    SELECT json_agg(product ORDER BY id) AS products
+    FROM (
+      SELECT id, name_mn AS "nameMn", name_en AS "nameEn", brand_id AS "brandId", category_id AS "categoryId",
+        price, images, specs, similar_ids AS "similarIds", rating_avg AS "ratingAvg", rating_count AS "ratingCount",
+        warranty_months AS "warrantyMonths", promoted, active,
+        ARRAY(SELECT location_id FROM available_stock WHERE product_id = products.id AND qty > 0) AS "stockedLocationIds"
+      FROM products
+      WHERE ${condition}
+    ) AS product
+  `.execute(database.withoutPlugins());
+  return rows[0]!.products ?? [];
 }
 
 export async function selectDefinitions(

@@ -12,6 +12,8 @@ import { ensureCapacity } from './typedArrays';
 
 const MAX_DERIVED_BYTES = 32 * 2 ** 20;
 const LIST_OVERHEAD_BYTES = 1024;
+/** The capacity that a full list needs after a purge, relative to its length, so that purges stay rare. */
+const MIN_HEADROOM = 1.1;
 
 interface PostingList {
   data: Int32Array;
@@ -41,7 +43,14 @@ export class InvertedIndex {
       list = { data: NO_MATCHES.data, end: 0, purgedCount: this.removedCount };
       this.postingLists.set(key, list);
     }
-    list.data = ensureCapacity(list.data, list.end + MATCH_SIZE);
+    if (list.end + MATCH_SIZE > list.data.length) {
+      // Reusing the space of removed documents keeps a bulk rename from doubling the index.
+      this.purgeList(list);
+      list.data = ensureCapacity(
+        list.data,
+        Math.ceil(list.end * MIN_HEADROOM) + MATCH_SIZE,
+      );
+    }
     list.data[list.end++] = document;
     list.data[list.end++] = positions;
     list.data[list.end++] = weight;
@@ -82,7 +91,12 @@ export class InvertedIndex {
   /** Purges on read, so that a removal costs the same however long the document's lists are. */
   private getPostingList(key: object): PostingList | undefined {
     const list = this.postingLists.get(key);
-    if (!list || list.purgedCount === this.removedCount) return list;
+    if (list) this.purgeList(list);
+    return list;
+  }
+
+  private purgeList(list: PostingList): void {
+    if (list.purgedCount === this.removedCount) return;
     const { data } = list;
     let end = 0;
     for (let offset = 0; offset < list.end; offset += MATCH_SIZE) {
@@ -93,6 +107,5 @@ export class InvertedIndex {
     }
     list.end = end;
     list.purgedCount = this.removedCount;
-    return list;
   }
 }
