@@ -5,7 +5,7 @@ import manifest from './package.json' with { type: 'json' };
 // Workspace packages ship as TypeScript, so they are inlined; the rest load from node_modules.
 await build({
   entryPoints: ['src/main.ts'],
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   external: Object.keys(manifest.dependencies).filter(
     name => !name.startsWith('@avdar/'),
