@@ -7,7 +7,6 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: databaseName => ({ databaseName }),
 }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
-jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));

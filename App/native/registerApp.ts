@@ -1,6 +1,3 @@
-// Hermes has no `crypto`, which uuid calls.
-import 'react-native-get-random-values';
-
 import { type ReactNode, useState } from 'react';
 import { AppRegistry } from 'react-native';
 

@@ -14,6 +14,7 @@ test('autolinking lists every installed package with native code, for both platf
     .filter(
       directory =>
         directory.includes('node_modules/') &&
+        !packages[directory].link &&
         ['build.gradle', 'build.gradle.kts'].some(name =>
           existsSync(
             path.join(REPOSITORY_DIRECTORY, directory, 'android', name),

@@ -1,3 +1,5 @@
+import 'react-native-get-random-values';
+
 import { registerApp } from '../../../App/native/registerApp';
 import DevApp from '../DevApp';
 
