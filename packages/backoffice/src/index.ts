@@ -1,5 +1,3 @@
-export * from './import/importers';
-export { importFile } from './import/importFile';
 export { storeProductImage } from './productImages';
 export { runCommand } from './runCommand';
 export { StoreClient } from './store/StoreClient';
