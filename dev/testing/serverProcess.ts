@@ -4,11 +4,11 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import type { FakeQpay } from '../fakes/qpay';
 import { getStandInEnvironment } from '../server/devServer';
+import { waitUntil } from './waitUntil';
 
 const SERVER_DIRECTORY = path.join(
   import.meta.dirname,
@@ -65,7 +65,7 @@ export async function startServerProcess(
   const startTime = performance.now();
   const child = spawn(command, commandArguments, {
     cwd: directory,
-    stdio: ['ignore', options.onLog ? 'pipe' : 'ignore', 'inherit'],
+    stdio: ['ignore', options.onLog ? 'pipe' : 'ignore', 'pipe'],
     env: {
       PATH: process.env.PATH,
       ...getStandInEnvironment(options.qpay),
@@ -80,6 +80,8 @@ export async function startServerProcess(
     },
   });
   child.stdout?.setEncoding('utf8').on('data', chunk => options.onLog?.(chunk));
+  let errorOutput = '';
+  child.stderr?.on('data', chunk => (errorOutput += chunk));
   const exit = once(child, 'close');
   const killChild = (): boolean => child.kill('SIGKILL');
   process.once('exit', killChild);
@@ -91,18 +93,18 @@ export async function startServerProcess(
     await rm(directory, { recursive: true, force: true });
   }
 
-  while (!(await fetch(`${baseUrl}/api/health`).catch(() => null))?.ok) {
-    if (
-      child.exitCode !== null ||
-      performance.now() - startTime > START_TIMEOUT_MS
-    ) {
-      await stop('SIGKILL');
-      throw new Error(
-        `server on port ${port} did not start; exit code ${child.exitCode}`,
-      );
-    }
-    await sleep(50);
+  try {
+    await waitUntil(`the server on port ${port} is ready`, async () => {
+      if (child.exitCode === null && child.signalCode === null)
+        return (await fetch(`${baseUrl}/api/health`).catch(() => null))?.ok;
+      await exit;
+      throw new Error(`server exited with code ${child.exitCode}: ${errorOutput.trim()}`);
+    }, { timeoutMs: START_TIMEOUT_MS });
+  } catch (error) {
+    await stop('SIGKILL');
+    throw error;
   }
+  child.stderr?.on('data', chunk => process.stderr.write(chunk));
 
   return {
     baseUrl,
