@@ -1,4 +1,10 @@
-import { type ChildProcess, execFile, execFileSync, spawn, spawnSync } from 'node:child_process';
+import {
+  type ChildProcess,
+  execFile,
+  execFileSync,
+  spawn,
+  spawnSync,
+} from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
@@ -19,7 +25,9 @@ const BINARY_DIRECTORY = [
 ].find(directory => directory && existsSync(path.join(directory, 'initdb')));
 
 /** A PATH on which the client programs match the server's version. */
-export const POSTGRES_PATH = [BINARY_DIRECTORY, process.env.PATH].filter(Boolean).join(path.delimiter);
+export const POSTGRES_PATH = [BINARY_DIRECTORY, process.env.PATH]
+  .filter(Boolean)
+  .join(path.delimiter);
 
 /** Empty if the tests that start PostgreSQL must run: in CI, they fail without its programs. */
 export const POSTGRES_SKIP_REASON =
@@ -41,7 +49,8 @@ export interface PostgresInstance {
 /** PostgreSQL refuses to run as root. */
 function getUnprivilegedIds(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
-  const getId = (option: string): number => Number(execFileSync('id', [option, 'nobody']));
+  const getId = (option: string): number =>
+    Number(execFileSync('id', [option, 'nobody']));
   return { uid: getId('-u'), gid: getId('-g') };
 }
 
@@ -55,7 +64,11 @@ export async function startPostgresInstance(): Promise<PostgresInstance> {
     cwd: directory,
     env: { PATH: POSTGRES_PATH, PGDATA: directory, LC_ALL: 'C' },
   };
-  await promisify(execFile)('initdb', ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync'], options);
+  await promisify(execFile)(
+    'initdb',
+    ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync'],
+    options,
+  );
 
   const port = await findFreePort();
   const superuserUrl = `postgresql://postgres@127.0.0.1:${port}/postgres`;
@@ -67,7 +80,12 @@ export async function startPostgresInstance(): Promise<PostgresInstance> {
     server = spawn(
       'postgres',
       // Only a crash of the operating system would need fsync.
-      [`--port=${port}`, '--listen_addresses=127.0.0.1', '--unix_socket_directories=', '--fsync=off'],
+      [
+        `--port=${port}`,
+        '--listen_addresses=127.0.0.1',
+        '--unix_socket_directories=',
+        '--fsync=off',
+      ],
       { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
     );
     exit = once(server, 'close');
@@ -76,7 +94,9 @@ export async function startPostgresInstance(): Promise<PostgresInstance> {
     server.stderr?.on('data', chunk => (log += chunk));
     await waitUntil(`PostgreSQL accepts connections on port ${port}`, () => {
       if (server.exitCode !== null) throw new Error(`postgres exited: ${log}`);
-      return withDatabase(superuserUrl, database => sql`SELECT 1`.execute(database)).catch(() => null);
+      return withDatabase(superuserUrl, database =>
+        sql`SELECT 1`.execute(database),
+      ).catch(() => null);
     });
   }
 

@@ -94,12 +94,18 @@ export async function startServerProcess(
   }
 
   try {
-    await waitUntil(`the server on port ${port} is ready`, async () => {
-      if (child.exitCode === null && child.signalCode === null)
-        return (await fetch(`${baseUrl}/api/health`).catch(() => null))?.ok;
-      await exit;
-      throw new Error(`server exited with code ${child.exitCode}: ${errorOutput.trim()}`);
-    }, { timeoutMs: START_TIMEOUT_MS });
+    await waitUntil(
+      `the server on port ${port} is ready`,
+      async () => {
+        if (child.exitCode === null && child.signalCode === null)
+          return (await fetch(`${baseUrl}/api/health`).catch(() => null))?.ok;
+        await exit;
+        throw new Error(
+          `server exited with code ${child.exitCode}: ${errorOutput.trim()}`,
+        );
+      },
+      { timeoutMs: START_TIMEOUT_MS },
+    );
   } catch (error) {
     await stop('SIGKILL');
     throw error;

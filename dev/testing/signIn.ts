@@ -9,7 +9,11 @@ export async function createGuest(client: ApiClient): Promise<ApiClient> {
 }
 
 /** Signs in with the code that arrives in `sms`. A guest `client` brings its cart. */
-export async function signIn(client: ApiClient, sms: SmsInbox, phone: string): Promise<ApiClient> {
+export async function signIn(
+  client: ApiClient,
+  sms: SmsInbox,
+  phone: string,
+): Promise<ApiClient> {
   await client.post('/auth/request-code', { phone });
   const { status, body } = await client.post<SignInResult>('/auth/verify', {
     phone,

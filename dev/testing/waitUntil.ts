@@ -12,5 +12,7 @@ export async function waitUntil<Value>(
     if (value) return value;
     await sleep(intervalMs);
   }
-  throw new Error(`timed out after ${timeoutMs} ms waiting until ${description}`);
+  throw new Error(
+    `timed out after ${timeoutMs} ms waiting until ${description}`,
+  );
 }

@@ -1,5 +1,14 @@
+import { cartFeature } from '@app/features/cart/feature';
+import { selectCart } from '@app/features/cart/selectors';
+import { syncCart } from '@app/features/cart/sync/startCartSync';
+import { catalogFeature } from '@app/features/catalog/feature';
+import { checkoutFeature } from '@app/features/checkout/feature';
+import { feedFeature } from '@app/features/feed/feature';
 import { languageFeature } from '@app/features/language/feature';
+import { newPostFeature } from '@app/features/new-post/feature';
 import { createBoundedCache } from '@app/features/offline-cache/boundedCache';
+import { paymentFeature } from '@app/features/payment/feature';
+import { searchFeature } from '@app/features/search/feature';
 
 import {
   createFakeServices,
@@ -13,16 +22,30 @@ const KEYCHAIN_VALUE =
 const STORAGE_ROWS = {
   'persist:session': String.raw`{"userId":"\"user-1\"","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
   'persist:language': String.raw`{"setting":"\"mn\"","isUnsaved":"true","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
+  'persist:catalog': String.raw`{"region":"\"MN-035\"","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
+  'persist:search': String.raw`{"recentSearches":"[\"зурагт\"]","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
+  'persist:feed': String.raw`{"isMuted":"false","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
+  'persist:payment': String.raw`{"openPayment":"{\"orderId\":\"order-1\",\"openedAt\":1799316000000}","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
+  'persist:checkout': String.raw`{"selection":"{\"fulfilment\":\"pickup\",\"storeId\":\"central\",\"addressId\":null,\"shouldSaveAddress\":true,\"pointsText\":\"100\"}","draft":"{\"address\":{\"province\":\"MN-1\",\"district\":\"Баянзүрх\",\"khoroo\":\"15\",\"detail\":\"34 тоот\",\"phone\":\"99112233\"},\"guestName\":\"\",\"guestPhone\":\"\"}","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
+  'persist:draft': String.raw`{"mode":"\"media\"","caption":"\"Шинэ буйдан\"","bgColor":"null","items":"[{\"id\":\"item-1\",\"type\":\"image\",\"source\":{\"uri\":\"file:///sofa.jpg\",\"file\":{\"uri\":\"file:///sofa.jpg\",\"name\":\"sofa.jpg\",\"type\":\"image/jpeg\"}},\"upload\":{\"status\":\"uploaded\",\"media\":{\"type\":\"image\",\"url\":\"/media/posts/media-1/image.jpg\",\"width\":1440,\"height\":1920}}},{\"id\":\"item-2\",\"type\":\"video\",\"source\":{\"uri\":\"file:///sofa.mp4\",\"file\":{\"uri\":\"file:///sofa.mp4\",\"name\":\"sofa.mp4\",\"type\":\"video/mp4\"}},\"upload\":{\"status\":\"uploading\"}}]","idempotencyKey":"null","suspendedUserId":"null","_persist":"{\"version\":1,\"rehydrated\":true}"}`,
+  'cart/snapshot/user-1':
+    '{"serverCart":{"ownerKey":"user-1","version":4,"lines":[{"productId":"001001","qty":1,"price":1299900,"priceAtAdd":1299900,"name":{"mn":"Зурагт","en":"Television"},"imageUrl":null,"active":true,"channel":"app","sortOrder":1,"stock":{"warehouse":12}}],"subtotal":1299900},"rejections":[{"operation":{"id":"0b6f3c52-7d1e-4c0a-9a55-000000000001","productId":"001001","clientId":"0b6f3c52-7d1e-4c0a-9a55-000000000009","type":"remove","baseVersion":3},"line":{"productId":"001001","qty":1,"price":1299900,"priceAtAdd":1299900,"name":{"mn":"Зурагт","en":"Television"},"imageUrl":null,"active":true,"channel":"app","sortOrder":1,"stock":{"warehouse":12},"isStockKnown":true},"sequence":1,"code":"CART_LINE_CHANGED"}],"adjustments":[],"settledIds":["0b6f3c52-7d1e-4c0a-9a55-000000000001"]}',
+  'cart/queue/user-1/0b6f3c52-7d1e-4c0a-9a55-000000000002':
+    '{"operation":{"id":"0b6f3c52-7d1e-4c0a-9a55-000000000002","productId":"001001","clientId":"0b6f3c52-7d1e-4c0a-9a55-000000000009","type":"add","qty":2},"line":{"productId":"001001","qty":1,"price":1299900,"priceAtAdd":1299900,"name":{"mn":"Зурагт","en":"Television"},"imageUrl":null,"active":true,"channel":"app","sortOrder":1,"stock":{"warehouse":12},"isStockKnown":true},"sequence":2}',
 };
 const CACHE_ROWS = { '1|1|2|user-1:getAddresses(undefined)': '[]' };
 
-test('the session, language and cache that release 1.0 stored still open', async () => {
+async function startWithReleasedState(features) {
   const services = createFakeServices({
     storage: createMemoryStorage(STORAGE_ROWS),
     cacheStorage: createMemoryStorage(CACHE_ROWS),
   });
   await services.tokenStorage.write(KEYCHAIN_VALUE);
-  const { store } = await startTestStore(services, [languageFeature]);
+  return { services, ...(await startTestStore(services, features)) };
+}
+
+test('the session, language and cache that release 1.0 stored still open', async () => {
+  const { services, store } = await startWithReleasedState([languageFeature]);
 
   expect(store.getState()).toMatchObject({
     session: {
@@ -37,4 +60,47 @@ test('the session, language and cache that release 1.0 stored still open', async
       'user-1:getAddresses(undefined)',
     ),
   ).toEqual([]);
+});
+
+test('the cart and its queue that release 1.0 stored still open', async () => {
+  const { store } = await startWithReleasedState([cartFeature]);
+  await store.dispatch(syncCart());
+
+  expect(selectCart(store.getState())).toMatchObject({
+    version: 4,
+    pendingCount: 1,
+    lines: [{ productId: '001001', qty: 3 }],
+  });
+  expect(store.getState().cart.rejections).toMatchObject([
+    { code: 'CART_LINE_CHANGED' },
+  ]);
+});
+
+test('the drafts, open payment and preferences that release 1.0 stored still open', async () => {
+  const { store } = await startWithReleasedState([
+    catalogFeature,
+    checkoutFeature,
+    feedFeature,
+    newPostFeature,
+    paymentFeature,
+    searchFeature,
+  ]);
+
+  expect(store.getState()).toMatchObject({
+    catalog: { region: 'MN-035' },
+    checkout: {
+      selection: { storeId: 'central' },
+      draft: { address: { detail: '34 тоот' } },
+    },
+    draft: {
+      caption: 'Шинэ буйдан',
+      items: [
+        { upload: { media: { url: '/media/posts/media-1/image.jpg' } } },
+        { source: { uri: 'file:///sofa.mp4' }, upload: { status: 'failed' } },
+      ],
+    },
+    feed: { isMuted: false },
+    payment: { openPayment: { orderId: 'order-1' } },
+    search: { recentSearches: ['зурагт'] },
+  });
 });

@@ -37,7 +37,10 @@ export const DATABASE_SCENARIOS: Scenario[] = [
     async injectFault({ postgres, replicas, restartReplica, waitForFailures }) {
       await postgres.crash();
       await replicas[0]!.stop('SIGTERM');
-      await assert.rejects(restartReplica(0), /code 1: Cannot connect to PostgreSQL .*$/);
+      await assert.rejects(
+        restartReplica(0),
+        /code 1: Cannot connect to PostgreSQL .*$/,
+      );
       await waitForFailures('SERVICE_UNAVAILABLE', 'NETWORK_ERROR');
       await postgres.start();
       await restartReplica(0);

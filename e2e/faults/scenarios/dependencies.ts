@@ -9,7 +9,8 @@ function createGatewayScenario(name: string, fault: SmsGatewayFault): Scenario {
       // One more invoice is issued, so that a payment and its callback arrive during the fault.
       let invoiceCount = 0;
       qpay.setFaults({
-        request: operation => (operation === 'createInvoice' && invoiceCount++ === 0 ? null : fault),
+        request: operation =>
+          operation === 'createInvoice' && invoiceCount++ === 0 ? null : fault,
       });
       smsGateway.setFault(fault);
       await waitForFailures('PAYMENT_UNAVAILABLE', 'SMS_UNAVAILABLE');

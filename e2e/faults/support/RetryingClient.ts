@@ -22,7 +22,11 @@ export class RetryingClient extends ApiClient {
     super(baseUrls[0]!, token);
   }
 
-  override request<Body>(method: string, path: string, body?: unknown): Promise<ApiResponse<Body>> {
+  override request<Body>(
+    method: string,
+    path: string,
+    body?: unknown,
+  ): Promise<ApiResponse<Body>> {
     let attemptCount = 0;
     const sendAttempt = async (): Promise<ApiResponse<Body> | null> => {
       const baseUrl = this.baseUrls[attemptCount++ % this.baseUrls.length]!;
@@ -34,7 +38,11 @@ export class RetryingClient extends ApiClient {
         this.failures.push({ path, code });
         return null;
       }
-      assert.equal(response.status, 200, `${method} ${path} returned ${JSON.stringify(response.body)}`);
+      assert.equal(
+        response.status,
+        200,
+        `${method} ${path} returned ${JSON.stringify(response.body)}`,
+      );
       return response;
     };
     return waitUntil(`${method} ${path} succeeds`, sendAttempt, RETRY_OPTIONS);

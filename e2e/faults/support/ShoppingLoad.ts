@@ -17,20 +17,26 @@ export class ShoppingLoad {
   createClients({ canFailOver }: { canFailOver: boolean }): RetryingClient[] {
     const baseUrls = this.deployment.replicas.map(replica => replica.baseUrl);
     return baseUrls.map(baseUrl => {
-      const fallbackUrls = baseUrls.filter(url => canFailOver && url !== baseUrl);
+      const fallbackUrls = baseUrls.filter(
+        url => canFailOver && url !== baseUrl,
+      );
       return new RetryingClient([baseUrl, ...fallbackUrls], this.failures);
     });
   }
 
   /** Completes every journey once on each replica, without the help of the others. */
   async probeReplicas(): Promise<void> {
-    const runners = this.createRunners(this.createClients({ canFailOver: false }));
+    const runners = this.createRunners(
+      this.createClients({ canFailOver: false }),
+    );
     await Promise.all(runners.map(runJourney => runJourney()));
   }
 
   start(thinkTimeMs: number): void {
     this.isRunning = true;
-    const runners = this.createRunners(this.createClients({ canFailOver: true }));
+    const runners = this.createRunners(
+      this.createClients({ canFailOver: true }),
+    );
     this.loops = Promise.allSettled(
       runners.map(async runJourney => {
         while (this.isRunning) {

@@ -2,10 +2,19 @@ import assert, { AssertionError } from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import type { ApiClient } from '@avdar/dev/testing/apiClient';
-import { createAddOperation, fetchCart, getQuantities, sendCartOperations } from '@avdar/dev/testing/cart';
+import {
+  createAddOperation,
+  fetchCart,
+  getQuantities,
+  sendCartOperations,
+} from '@avdar/dev/testing/cart';
 import { placeOrder } from '@avdar/dev/testing/checkout';
 import { generatePhone } from '@avdar/dev/testing/factories';
-import { createPhoto, downloadFile, uploadMedia } from '@avdar/dev/testing/media';
+import {
+  createPhoto,
+  downloadFile,
+  uploadMedia,
+} from '@avdar/dev/testing/media';
 import { creditPoints } from '@avdar/dev/testing/orders';
 import { createGuest, signIn } from '@avdar/dev/testing/signIn';
 import { waitUntil } from '@avdar/dev/testing/waitUntil';
@@ -24,7 +33,10 @@ export interface JourneyResult {
   verifyWrites?(): Promise<void>;
 }
 
-type Journey = (client: RetryingClient, deployment: Deployment) => Promise<JourneyResult>;
+type Journey = (
+  client: RetryingClient,
+  deployment: Deployment,
+) => Promise<JourneyResult>;
 
 async function fillGuestCart(client: RetryingClient): Promise<RetryingClient> {
   const guest = client.withSession(await createGuest(client));
@@ -45,13 +57,19 @@ export async function signInCustomer(
   } catch (error) {
     // An attempt whose response was lost has consumed the code, so the customer requests another.
     const isCodeConsumed =
-      error instanceof AssertionError && error.actual === 401 && client.failures.length > failureCount;
+      error instanceof AssertionError &&
+      error.actual === 401 &&
+      client.failures.length > failureCount;
     if (!isCodeConsumed) throw error;
     return signInCustomer(client, deployment, phone);
   }
 }
 
-async function buyCart(buyer: RetryingClient, { qpay }: Deployment, pointsUsed: number): Promise<JourneyResult> {
+async function buyCart(
+  buyer: RetryingClient,
+  { qpay }: Deployment,
+  pointsUsed: number,
+): Promise<JourneyResult> {
   const { id: orderId, invoice } = await placeOrder(buyer, { pointsUsed });
   const requestInvoice = async (): Promise<Order['invoice']> => {
     const path = `/orders/${orderId}/invoice`;
@@ -59,7 +77,12 @@ async function buyCart(buyer: RetryingClient, { qpay }: Deployment, pointsUsed: 
     return (await buyer.post<Order>(path)).body.invoice;
   };
   const { id: invoiceId } =
-    invoice ?? (await waitUntil(`order ${orderId} has an invoice`, requestInvoice, RETRY_OPTIONS));
+    invoice ??
+    (await waitUntil(
+      `order ${orderId} has an invoice`,
+      requestInvoice,
+      RETRY_OPTIONS,
+    ));
   await qpay.payInvoice(invoiceId);
 
   return {
@@ -67,7 +90,13 @@ async function buyCart(buyer: RetryingClient, { qpay }: Deployment, pointsUsed: 
     async verifyWrites() {
       const { items } = (await buyer.get<{ items: Order[] }>('/orders')).body;
       assert.deepEqual(
-        items.map(order => [order.id, order.status, order.pointsUsed, getQuantities(order), order.refunds]),
+        items.map(order => [
+          order.id,
+          order.status,
+          order.pointsUsed,
+          getQuantities(order),
+          order.refunds,
+        ]),
         [[orderId, 'paid', pointsUsed, CART_QUANTITIES, []]],
       );
       assert.deepEqual((await fetchCart(buyer)).lines, []);
@@ -95,9 +124,15 @@ const buyAsGuest: Journey = async (client, deployment) =>
   buyCart(await fillGuestCart(client), deployment, 0);
 
 const buyWithPoints: Journey = async (client, deployment) => {
-  const { customer, userId } = await signInCustomer(await fillGuestCart(client), deployment);
+  const { customer, userId } = await signInCustomer(
+    await fillGuestCart(client),
+    deployment,
+  );
   await waitUntil(`user ${userId} has points`, () =>
-    creditPoints(deployment.database, userId, POINTS_USED).then(() => true, () => false),
+    creditPoints(deployment.database, userId, POINTS_USED).then(
+      () => true,
+      () => false,
+    ),
   );
   return buyCart(customer, deployment, POINTS_USED);
 };
@@ -105,7 +140,10 @@ const buyWithPoints: Journey = async (client, deployment) => {
 const publishPhoto: Journey = async (client, deployment) => {
   const { customer } = await signInCustomer(client, deployment);
   const { url } = (await uploadMedia(customer, await createPhoto())).body;
-  const { body: post } = await customer.post<Post>('/posts', { media: [{ url }], idempotencyKey: randomUUID() });
+  const { body: post } = await customer.post<Post>('/posts', {
+    media: [{ url }],
+    idempotencyKey: randomUUID(),
+  });
   await customer.put(`/posts/${post.id}/like`);
   return {
     async verifyWrites() {
@@ -117,4 +155,9 @@ const publishPhoto: Journey = async (client, deployment) => {
 };
 
 export const PURCHASE_JOURNEYS = [buyAsGuest, buyWithPoints];
-export const JOURNEYS = [browseCatalog, editCart, publishPhoto, ...PURCHASE_JOURNEYS];
+export const JOURNEYS = [
+  browseCatalog,
+  editCart,
+  publishPhoto,
+  ...PURCHASE_JOURNEYS,
+];

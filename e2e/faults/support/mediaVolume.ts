@@ -1,4 +1,12 @@
-import { mkdir, mkdtemp, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
+import {
+  mkdir,
+  mkdtemp,
+  readFile,
+  rename,
+  rm,
+  symlink,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -41,7 +49,8 @@ export async function createMediaVolume(): Promise<MediaVolume> {
       FFPROBE_PATH: FFMPEG_PATHS.ffprobePath,
     },
     setWritable,
-    readTranscoderPid: () => readFile(getPath('ffmpeg.pid'), 'utf8').then(Number, () => 0),
+    readTranscoderPid: () =>
+      readFile(getPath('ffmpeg.pid'), 'utf8').then(Number, () => 0),
     close: () => rm(directory, { recursive: true, force: true }),
   };
 }

@@ -9,6 +9,8 @@ import type { DB } from './schema.generated';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// The system default is two hours, and firewalls drop an idle connection much sooner.
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp: (text: string) => Date = getTypeParser(
@@ -35,6 +37,7 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: typeParsers,
     ...options,
   });

@@ -13,11 +13,17 @@ export function getDatabaseUrl(): string {
 
 function describeFailure(error: unknown): unknown {
   if (error instanceof ConfigurationError) return error.message;
-  const { code, message, port } = error as NodeJS.ErrnoException & {
+  const { code, message, port, syscall } = error as NodeJS.ErrnoException & {
     port?: number;
   };
   if (code === 'EADDRINUSE') {
     return `Port ${port} is already in use. Stop that program or set PORT.`;
+  }
+  if (syscall === 'listen') return `${message}. Correct HOST or PORT.`;
+  if (syscall === 'mkdir')
+    return `${message}. MEDIA_DIRECTORY must be a writable directory.`;
+  if (code === 'ERR_INVALID_URL') {
+    return 'DATABASE_URL is not a valid URL. Percent-encode special characters in its password.';
   }
   if (isConnectionError(error)) {
     return `Cannot connect to PostgreSQL (${message || code}). Start it or correct DATABASE_URL.`;

@@ -1,8 +1,8 @@
 import pg from 'pg';
 
 const RAISED_ERROR_SQLSTATE = 'AV000';
-// Connection exception, authorization, unknown database, too many connections, shutdown.
-const CONNECTION_SQLSTATE_PATTERN = /^(08|28|3D000|53300|57P)/;
+// Connection exception, authorization, unknown database, too many connections, shutdown, idle transaction timeout.
+const CONNECTION_SQLSTATE_PATTERN = /^(08|28|3D000|53300|57P|25P03)/;
 const SOCKET_ERROR_CODE_PATTERN =
   /^(ECONN|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT|E\w+UNREACH)/;
 // pg gives these errors no code.

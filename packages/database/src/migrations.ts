@@ -3,8 +3,12 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { type Migration, Migrator, sql } from 'kysely';
+import pg from 'pg';
 
 import type { Database } from './connection';
+import { ConfigurationError } from './environment';
+
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 
 // Resolved through the package name, because the server bundle inlines this module.
 const MIGRATION_DIRECTORY = path.join(
@@ -43,6 +47,14 @@ function createMigrator(database: Database): Migrator {
 export async function migrateDatabase(database: Database): Promise<string[]> {
   const { error, results = [] } =
     await createMigrator(database).migrateToLatest();
+  if (
+    error instanceof pg.DatabaseError &&
+    error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE
+  ) {
+    throw new ConfigurationError(
+      `Cannot migrate (${error.message}). The user in DATABASE_URL must own the database, and the role backoffice must exist.`,
+    );
+  }
   const failedResult = results.find(result => result.status === 'Error');
   if (failedResult) {
     throw new Error(`migration ${failedResult.migrationName} failed`, {

@@ -10,7 +10,6 @@ import {
 import {
   ConfigurationError,
   createDatabase,
-  createPool,
   listPendingMigrations,
 } from '@avdar/database';
 
@@ -25,8 +24,10 @@ import { rejectUnknownRoute, sendError } from './http/errors';
 import { registerOpenApi } from './http/openApi';
 import { registerRequestLog } from './http/requestLog';
 import { startChangeListener } from './infrastructure/changeListener';
+import { createDatabaseConnections } from './infrastructure/databaseConnections';
 import { createJobQueue } from './infrastructure/jobQueue';
 import { createRateLimiter } from './infrastructure/rateLimiter';
+import { registerConnectionDraining } from './infrastructure/shutdown';
 import { registerAppLinks } from './website/appLinks';
 import { registerPages } from './website/pages';
 import { registerProductImages } from './website/productImages';
@@ -46,7 +47,8 @@ export async function createServer({
   ...dependencies
 }: ServerDependencies): Promise<Api> {
   const { settings, logger } = dependencies;
-  const pool = createPool(settings.databaseUrl, {
+  const connections = createDatabaseConnections(settings.databaseUrl);
+  const pool = connections.createPool({
     max: settings.databasePoolSize,
     lock_timeout: LOCK_TIMEOUT_MS,
     // Reconnecting discards prepared statements and PL/pgSQL plans.
@@ -61,8 +63,8 @@ export async function createServer({
     );
   }
 
-  const changes = await startChangeListener(settings.databaseUrl, logger);
-  const jobs = createJobQueue(settings.databaseUrl, logger);
+  const changes = await startChangeListener(connections, logger);
+  const jobs = createJobQueue(connections, logger);
   const catalog = await startCatalog({ database, pool, changes, logger });
 
   const root = Fastify({
@@ -77,6 +79,8 @@ export async function createServer({
       ignoreTrailingSlash: true,
     },
     frameworkErrors: sendError,
+    // A request that arrives on an open connection during shutdown is served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
   root.setValidatorCompiler(validatorCompiler);
   root.setSerializerCompiler(serializerCompiler);
@@ -89,6 +93,7 @@ export async function createServer({
     await catalog.stop();
     await pool.end();
   });
+  registerConnectionDraining(root);
   registerRequestLog(root);
   allowEmptyBodies(root);
   registerAppLinks(root, settings);

@@ -11,14 +11,23 @@ const listSchema = z
   .transform(list => list.split(',').map(item => item.trim()))
   .default([]);
 
+const addressRangeSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address or a CIDR range',
+);
+const hostSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.literal('localhost')],
+  'must be an IP address or localhost',
+);
+
 const settingsSchema = z
   .object({
     DATABASE_URL: z.string(),
     DATABASE_POOL_SIZE: countSchema.min(2).default(10),
-    HOST: z.string().default('0.0.0.0'),
+    HOST: hostSchema.default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     PUBLIC_URL: httpUrlSchema,
-    TRUSTED_PROXIES: listSchema,
+    TRUSTED_PROXIES: listSchema.pipe(z.array(addressRangeSchema)),
     RATE_LIMIT_PER_MINUTE: countSchema.default(6000),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])

@@ -1,10 +1,12 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyBaseLogger } from 'fastify';
 import type { Notification } from 'pg';
 
-import { createPool } from '@avdar/database';
 import type { ServerEvent } from '@avdar/domain';
+
+import type { DatabaseConnections } from './databaseConnections';
 
 interface TopicPayloads {
   products: string[];
@@ -26,7 +28,6 @@ const TOPICS: Topic[] = [
 ];
 const LISTEN_STATEMENT = TOPICS.map(topic => `LISTEN ${topic};`).join('');
 const PROBE_INTERVAL_MS = 500;
-const PROBE_TIMEOUT_MS = 5000;
 
 export interface ChangeListener {
   /** A null payload means that anything may have changed: a bulk write, or notifications lost while disconnected. */
@@ -38,19 +39,17 @@ export interface ChangeListener {
 }
 
 export async function startChangeListener(
-  databaseUrl: string,
+  connections: DatabaseConnections,
   logger: FastifyBaseLogger,
 ): Promise<ChangeListener> {
   const emitter = new EventEmitter();
   // A pool of one replaces a lost connection on the next query.
-  const pool = createPool(databaseUrl, {
+  const pool = connections.createPool({
     max: 1,
     idleTimeoutMillis: 0,
-    query_timeout: PROBE_TIMEOUT_MS,
     application_name: 'avdar_listener',
   });
   let isNewConnection = false;
-  let probeTimer: NodeJS.Timeout;
 
   function dispatchNotification({ channel, payload }: Notification): void {
     try {
@@ -62,21 +61,21 @@ export async function startChangeListener(
 
   // LISTEN is idempotent, so repeating it both detects a dead connection and subscribes its replacement.
   async function ensureListening(): Promise<void> {
-    await pool.query(LISTEN_STATEMENT);
+    await connections.monitorProbe(pool.query(LISTEN_STATEMENT));
     if (!isNewConnection) return;
     isNewConnection = false;
     for (const topic of TOPICS) emitter.emit(topic, null);
   }
 
-  function scheduleProbe(): void {
-    if (pool.ending) return;
-    probeTimer = setTimeout(() => {
-      ensureListening()
-        .catch((error: unknown) =>
+  async function runProbeLoop(): Promise<void> {
+    while (!pool.ending) {
+      await Promise.all([
+        ensureListening().catch((error: unknown) =>
           logger.warn({ err: error }, 'change listener disconnected'),
-        )
-        .finally(scheduleProbe);
-    }, PROBE_INTERVAL_MS);
+        ),
+        sleep(PROBE_INTERVAL_MS, null, { ref: false }),
+      ]);
+    }
   }
 
   pool.on('connect', client => {
@@ -84,15 +83,12 @@ export async function startChangeListener(
     client.on('notification', dispatchNotification);
   });
   await ensureListening();
-  scheduleProbe();
+  void runProbeLoop();
 
   return {
     subscribe(topic, listener) {
       emitter.on(topic, listener);
     },
-    async stop() {
-      clearTimeout(probeTimer);
-      await pool.end();
-    },
+    stop: () => pool.end(),
   };
 }

@@ -2,9 +2,12 @@ import type { FastifyBaseLogger } from 'fastify';
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 
-import { createPool, type Database } from '@avdar/database';
+import { createDatabase, type Database } from '@avdar/database';
 
-// Maintenance is what returns a crashed worker's expired job to its queue.
+import type { DatabaseConnections } from './databaseConnections';
+import { startJobLeases } from './jobLeases';
+
+// Maintenance is what returns a job that exceeded `expireInSeconds` to its queue.
 const MAINTENANCE_INTERVAL_SECONDS = 5;
 const STOP_TIMEOUT_MS = 5000;
 
@@ -41,10 +44,10 @@ export interface JobQueue {
 }
 
 export function createJobQueue(
-  databaseUrl: string,
+  connections: DatabaseConnections,
   logger: FastifyBaseLogger,
 ): JobQueue {
-  const pool = createPool(databaseUrl, {
+  const pool = connections.createPool({
     max: 2,
     application_name: 'avdar_jobs',
   });
@@ -58,6 +61,7 @@ export function createJobQueue(
     archiveCompletedAfterSeconds: 600,
   });
   boss.on('error', error => logger.warn({ err: error }, 'job queue error'));
+  const leases = startJobLeases(createDatabase(pool), boss, logger);
   const queues: PgBoss.Queue[] = [];
   const workerStarters: (() => Promise<void>)[] = [];
 
@@ -77,7 +81,7 @@ export function createJobQueue(
       batch: PgBoss.JobWithMetadata<Data>[],
     ): Promise<void> {
       const results = await Promise.allSettled(
-        batch.map(job => run(job.data, job)),
+        batch.map(job => leases.runWithLease(job, () => run(job.data, job))),
       );
       // Without this, a backlog would drain at one batch per polling interval.
       notifyWorkers();
@@ -134,6 +138,7 @@ export function createJobQueue(
     },
     async stop() {
       await boss.stop({ timeout: STOP_TIMEOUT_MS });
+      leases.stop();
       await pool.end();
     },
   };

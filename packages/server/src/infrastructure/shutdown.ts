@@ -1,6 +1,25 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+import type { Api } from '../context';
+
+// A checkout that replaces an order makes two gateway calls of up to 8 s.
+const DRAIN_TIMEOUT_MS = 18_000;
+const DRAIN_POLL_INTERVAL_MS = 50;
+const SHUTDOWN_TIMEOUT_MS = 28_000;
+
+/** Makes `close()` end each connection once its request is answered. Fastify ends only those that are already idle. */
+export function registerConnectionDraining(root: Api): void {
+  root.addHook('preClose', async () => {
+    const { server } = root;
+    if (!server.listening) return;
+    const deadline = performance.now() + DRAIN_TIMEOUT_MS;
+    const timer = setInterval(() => {
+      if (performance.now() < deadline) server.closeIdleConnections();
+      else server.closeAllConnections();
+    }, DRAIN_POLL_INTERVAL_MS);
+    server.once('close', () => clearInterval(timer));
+  });
+}
 
 export function closeOnSignal(
   close: () => Promise<unknown>,
