@@ -14,6 +14,8 @@ const SERVER_DIRECTORY = path.join(
   import.meta.dirname,
   '../../packages/server',
 );
+// Parallel test workers must not overwrite a bundle that another is loading.
+const BUNDLE_DIRECTORY = `dist/worker-${process.env.VITEST_POOL_ID ?? 0}`;
 const START_TIMEOUT_MS = 120_000;
 const runCommand = promisify(execFile);
 
@@ -49,16 +51,22 @@ export async function findFreePort(): Promise<number> {
 export async function startServerProcess(
   options: ServerProcessOptions,
 ): Promise<ServerProcess> {
-  await (serverBuild ??= runCommand('npm', ['run', 'build'], {
-    cwd: SERVER_DIRECTORY,
-  }));
+  await (serverBuild ??= runCommand(
+    'npm',
+    ['run', 'build', '--', BUNDLE_DIRECTORY],
+    {
+      cwd: SERVER_DIRECTORY,
+    },
+  ));
   const directory = await mkdtemp(path.join(tmpdir(), 'avdar-server-'));
   await mkdir(path.join(directory, 'website/assets'), { recursive: true });
   await writeFile(path.join(directory, 'website/index.html'), '<!--head-->');
 
   const port = options.environment?.PORT ?? String(await findFreePort());
   const baseUrl = `http://127.0.0.1:${port}`;
-  const nodeArguments = [path.join(SERVER_DIRECTORY, 'dist/main.js')];
+  const nodeArguments = [
+    path.join(SERVER_DIRECTORY, BUNDLE_DIRECTORY, 'main.js'),
+  ];
   const [command, commandArguments] = options.cpuList
     ? ['taskset', ['-c', options.cpuList, process.execPath, ...nodeArguments]]
     : [process.execPath, nodeArguments];
