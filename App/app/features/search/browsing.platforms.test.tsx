@@ -18,22 +18,28 @@ const PRODUCT = {
   availability: 'deliverable',
 };
 
-const routes = {
-  'GET /products': {
-    items: [PRODUCT],
-    nextCursor: null,
-    totalCount: 1,
-    fullMatchCount: 1,
-    correctedQuery: null,
-    droppedWords: [],
-    facets: {
-      brands: [{ value: 'samsung', label: SAMSUNG, count: 1 }],
-      categories: [],
-      specs: [],
-      price: null,
-      inStockCount: 1,
-    },
+const PAGE = {
+  items: [PRODUCT],
+  nextCursor: null,
+  totalCount: 1,
+  fullMatchCount: 1,
+  correctedQuery: null,
+  droppedWords: [],
+  facets: {
+    brands: [{ value: 'samsung', label: SAMSUNG, count: 1 }],
+    categories: [],
+    specs: [],
+    price: null,
+    inStockCount: 1,
   },
+};
+
+const FILTERED_ROUTE =
+  'GET /products?q=tv&brand=samsung&inStock=true&maxPrice=2000000';
+const routes = {
+  'GET /products?q=tv&limit=36': PAGE,
+  [`${FILTERED_ROUTE}&limit=1`]: PAGE,
+  [`${FILTERED_ROUTE}&limit=36`]: PAGE,
 };
 
 test('a shopper searches, filters in the sheet and opens a product', async () => {

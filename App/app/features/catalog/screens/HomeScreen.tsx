@@ -27,10 +27,7 @@ export default function HomeScreen(): ReactElement {
 
   const promotedProducts = promotedQuery.data ?? [];
   const bannerProductCount = isWide ? Math.floor(grid.columnCount / 2) : 0;
-  const rows = splitIntoRows(
-    promotedProducts.slice(bannerProductCount),
-    grid.columnCount,
-  );
+  const rows = splitIntoRows(promotedProducts, grid.columnCount);
 
   return (
     <SearchableScreen
