@@ -4,6 +4,11 @@ import { navigationRef } from '@app/navigation';
 
 import { renderApp } from '../../../jest/renderApp';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
 const SAMSUNG = { mn: 'Samsung', en: 'Samsung' };
 const PRODUCT = {
   id: 'tv-1',
