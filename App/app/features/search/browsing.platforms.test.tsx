@@ -4,6 +4,8 @@ import { navigationRef } from '@app/navigation';
 
 import { renderApp } from '../../../jest/renderApp';
 
+// Jest's transformer does not compile these libraries' worklets; browser tests run the real ones.
+jest.mock('react-native-reanimated-carousel', () => ({ Carousel: () => null }));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
