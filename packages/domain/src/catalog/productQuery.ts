@@ -44,7 +44,10 @@ export const productQueryParamsSchema = pageQuerySchema
     storeId: filterValueSchema
       .optional()
       .describe('Only products in stock at this location.'),
-    sort: productSortSchema.default('relevance'),
+    sort: z
+      .enum([...productSortSchema.options, 'price'])
+      .default('relevance')
+      .transform(sort => (sort === 'price' ? 'price_asc' : sort)),
   })
   .catchall(repeatableValueSchema);
 export type ProductQueryParams = z.infer<typeof productQueryParamsSchema>;

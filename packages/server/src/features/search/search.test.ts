@@ -421,6 +421,12 @@ describe('input', () => {
     ).toBe(0);
   });
 
+  test('sort=price means ascending price', async () => {
+    expect(await searchProducts({ sort: 'price', limit: 1 })).toEqual(
+      await searchProducts({ sort: 'price_asc', limit: 1 }),
+    );
+  });
+
   test('a cursor of another sort order is refused', async () => {
     const { nextCursor } = await searchProducts({ limit: 1, sort: 'rating' });
     expect(
