@@ -262,6 +262,21 @@ test('a tap on the stepper renders in the next frame while the network hangs', a
   expect(valuesByFrame).toEqual(['2', '3', '4']);
 });
 
+test('checkout waits for the queue to empty', async ({ page, shop }) => {
+  const guest = await shop.createGuest();
+  const productId = await addNewProduct(shop, guest, 1);
+  await page.route('**/api/cart/operations', route => route.abort());
+  await openAs(page, guest, '/cart');
+  await increaseQuantity(page, productId);
+  await getButton(page, 'Checkout').click();
+  await expect(page.getByText('Saving your cart changes')).toBeVisible();
+  await expect(getButton(page, 'Place order')).toBeDisabled();
+
+  await page.unroute('**/api/cart/operations');
+  await expect(getButton(page, 'Place order')).toBeEnabled();
+  await expectServerQuantities(guest, { [productId]: 2 });
+});
+
 test('sign-out warns of unsent edits and leaves no cart on the device', async ({
   page,
   shop,

@@ -19,7 +19,7 @@ CREATE INDEX ON carts (merged_into) WHERE merged_into IS NOT NULL;
 CREATE TABLE cart_entries (
   owner_key text NOT NULL REFERENCES carts ON DELETE CASCADE,
   product_id catalog_key NOT NULL REFERENCES products ON DELETE CASCADE,
-  qty integer NOT NULL CHECK (qty BETWEEN 0 AND max_line_qty()),
+  qty integer NOT NULL CHECK (qty >= 0),
   price_at_add bigint NOT NULL,
   -- The channel that added the line.
   channel text NOT NULL,
