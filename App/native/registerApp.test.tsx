@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: databaseName => ({ databaseName }),
 }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('axios', () => ({ getAdapter: name => name }));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
@@ -31,6 +32,7 @@ test('the root component creates the services once, from the launch props', () =
   expect(services).toMatchObject({
     ...launchProps,
     channel: 'app',
+    httpAdapter: 'xhr',
     storage: { databaseName: 'avdar' },
     cacheStorage: { databaseName: 'avdar-cache' },
   });

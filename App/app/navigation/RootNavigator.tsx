@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -21,6 +21,10 @@ import TabNavigator from './TabNavigator';
 
 /** Leaves the network and the main thread to the first screen. */
 const PRELOAD_DELAY_MS = 1500;
+
+/** Screens take their margins from the window's width, and an iPad's page sheet is narrower than that. */
+const MODAL_PRESENTATION =
+  Platform.OS === 'ios' && Platform.isPad ? 'fullScreenModal' : 'modal';
 
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
@@ -83,7 +87,7 @@ export default function RootNavigator(): ReactElement {
         />
         <Stack.Group
           screenOptions={{
-            presentation: 'modal',
+            presentation: MODAL_PRESENTATION,
             headerLeft: () => <CloseButton />,
           }}
         >

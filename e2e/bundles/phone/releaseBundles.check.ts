@@ -71,7 +71,8 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
         'node_modules/hermes-compiler/hermesc',
         HERMES_BINARY,
       ),
-      ['-emit-binary', '-O', '-w', '-out', 'bundle.hbc', 'bundle.js'],
+      // Optimization would take several times longer, and rejects no further syntax.
+      ['-emit-binary', '-O0', '-w', '-out', 'bundle.hbc', 'bundle.js'],
       { cwd: build.outputDirectory },
     );
     const bytecode = await readFile(
