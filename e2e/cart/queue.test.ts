@@ -321,6 +321,19 @@ test("a guest's queue that full storage could not move does not return after sig
   expect(device.listStorageKeys('cart/')).toEqual([]);
 });
 
+test('a kill right after sign-in and sign-out leaves no edit to the next guest', async () => {
+  await addAndSync('tv');
+  dropCartRequests();
+  await addAndSync('stand');
+  await device.signIn(shop, generatePhone());
+  await device.signOut();
+  await device.restartApp();
+
+  await restoreNetwork();
+  expect(device.quantities).toEqual({});
+  expect(device.listStorageKeys('cart/')).toEqual([]);
+});
+
 test('a revoked token keeps the queue for its owner, and from everyone else', async () => {
   const phone = generatePhone();
   await device.signIn(shop, phone);

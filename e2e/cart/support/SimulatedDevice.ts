@@ -8,7 +8,11 @@ import { sendRequest } from '@app/api';
 import { addItem } from '@app/features/cart/editThunks';
 import { selectCart } from '@app/features/cart/selectors';
 import { cartSlice } from '@app/features/cart/slice';
-import { startCartSync, syncCart } from '@app/features/cart/sync/startCartSync';
+import {
+  deleteStoredCart,
+  startCartSync,
+  syncCart,
+} from '@app/features/cart/sync/startCartSync';
 import { connectivityFeature } from '@app/features/connectivity/feature';
 import { EventSocket } from '@app/features/realtime/EventSocket';
 import { serverEventReceived } from '@app/features/realtime/slice';
@@ -198,7 +202,8 @@ export class SimulatedDevice {
     }
   }
 
-  signOut() {
-    return this.dispatch(saveSession(null));
+  async signOut() {
+    await this.dispatch(deleteStoredCart());
+    await this.dispatch(saveSession(null));
   }
 }

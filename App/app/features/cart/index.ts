@@ -3,4 +3,4 @@ export * from './hooks/useCartActions';
 export * from './hooks/useLiveCart';
 export { type DisplayedCart, selectCart } from './selectors';
 export type { DisplayedLine } from './sync/applyPendingOperations';
-export { syncCart } from './sync/startCartSync';
+export { deleteStoredCart, syncCart } from './sync/startCartSync';

@@ -5,6 +5,7 @@ import ListRow from '@app/components/ListRow';
 import ListSection from '@app/components/ListSection';
 import { useConfirm, useToast } from '@app/components/OverlayProvider';
 import RequestErrorNotice from '@app/components/RequestErrorNotice';
+import { deleteStoredCart } from '@app/features/cart';
 import { saveSession } from '@app/features/session';
 import { useOpenTab } from '@app/navigation';
 import { useAppDispatch } from '@app/redux';
@@ -27,6 +28,7 @@ export default function DeleteAccountSection(): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed || (await deleteAccount()).error) return;
+    await dispatch(deleteStoredCart());
     await dispatch(saveSession(null));
     showToast({ message: t('deletion.done'), icon: 'check-circle' });
     openTab('Account');

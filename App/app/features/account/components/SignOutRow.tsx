@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import ListRow from '@app/components/ListRow';
 import { useConfirm } from '@app/components/OverlayProvider';
-import { usePendingOperationCount } from '@app/features/cart';
+import { deleteStoredCart, usePendingOperationCount } from '@app/features/cart';
 import { signOutRequested } from '@app/features/session';
 import { useAppDispatch } from '@app/redux';
 
@@ -23,7 +23,9 @@ export default function SignOutRow(): ReactElement {
       confirmLabel: t('signOut.action'),
       isDestructive: true,
     });
-    if (isConfirmed) dispatch(signOutRequested());
+    if (!isConfirmed) return;
+    await dispatch(deleteStoredCart());
+    dispatch(signOutRequested());
   };
 
   return (

@@ -80,6 +80,15 @@ export class CartSynchronizer {
     this.abortController.abort();
   }
 
+  /** Includes guest edits that have not moved yet, which belong to this owner since sign-in. */
+  async deleteStoredCart(): Promise<void> {
+    this.stop();
+    await Promise.allSettled([
+      this.storage.deleteCart(null),
+      this.storage.deleteCart(this.owner),
+    ]);
+  }
+
   private get state(): RootState['cart'] {
     return this.store.getState().cart;
   }

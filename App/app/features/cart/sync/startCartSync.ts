@@ -29,6 +29,12 @@ export function syncCart(): AppThunk<Promise<ApiError | null>> {
     activeSynchronizers.get(services)?.syncCart() ?? null;
 }
 
+/** Await it before ending the session, so that an app killed in between leaves no edit to the next user. */
+export function deleteStoredCart(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, services) =>
+    activeSynchronizers.get(services)?.deleteStoredCart();
+}
+
 /** Runs a synchronizer for the current owner, and passes it the store's events. */
 export function startCartSync({
   store,
