@@ -10,6 +10,9 @@ import {
 const MAX_REPORTED_ISSUES = 10;
 // Deadlock, serialization failure and lock timeout: the transaction rolled back and can be repeated.
 const RETRYABLE_SQLSTATES = ['40P01', '40001', '55P03'];
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
+// Failed precondition and unsatisfiable range: caches and video players act on these statuses.
+const PRESERVED_STATUSES = [412, 416];
 
 export class ApiError extends Error {
   constructor(
@@ -47,6 +50,13 @@ function convertError(error: FastifyError): ApiError {
       raisedError.details,
     );
   }
+  // Such as the uploader's account, deleted during an upload.
+  if (error.code === FOREIGN_KEY_VIOLATION_SQLSTATE) {
+    return new ApiError(
+      'NOT_FOUND',
+      'a record that the request refers to has been deleted',
+    );
+  }
   if (error.statusCode === 404)
     return new ApiError('NOT_FOUND', 'resource not found');
   if (error.statusCode === 413)
@@ -62,13 +72,28 @@ function convertError(error: FastifyError): ApiError {
   return new ApiError('INTERNAL_ERROR', 'internal server error');
 }
 
+export function serializeErrorResponse({
+  code,
+  message,
+  details,
+}: ApiError): string {
+  return JSON.stringify({
+    error: { code, message, details },
+  } satisfies ErrorResponse);
+}
+
 export function sendError(
-  error: FastifyError,
+  error: FastifyError & { headers?: Record<string, string> },
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, details } = convertError(error);
-  const status = ERROR_STATUSES[code];
+  const apiError = convertError(error);
+  const { code, details } = apiError;
+  const preservedStatus = PRESERVED_STATUSES.find(
+    status => status === error.statusCode,
+  );
+  const status = preservedStatus ?? ERROR_STATUSES[code];
+  if (preservedStatus) reply.headers(error.headers ?? {});
   if (status >= 500 && !(error instanceof ApiError))
     request.log.error({ err: error }, 'request failed');
   if (details.retryAfterSeconds)
@@ -76,11 +101,7 @@ export function sendError(
   reply
     .status(status)
     .type('application/json; charset=utf-8')
-    .send(
-      JSON.stringify({
-        error: { code, message, details },
-      } satisfies ErrorResponse),
-    );
+    .send(serializeErrorResponse(apiError));
 }
 
 export async function rejectUnknownRoute(

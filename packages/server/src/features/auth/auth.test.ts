@@ -106,20 +106,20 @@ test('limits code requests per phone number across replicas', async () => {
   expect(server.sms.listMessages(phone)).toHaveLength(5);
 });
 
-test('limits code requests per client', async () => {
+test('limits code requests per client, to no fewer than 30 an hour', async () => {
   const limitedApi = new ApiClient(
     (await server.startReplica({ RATE_LIMIT_PER_MINUTE: '100' })).baseUrl,
   );
   await server.query('DELETE FROM rate_limits');
   const statuses = [];
-  while (statuses.length < 3) {
+  while (statuses.length < 31) {
     statuses.push(
       (await limitedApi.post('/auth/request-code', { phone: generatePhone() }))
         .status,
     );
   }
 
-  expect(statuses).toEqual([200, 200, 429]);
+  expect(statuses).toEqual([...Array(30).fill(200), 429]);
 });
 
 test('keeps the previous code and the request limit through an SMS outage', async () => {

@@ -4,12 +4,20 @@ import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/errors';
 import { generateCode, storeCode } from './signInCodes';
 
-const PHONE_LIMITS = [
+export const PHONE_LIMITS = [
   { name: 'codes_per_phone', maxCount: 5, windowSeconds: 15 * 60 },
   { name: 'daily_codes_per_phone', maxCount: 20, windowSeconds: 24 * 3600 },
 ];
-// One carrier address can serve many customers, so this limit scales with the operator's general one.
-const HOURLY_CODES_PER_REQUEST_LIMIT = 1 / 50;
+const HOURLY_CODES_PER_REQUEST_LIMIT = 1 / 10;
+const MIN_HOURLY_CODES_PER_CLIENT = 30;
+
+/** One carrier address can serve many customers, so this limit scales with the operator's general one. */
+export function getHourlyCodeLimit(rateLimitPerMinute: number): number {
+  return Math.max(
+    MIN_HOURLY_CODES_PER_CLIENT,
+    Math.ceil(rateLimitPerMinute * HOURLY_CODES_PER_REQUEST_LIMIT),
+  );
+}
 
 export interface CodeSender {
   sendCode(phone: string, clientKey: string): Promise<void>;
@@ -27,9 +35,7 @@ export function createCodeSender({
   const phoneLimiters = PHONE_LIMITS.map(createRateLimiter);
   const clientLimiter = createRateLimiter({
     name: 'codes_per_client',
-    maxCount: Math.ceil(
-      settings.rateLimitPerMinute * HOURLY_CODES_PER_REQUEST_LIMIT,
-    ),
+    maxCount: getHourlyCodeLimit(settings.rateLimitPerMinute),
     windowSeconds: 3600,
   });
 

@@ -7,7 +7,7 @@ import {
 import type { SessionStore } from '../auth';
 import type { Connection, SocketRegistry } from './SocketRegistry';
 
-const MAX_MESSAGES_PER_HEARTBEAT = 300;
+export const MAX_MESSAGES_PER_HEARTBEAT = 300;
 
 function parseMessage(text: string): ClientMessage | null {
   try {

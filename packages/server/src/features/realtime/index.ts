@@ -6,12 +6,14 @@ import { HEARTBEAT_INTERVAL_MS, SOCKET_CLOSE_CODES } from '@avdar/domain';
 
 import type { Feature } from '../../context';
 import { getClientKey } from '../../http/clientRateLimit';
+import { ApiError } from '../../http/errors';
 import { createRateLimitError } from '../../infrastructure/rateLimiter';
 import { handleClientMessage } from './clientMessages';
+import { closeRefusedUpgrades } from './refusedUpgrades';
 import { SocketRegistry } from './SocketRegistry';
 
-const MAX_SOCKETS_PER_REPLICA = 20_000;
-const MAX_MESSAGE_BYTES = 128 * 1024;
+export const MAX_SOCKETS_PER_REPLICA = 20_000;
+export const MAX_MESSAGE_BYTES = 128 * 1024;
 
 /** A null `tokenHashes` checks every socket. */
 async function closeRevokedSockets(
@@ -40,7 +42,7 @@ async function closeRevokedSockets(
 /** Relays database notifications to clients over the WebSocket at `/api/events`. */
 export const registerRealtimeFeature: Feature = async (
   api,
-  { catalog, changes, database, logger, sessions, settings },
+  { catalog, changes, database, logger, root, sessions, settings },
 ) => {
   const registry = new SocketRegistry();
 
@@ -61,6 +63,7 @@ export const registerRealtimeFeature: Feature = async (
     () => registry.sendHeartbeats(),
     HEARTBEAT_INTERVAL_MS,
   );
+  closeRefusedUpgrades(root);
   await api.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES },
     // Protocol errors are the client's; the default handler would log each as a server error.
@@ -79,6 +82,11 @@ export const registerRealtimeFeature: Feature = async (
       // An anonymous socket can only watch products; owner events need the `authenticate` message.
       config: { access: 'public' },
       async preValidation(request) {
+        if (!request.ws)
+          throw new ApiError(
+            'INVALID_REQUEST',
+            'this route requires a WebSocket upgrade',
+          );
         const clientSocketCount = registry.connectionsByClient.get(
           getClientKey(request),
         ).size;
