@@ -245,3 +245,20 @@ test('keeps a typed address through sign-in, and saves it with the order', async
     .poll(async () => (await client.get('/addresses')).body.items)
     .toMatchObject([{ isDefault: true }, address]);
 });
+
+test('waits for queued cart edits before ordering', async ({ page, shop }) => {
+  await page.route('**/api/cart/operations', route =>
+    route.fulfill({ status: 503 }),
+  );
+  await openAs(page, (await prepareBuyer(shop)).buyer, '/cart');
+  const editSent = page.waitForRequest('**/api/cart/operations');
+  await page.getByRole('button', { name: 'Increase quantity' }).click();
+  await editSent;
+
+  await page.goto('/checkout');
+  await expect(getVisibleText(page, 'Saving your cart changes')).toBeVisible();
+  await expect(getPlaceOrderButton(page)).toBeDisabled();
+  await page.unrouteAll();
+  await expect(getAmountRow(page, 'subtotal')).toContainText('200,000₮');
+  await expect(getPlaceOrderButton(page)).toBeEnabled();
+});

@@ -89,6 +89,21 @@ test('offers a retry while QPay is unavailable, and no payment offline', async (
   await expect(getQrCode(page)).toBeHidden();
 });
 
+test('requests the missing invoice of an order that is resumed', async ({
+  page,
+  shop,
+}) => {
+  const { buyer } = await prepareBuyer(shop);
+  shop.qpay.setFaults({ request: 'html' });
+  const { id } = await placeOrder(buyer);
+  shop.qpay.setFaults();
+  await openAs(page, buyer, `/orders/${id}`);
+  await page.getByRole('button', { name: 'Continue to payment' }).click();
+  await payInFakeBank(page);
+  await page.getByRole('button', { name: 'Track order' }).click();
+  await expect(page).toHaveURL(`/orders/${id}`);
+});
+
 test('counts down on a device whose clock is a day ahead, and confirms by polling alone', async ({
   page,
   shop,

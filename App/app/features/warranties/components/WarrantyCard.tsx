@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import type { Warranty } from '@avdar/domain';
 
-import ListRow from '@app/components/ListRow';
-import ListSection from '@app/components/ListSection';
 import ProductImage from '@app/components/ProductImage';
+import Text from '@app/components/Text';
+import Touchable from '@app/components/Touchable';
 import { useScreenLink } from '@app/hooks/useScreenLink';
 import { useLocalize } from '@app/i18n';
-import { SPACING } from '@app/theme';
+import { createThemedStyles, RADIUS, SPACING } from '@app/theme';
 import { formatDate } from '@app/utils/dates';
 
 import WarrantyTerms from './WarrantyTerms';
@@ -21,28 +21,35 @@ export default function WarrantyCard({
   warranty: Warranty;
 }): ReactElement {
   const { t } = useTranslation('warranties');
+  const styles = useStyles();
   const localize = useLocalize();
   const link = useScreenLink('Order', { orderId: warranty.orderId });
 
   return (
-    <ListSection style={styles.card}>
-      <ListRow
-        {...link}
-        leading={<ProductImage url={warranty.imageUrl} size={64} />}
-        title={
-          localize(warranty.name) +
-          (warranty.qty > 1 ? ` × ${warranty.qty}` : '')
-        }
-        subtitle={t('startDate', { date: formatDate(warranty.startsAt) })}
-        style={styles.row}
-      >
+    <Touchable {...link} activeColor="fill" style={styles.card}>
+      <ProductImage url={warranty.imageUrl} size={64} />
+      <View style={styles.details}>
+        <Text variant="callout" weight="medium">
+          {localize(warranty.name)}
+          {warranty.qty > 1 && ` × ${warranty.qty}`}
+        </Text>
+        <Text variant="footnote" color="secondaryText">
+          {t('startDate', { date: formatDate(warranty.startsAt) })}
+        </Text>
         <WarrantyTerms warranty={warranty} />
-      </ListRow>
-    </ListSection>
+      </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.md },
-  row: { paddingVertical: SPACING.lg },
-});
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    marginBottom: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
+  details: { flex: 1, gap: SPACING.xs },
+}));

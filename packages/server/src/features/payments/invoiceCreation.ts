@@ -1,13 +1,13 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { sql } from 'kysely';
-import { toDataURL } from 'qrcode';
 
 import type { Database } from '@avdar/database';
 
 import type { ServerContext } from '../../context';
 import { CALLBACK_PATH, formatInvoiceReference } from './invoiceIdentifiers';
 import { GATEWAY_TIMEOUT_MS, type GatewayInvoice } from './paymentGateway';
+import { renderQrImage } from './qrImage';
 
 const CREATION_POLL_INTERVAL_MS = 100;
 // An older attempt belongs to a server that stopped during the call.
@@ -47,7 +47,7 @@ async function storeInvoice(
   // QPay's own qr_image is sometimes empty.
   const paymentOptions = {
     qrText,
-    qrImage: await toDataURL(qrText),
+    qrImage: await renderQrImage(qrText),
     bankLinks,
   };
   // The attempt is abandoned if its order expired during the call.
