@@ -4,10 +4,10 @@ import type { Api, ServerContext } from '../../context';
 import { getClientKey } from '../../http/clientRateLimit';
 import { getGuestOrder } from './orderQueries';
 
-const WINDOW_SECONDS = 15 * 60;
-const MAX_FAILURES_PER_PHONE = 10;
+export const WINDOW_SECONDS = 15 * 60;
+export const MAX_FAILURES_PER_PHONE = 10;
 // One carrier address can serve many customers, so this limit scales with the operator's general one.
-const CLIENT_FAILURES_PER_REQUEST_LIMIT = 1 / 100;
+export const CLIENT_FAILURES_PER_REQUEST_LIMIT = 1 / 100;
 
 export function registerLookupRoute(
   api: Api,
