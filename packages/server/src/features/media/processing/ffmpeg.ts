@@ -10,6 +10,8 @@ export type FfmpegPaths = Pick<Settings, 'ffmpegPath' | 'ffprobePath'>;
 
 export const THREAD_COUNT = '2';
 const DEFAULT_TIMEOUT_MS = 30_000;
+// At the lowest priority, a busy server would starve a transcode past its timeout.
+const PRIORITY = constants.priority.PRIORITY_BELOW_NORMAL;
 // FFmpeg exits with this code after SIGINT or SIGTERM.
 const INTERRUPTED_EXIT_CODE = 255;
 const INTERRUPTING_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGKILL'];
@@ -18,8 +20,6 @@ const STORAGE_FAILURE_PATTERN =
 
 export interface RunOptions {
   timeoutMs?: number;
-  /** The nice value; by default just below the server's, for work that a request awaits. */
-  priority?: number;
   signal?: AbortSignal;
 }
 
@@ -37,11 +37,7 @@ export function getInputArguments(inputPath: string): string[] {
 export async function runFfmpegTool(
   executablePath: string,
   toolArguments: string[],
-  {
-    timeoutMs = DEFAULT_TIMEOUT_MS,
-    priority = constants.priority.PRIORITY_BELOW_NORMAL,
-    signal,
-  }: RunOptions = {},
+  { timeoutMs = DEFAULT_TIMEOUT_MS, signal }: RunOptions = {},
 ): Promise<string> {
   const subprocess = execa(executablePath, ['-v', 'error', ...toolArguments], {
     stdin: 'ignore',
@@ -51,7 +47,7 @@ export async function runFfmpegTool(
     reject: false,
   });
   try {
-    if (subprocess.pid) setPriority(subprocess.pid, priority);
+    if (subprocess.pid) setPriority(subprocess.pid, PRIORITY);
   } catch {
     // The process has exited, or inherited a lower priority than this.
   }

@@ -1,5 +1,4 @@
 import { stat } from 'node:fs/promises';
-import { constants } from 'node:os';
 import path from 'node:path';
 
 import { MAX_VIDEO_DURATION_MS, MEDIA_FILE_NAMES } from '@avdar/domain';
@@ -72,7 +71,14 @@ function getEncoderArguments(name: RenditionName): string[] {
     ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', String(quality)],
     ['-maxrate', `${videoKbps}k`, '-bufsize', `${videoKbps}k`],
     ['-g', String(KEYFRAME_INTERVAL), '-threads', THREAD_COUNT],
-    ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
+    [
+      '-colorspace',
+      'bt709',
+      '-color_primaries',
+      'bt709',
+      '-color_trc',
+      'bt709',
+    ],
     ['-c:a', 'aac', '-b:a', `${audioKbps}k`, '-ac', '2', '-ar', '48000'],
     ['-movflags', '+faststart'],
   ].flat();
@@ -130,7 +136,6 @@ export async function writeRenditions(
     ].flat(),
     {
       timeoutMs: TRANSCODE_TIMEOUT_SECONDS * 1000,
-      priority: constants.priority.PRIORITY_LOW,
       signal,
     },
   );
