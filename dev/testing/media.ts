@@ -59,7 +59,11 @@ export function uploadMedia(
   content: Buffer | Blob,
 ): Promise<ApiResponse<VideoMedia & ErrorResponse>> {
   const form = new FormData();
-  form.append('file', new Blob([content], { type: 'text/plain' }), 'file.txt');
+  form.append(
+    'file',
+    new Blob([content as Buffer<ArrayBuffer> | Blob], { type: 'text/plain' }),
+    'file.txt',
+  );
   return client.post('/media', form);
 }
 

@@ -13,7 +13,7 @@ import { getUserId } from '../../http/access';
 import { publishPost } from './publishPost';
 import { getPost, listPosts, throwPostNotFound } from './readPosts';
 
-const MAX_POSTS_PER_DAY = 500;
+export const MAX_POSTS_PER_DAY = 500;
 
 export const postParamsSchema = z.object({ id: uuidSchema });
 

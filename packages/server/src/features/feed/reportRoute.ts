@@ -7,7 +7,7 @@ import { getUserId } from '../../http/access';
 import { postParamsSchema } from './postRoutes';
 import { withVisiblePost } from './readPosts';
 
-const MAX_REPORTS_PER_DAY = 100;
+export const MAX_REPORTS_PER_DAY = 100;
 
 export function registerReportRoute(api: Api, context: ServerContext): void {
   const reportLimiter = context.createRateLimiter({

@@ -41,6 +41,7 @@ export function registerMediaFileRoute({
       }));
     if (!file || file.statusCode === 404)
       throw new ApiError('NOT_FOUND', 'media file not found');
+    if (file.type === 'error') throw file.metadata.error;
     return reply
       .status(file.statusCode)
       .headers(file.headers)

@@ -9,7 +9,7 @@ import { ApiError } from '../../../http/errors';
 import { checkPixelCount, type Dimensions } from './dimensions';
 
 // Above the 108-megapixel mode of phone cameras.
-const MAX_IMAGE_PIXELS = 120_000_000;
+export const MAX_IMAGE_PIXELS = 120_000_000;
 const MAX_EDGE_LENGTH = 1920;
 
 // Each upload is read once, and libvips' cache would keep deleted originals open.
