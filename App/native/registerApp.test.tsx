@@ -17,6 +17,8 @@ test('the root component creates the services once, from the launch props', () =
   const registerComponent = jest
     .spyOn(AppRegistry, 'registerComponent')
     .mockImplementation();
+  // Node 20 has no WebSocket.
+  globalThis.WebSocket = jest.fn();
   const renderApp = jest.fn(() => null);
   registerApp(renderApp);
   const [appName, getRoot] = registerComponent.mock.lastCall;
