@@ -11,13 +11,11 @@ import { newPostFeature } from './new-post/feature';
 import { offlineCacheFeature } from './offline-cache/feature';
 import { ordersFeature } from './orders/feature';
 import { paymentFeature } from './payment/feature';
-import { pointsFeature } from './points/feature';
 import { pushFeature } from './push/feature';
 import { realtimeFeature } from './realtime/feature';
 import { reviewsFeature } from './reviews/feature';
 import { searchFeature } from './search/feature';
 import { sessionFeature } from './session/feature';
-import { warrantiesFeature } from './warranties/feature';
 import { wishlistFeature } from './wishlist/feature';
 
 /** In start order. The cache is first, so that it resets before others react to an owner change. */
@@ -35,8 +33,6 @@ export const FEATURES: AppFeature[] = [
   checkoutFeature,
   paymentFeature,
   ordersFeature,
-  pointsFeature,
-  warrantiesFeature,
   reviewsFeature,
   wishlistFeature,
   feedFeature,

@@ -1,3 +1,0 @@
-import type { AppFeature } from '@app/redux';
-
-export const pointsFeature: AppFeature = {};
