@@ -5,7 +5,9 @@ import { promisify } from 'node:util';
 import { createBuiltWebsite, type Website } from '@avdar/server';
 
 /** Builds the website as `npm run build` does, with no stand-ins, into a directory of its own. */
-export async function buildProductionWebsite(name: string): Promise<Website> {
+export async function buildProductionWebsite(
+  name: string,
+): Promise<Website & { directory: string }> {
   const directory = path.resolve('.data/websites', name);
   const buildArguments = ['run', 'build:web', '-w', '@avdar/app', '--'];
   await promisify(execFile)(
@@ -13,5 +15,5 @@ export async function buildProductionWebsite(name: string): Promise<Website> {
     [...buildArguments, '--outDir', directory, '--emptyOutDir'],
     { env: { ...process.env, NODE_ENV: 'production' } },
   );
-  return createBuiltWebsite(directory);
+  return { ...createBuiltWebsite(directory), directory };
 }
