@@ -44,6 +44,12 @@ const PAGE = {
 const FILTERED_ROUTE =
   'GET /products?q=tv&brand=samsung&inStock=true&maxPrice=2000000';
 const routes = {
+  'GET /products/tv-1': {
+    ...PRODUCT,
+    specRows: [],
+    categoryPath: [],
+    active: true,
+  },
   'GET /products?q=tv&limit=36': PAGE,
   [`${FILTERED_ROUTE}&limit=1`]: PAGE,
   [`${FILTERED_ROUTE}&limit=36`]: PAGE,
