@@ -59,7 +59,7 @@ async function waitForPayments(
           created_at = created_at - interval '15 s',
           reconciled_at = reconciled_at - interval '15 s',
           due_at = due_at - interval '15 s'
-        WHERE status = 'open'
+        WHERE id IN (SELECT id FROM invoices WHERE status = 'open' FOR NO KEY UPDATE SKIP LOCKED)
       `.execute(database);
     }
     const orders = await Promise.all(
