@@ -1,5 +1,9 @@
 import { destination, type DestinationStream, type Logger, pino } from 'pino';
 
+// Unbuffered, every request line is a write of its own. pino flushes the buffer on exit.
+const LOG_BUFFER_BYTES = 8192;
+const LOG_FLUSH_INTERVAL_MS = 100;
+
 function maskPhoneNumbers(line: string): string {
   return line.replace(/(\+976\d{2})\d{6}/g, '$1******');
 }
@@ -13,7 +17,11 @@ function serializeError(error: unknown): unknown {
 
 export function createLogger(
   level: string,
-  stream: DestinationStream = destination({ sync: false }),
+  stream: DestinationStream = destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  }),
 ): Logger {
   return pino(
     {
