@@ -4,6 +4,7 @@ import type { Database } from '@avdar/database';
 
 import { generateCatalog } from './catalog/generateCatalog';
 import { insertCatalog } from './catalog/insertCatalog';
+import { insertCustomerActivity } from './customers/insertCustomerActivity';
 import { GIVEN_NAMES } from './customers/seedUsers';
 import { insertReviews } from './orders/insertReviews';
 import { getStatusTime, insertPlannedOrders } from './orders/plannedOrders';
@@ -130,11 +131,11 @@ export async function seedLargeData({
         planOrders(customerCount, orderCount),
       );
       await insertStatusEffects(transaction);
+      await insertCustomerActivity(transaction);
     });
     await sql`SET LOCAL session_replication_role = DEFAULT`.execute(
       transaction,
     );
     await insertReviews(transaction, REVIEWED_SHARE);
   });
-  await sql`VACUUM ANALYZE`.execute(database);
 }

@@ -27,25 +27,32 @@ export interface TestBackoffice extends TestDatabase {
   ): Promise<CommandResult>;
 }
 
+/** Runs a command line in this process. */
+export async function runBackofficeCommand(
+  databaseUrl: string,
+  commandArguments: string[],
+): Promise<CommandResult> {
+  const output = { stdout: '', stderr: '' };
+  const terminal = new Terminal(
+    { write: text => (output.stdout += text) },
+    { write: text => (output.stderr += text) },
+  );
+  const exitCode = await runCommand(
+    commandArguments,
+    terminal,
+    () => databaseUrl,
+  );
+  return { exitCode, ...output };
+}
+
 export async function createTestBackoffice(): Promise<TestBackoffice> {
   const testDatabase = await createTestDatabase();
   const directory = await mkdtemp(path.join(tmpdir(), 'avdar-import-'));
   return {
     ...testDatabase,
     directory,
-    async runCommand(...commandArguments) {
-      const output = { stdout: '', stderr: '' };
-      const terminal = new Terminal(
-        { write: text => (output.stdout += text) },
-        { write: text => (output.stderr += text) },
-      );
-      const exitCode = await runCommand(
-        commandArguments,
-        terminal,
-        () => testDatabase.backofficeUrl,
-      );
-      return { exitCode, ...output };
-    },
+    runCommand: (...commandArguments) =>
+      runBackofficeCommand(testDatabase.backofficeUrl, commandArguments),
     async saveFile(name, content) {
       const filePath = path.join(directory, name);
       await mkdir(path.dirname(filePath), { recursive: true });

@@ -49,6 +49,7 @@ CREATE TABLE orders (
 );
 CREATE INDEX ON orders (owner_key, created_at, id);
 CREATE INDEX ON orders (user_id) WHERE user_id IS NOT NULL;
+CREATE INDEX ON orders (created_at);
 CREATE INDEX ON orders (status, created_at);
 CREATE INDEX ON orders (expires_at) WHERE status = 'pending_payment';
 -- An online key is scoped to its buyer, whose cart lock serializes the requests.

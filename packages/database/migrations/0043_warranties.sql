@@ -10,7 +10,7 @@ CREATE TABLE warranties (
   ends_at date NOT NULL CHECK (ends_at >= starts_at),
   FOREIGN KEY (order_id, product_id) REFERENCES order_lines ON DELETE CASCADE
 );
-CREATE INDEX ON warranties (order_id);
+CREATE INDEX ON warranties (order_id, product_id);
 
 -- Adding months clamps to the end of a shorter month: 31 January plus one month is 28 February.
 CREATE FUNCTION start_warranties(target_id uuid, handed_over_at timestamptz) RETURNS void

@@ -10,7 +10,7 @@ CREATE TABLE reviews (
   UNIQUE (user_id, product_id)
 );
 CREATE INDEX ON reviews (product_id, created_at, id) INCLUDE (stars, hidden);
-CREATE INDEX ON reviews (created_at);
+CREATE INDEX ON reviews (hidden, created_at);
 
 CREATE FUNCTION update_product_ratings() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

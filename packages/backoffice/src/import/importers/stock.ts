@@ -6,7 +6,7 @@ import { requireValue } from '../cells/parser';
 import { foldName, parseId } from '../cells/text';
 import type { Importer } from '../importer';
 import { upsertRows } from '../writer/upsertRows';
-import { createLostZerosDetector } from './productIds';
+import { createLostZerosDetector, findStoredProducts } from './productIds';
 
 const MAX_STOCK_QTY = 10_000_000;
 
@@ -45,10 +45,10 @@ export const stockImporter: Importer<StockValues> = {
   },
   async applyTable({ rows }, context) {
     const { transaction, diagnostics } = context;
-    const products = await transaction
-      .selectFrom('products')
-      .select('id')
-      .execute();
+    const products = await findStoredProducts(
+      transaction,
+      rows.map(({ values }) => values.product_id!),
+    );
     const productIds = new Set(products.map(product => product.id));
     const detectLostZeros = createLostZerosDetector(productIds);
     const findLocationIds = await loadLocationLookup(transaction);

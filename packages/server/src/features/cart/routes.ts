@@ -1,5 +1,3 @@
-import type { FastifyReply } from 'fastify';
-
 import {
   cartCodeSchema,
   cartOperationsRequestSchema,
@@ -9,12 +7,8 @@ import {
 
 import type { Api, ServerContext } from '../../context';
 import { getShopper } from '../../http/access';
+import { sendSerializedJson } from '../../http/serializedJson';
 import { applyCartOperations, getCartJson, issueCartCode } from './queries';
-
-/** Fastify sends a string with a JSON content type as is, so PostgreSQL's JSON is never parsed here. */
-function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
-  return reply.type('application/json; charset=utf-8').send(json);
-}
 
 export function registerCartRoutes(
   api: Api,
@@ -31,7 +25,7 @@ export function registerCartRoutes(
     },
     async (request, reply) => {
       const { ownerKey } = getShopper(request);
-      return sendJsonText(reply, await getCartJson(pool, ownerKey));
+      return sendSerializedJson(reply, await getCartJson(pool, ownerKey));
     },
   );
 
@@ -48,7 +42,7 @@ export function registerCartRoutes(
     async (request, reply) => {
       const { ownerKey } = getShopper(request);
       const json = await applyCartOperations(pool, ownerKey, request.body);
-      return sendJsonText(reply, json);
+      return sendSerializedJson(reply, json);
     },
   );
 

@@ -11,7 +11,13 @@ import {
   type TestServer,
 } from '@avdar/dev/testing/index';
 import { insertOrder } from '@avdar/dev/testing/orders';
-import { formatOrderNumber, formatPhone, type Page } from '@avdar/domain';
+import {
+  createPageSchema,
+  formatOrderNumber,
+  formatPhone,
+  orderSummarySchema,
+  type Page,
+} from '@avdar/domain';
 
 import { encodeCursor } from '../../http/cursor';
 
@@ -70,6 +76,10 @@ it('pages orders, points and warranties newest first, with store sales, for thei
     ).toBe(400);
   }
   expect((await customer.get('/points')).body).toMatchObject({ balance: 5000 });
+  const { body: orderPage } = await customer.get('/orders');
+  expect(orderPage).toEqual(
+    createPageSchema(orderSummarySchema).parse(orderPage),
+  );
 });
 
 it("answers 404 to every request about another shopper's order", async () => {

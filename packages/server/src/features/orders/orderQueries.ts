@@ -4,8 +4,6 @@ import type { Database } from '@avdar/database';
 import {
   type Order,
   type OrderLookup,
-  type OrderSummary,
-  type Page,
   type PageQuery,
   uuidSchema,
 } from '@avdar/domain';
@@ -14,7 +12,7 @@ import { createPage } from '../../http/cursor';
 import { ApiError } from '../../http/errors';
 import { isBeforeCursor } from './timeCursor';
 
-const ORDER_WITH_INVOICE = sql<Order>`serialize_order(orders) || jsonb_build_object(
+const ORDER_WITH_INVOICE = sql<Order>`serialize_order(orders)::jsonb || jsonb_build_object(
   'invoice', (
     SELECT payment_options || jsonb_build_object('id', gateway_id, 'expiresAt', format_timestamp(orders.expires_at))
     FROM invoices WHERE order_id = orders.id AND status = 'open'
@@ -66,24 +64,28 @@ export function getGuestOrder(
   );
 }
 
-/** Newest first. */
-export async function listOrders(
+/** Returns the JSON text of a page of `OrderSummary`, newest first. */
+export async function getOrderPageJson(
   database: Database,
   ownerKey: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<OrderSummary>> {
+): Promise<string> {
   const rows = await database
     .selectFrom('orders')
-    .select(sql<OrderSummary>`serialize_order(orders)`.as('order'))
+    .select([
+      'id',
+      'createdAt',
+      sql<string>`serialize_order(orders)::text`.as('json'),
+    ])
     .where('ownerKey', '=', ownerKey)
     .where(isBeforeCursor(sql`(created_at, id)`, uuidSchema, cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  return createPage(
-    rows.map(row => row.order),
-    limit,
-    order => [Date.parse(order.createdAt), order.id],
-  );
+  const { items, nextCursor } = createPage(rows, limit, row => [
+    Date.parse(row.createdAt),
+    row.id,
+  ]);
+  return `{"items":[${items.map(row => row.json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -12,12 +12,13 @@ import {
 
 import type { Api, ServerContext } from '../../context';
 import { getShopper } from '../../http/access';
+import { sendSerializedJson } from '../../http/serializedJson';
 import {
   checkPaymentOnRequest,
   checkPaymentWhilePolled,
   ensureInvoice,
 } from '../payments';
-import { getOrder, getOwnedOrder, listOrders } from './orderQueries';
+import { getOrder, getOrderPageJson, getOwnedOrder } from './orderQueries';
 
 const config = { access: 'shopper' } as const;
 const singleOrderSchemas = {
@@ -43,8 +44,11 @@ export function registerOrderRoutes(api: Api, context: ServerContext): void {
         response: { 200: createPageSchema(orderSummarySchema) },
       },
     },
-    request =>
-      listOrders(database, getShopper(request).ownerKey, request.query),
+    async (request, reply) => {
+      const { ownerKey } = getShopper(request);
+      const json = await getOrderPageJson(database, ownerKey, request.query);
+      return sendSerializedJson(reply, json);
+    },
   );
 
   api.get(

@@ -15,7 +15,12 @@ export async function listWarranties(
   const rows = await database
     .selectFrom('warranties')
     .innerJoin('orders', 'orders.id', 'warranties.orderId')
-    .select(sql<Warranty>`serialize_warranty(warranties)`.as('warranty'))
+    .select(
+      sql<Warranty>`(
+        SELECT serialize_warranty(warranties, order_lines) FROM order_lines
+        WHERE order_id = warranties.order_id AND product_id = warranties.product_id
+      )`.as('warranty'),
+    )
     .where('userId', '=', userId)
     .where(isBeforeCursor(sql`(starts_at, warranties.id)`, z.int(), cursor))
     .orderBy('startsAt', 'desc')

@@ -3,6 +3,7 @@ import type { LocalizedText } from '@avdar/domain';
 import type { Diagnostics } from '../../diagnostics';
 import type { Importer, ImportRow } from '../../importer';
 import { upsertRows } from '../../writer/upsertRows';
+import { findStoredProducts } from '../productIds';
 import { BrandResolver } from './BrandResolver';
 import { CategoryResolver } from './CategoryResolver';
 import {
@@ -50,10 +51,10 @@ export const productImporter: Importer<ProductValues> = {
   hasSpecColumns: true,
   async applyTable({ rows, specKeys }, context) {
     const { transaction, diagnostics } = context;
-    const storedProducts = await transaction
-      .selectFrom('products')
-      .select(['id', 'categoryId'])
-      .execute();
+    const storedProducts = await findStoredProducts(
+      transaction,
+      rows.flatMap(({ values }) => [values.id!, ...(values.similar_ids ?? [])]),
+    );
     const categoryIdByProduct = new Map(
       storedProducts.map(({ id, categoryId }) => [id, categoryId]),
     );
