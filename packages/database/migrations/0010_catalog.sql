@@ -124,4 +124,4 @@ GRANT
   INSERT (id, name_mn, name_en, brand_id, category_id, price, images, specs, similar_ids, warranty_months, promoted, active),
   UPDATE (name_mn, name_en, brand_id, category_id, price, images, specs, similar_ids, warranty_months, promoted, active)
 ON products TO backoffice;
-GRANT INSERT (product_id, location_id, qty), UPDATE (qty) ON stock TO backoffice;
+GRANT INSERT (product_id, location_id, qty, updated_at), UPDATE (qty, updated_at) ON stock TO backoffice;

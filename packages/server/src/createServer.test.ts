@@ -38,7 +38,7 @@ test.each([
   ],
   [
     'an oversized body',
-    JSON.stringify({ phone: '9'.repeat(140_000) }),
+    JSON.stringify({ phone: '9'.repeat(270_000) }),
     413,
     'PAYLOAD_TOO_LARGE',
   ],

@@ -17,9 +17,10 @@ import type { Api, ServerContext, ServerDependencies } from './context';
 import { FEATURES } from './features';
 import { createSessionStore } from './features/auth';
 import { startCatalog } from './features/catalog';
+import { ignoreAbsentValues } from './http/absentValues';
 import { registerAccessControl } from './http/access';
+import { sendClientError } from './http/clientError';
 import { registerClientRateLimit } from './http/clientRateLimit';
-import { allowEmptyBodies } from './http/emptyBody';
 import { rejectUnknownRoute, sendError } from './http/errors';
 import { registerOpenApi } from './http/openApi';
 import { registerRequestLog } from './http/requestLog';
@@ -32,7 +33,8 @@ import { registerAppLinks } from './website/appLinks';
 import { registerPages } from './website/pages';
 import { registerProductImages } from './website/productImages';
 
-const MAX_BODY_BYTES = 128 * 1024;
+// Holds the largest batch of cart operations, with the longest product ids.
+const MAX_BODY_BYTES = 256 * 1024;
 // A 100-character Cyrillic id takes 600 characters when percent-encoded.
 const MAX_PATH_PARAMETER_LENGTH = 1000;
 // Long enough for a 100 MB upload at 1 Mbit/s.
@@ -79,6 +81,7 @@ export async function createServer({
       ignoreTrailingSlash: true,
     },
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
     // A request that arrives on an open connection during shutdown is served.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
@@ -95,7 +98,7 @@ export async function createServer({
   });
   registerConnectionDraining(root);
   registerRequestLog(root);
-  allowEmptyBodies(root);
+  ignoreAbsentValues(root);
   registerAppLinks(root, settings);
   await registerOpenApi(root);
   await registerProductImages(root, settings.mediaDirectory);

@@ -16,9 +16,20 @@ export interface Province {
 export const PROVINCES: Province[] = divisions.provinces;
 export const CAPITAL_PROVINCE_CODE = 'MN-1';
 
+const DIVISION_SUFFIX_PATTERN =
+  /\s(хот|аймаг|дүүрэг|сум|city|province|aimag|district|soum)$/;
+
+function normalizeName(name: string): string {
+  return name
+    .trim()
+    .toLowerCase()
+    .replace(DIVISION_SUFFIX_PATTERN, '')
+    .replace(/[\s-]/g, '');
+}
+
 function matchesAnyName(text: string, names: string[]): boolean {
-  const normalizedText = text.trim().toLowerCase();
-  return names.some(name => name.toLowerCase() === normalizedText);
+  const normalizedText = normalizeName(text);
+  return names.some(name => normalizeName(name) === normalizedText);
 }
 
 export function findProvince(codeOrName: string): Province | undefined {

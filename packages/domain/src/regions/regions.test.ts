@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { calculateDeliveryFee, deliveryAddressSchema, PROVINCES } from '.';
+import {
+  calculateDeliveryFee,
+  deliveryAddressSchema,
+  findDistrict,
+  PROVINCES,
+} from '.';
 
 const ADDRESS = {
   province: 'MN-1',
@@ -69,3 +74,16 @@ test.each([
     );
   },
 );
+
+test('finds every district with its kind appended and a space for a hyphen', () => {
+  for (const { name, districts } of PROVINCES) {
+    for (const district of districts) {
+      expect(findDistrict(`${name.mn} аймаг`, `${district.mn} дүүрэг`)).toBe(
+        district,
+      );
+      expect(findDistrict(name.en, district.en.replace('-', ' '))).toBe(
+        district,
+      );
+    }
+  }
+});

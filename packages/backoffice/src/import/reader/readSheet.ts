@@ -8,8 +8,8 @@ import { parseCsv } from './csv';
 import { MAX_ROW_COUNT, type Sheet } from './sheet';
 import { parseXlsx } from './xlsx';
 
-const MAX_CSV_MEGABYTES = 100;
-const MAX_XLSX_MEGABYTES = 25;
+export const MAX_CSV_MEGABYTES = 100;
+export const MAX_XLSX_MEGABYTES = 25;
 // Other workbook formats go to the XLSX reader too, whose error says how to convert them.
 const WORKBOOK_PATH_PATTERN = /\.(?:xls[xmb]?|ods|numbers)$/i;
 

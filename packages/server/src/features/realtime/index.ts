@@ -81,6 +81,7 @@ export const registerRealtimeFeature: Feature = async (
       websocket: true,
       // An anonymous socket can only watch products; owner events need the `authenticate` message.
       config: { access: 'public' },
+      schema: { summary: 'Open the WebSocket for live events' },
       async preValidation(request) {
         if (!request.ws)
           throw new ApiError(

@@ -6,8 +6,9 @@ import {
   setStock,
   startTestServer,
 } from '@avdar/dev/testing/index';
-import { SOCKET_CLOSE_CODES } from '@avdar/domain';
+import { MAX_WATCHED_PRODUCTS, SOCKET_CLOSE_CODES } from '@avdar/domain';
 
+import { MAX_MESSAGE_BYTES } from '.';
 import { MAX_SOCKETS_PER_OWNER } from './SocketRegistry';
 
 let server, replica;
@@ -109,4 +110,22 @@ test('limits sockets per owner and messages per socket', async () => {
   for (let count = 0; count < 700; count++)
     firstSocket.send({ type: 'watch_products', productIds: [] });
   expect(await firstSocket.closeCode).toBe(SOCKET_CLOSE_CODES.limitExceeded);
+});
+
+test('closes a socket that exceeds the message size or the watched products', async () => {
+  const closeCodes = [];
+  for (const productIds of [
+    ['a'.repeat(MAX_MESSAGE_BYTES)],
+    Array(MAX_WATCHED_PRODUCTS + 1).fill('a'),
+  ]) {
+    const { send, closeCode } = await openEventSocket(server.api);
+    send({ type: 'watch_products', productIds });
+    closeCodes.push(await closeCode);
+  }
+
+  // 1009 is "message too big"; 1006 means that the connection ended before that frame arrived.
+  expect(closeCodes).toEqual([
+    expect.toBeOneOf([1006, 1009]),
+    SOCKET_CLOSE_CODES.invalidMessage,
+  ]);
 });

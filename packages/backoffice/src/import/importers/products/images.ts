@@ -11,7 +11,7 @@ import { ImportError } from '../../diagnostics';
 import type { ImportContext, ImportRow } from '../../importer';
 import { readBoundedFile } from '../../reader/readSheet';
 
-const MAX_IMAGE_MEGABYTES = 30;
+export const MAX_IMAGE_MEGABYTES = 30;
 
 /** Returns the URL of the image file that `reference` names. */
 async function importImage(
