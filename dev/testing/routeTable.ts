@@ -25,6 +25,8 @@ export interface ApiRoute {
 
 export interface RouteTable {
   apiRoutes: ApiRoute[];
+  /** `apiRoutes` without the WebSocket. */
+  httpRoutes: ApiRoute[];
   /** The method and full path pattern of each route that has no access rule, apart from those of dev/. */
   otherRouteNames: string[];
 }
@@ -34,17 +36,23 @@ function isDevRoute(url: string): boolean {
 }
 
 function createRouteTable(routes: RouteOptions[]): RouteTable {
-  const table: RouteTable = { apiRoutes: [], otherRouteNames: [] };
-  for (const { method: methods, url, config, schema } of routes) {
+  const table: RouteTable = {
+    apiRoutes: [],
+    httpRoutes: [],
+    otherRouteNames: [],
+  };
+  for (const { method: methods, url, config, schema, websocket } of routes) {
     for (const method of [methods].flat()) {
       // Fastify derives each HEAD route from a GET route.
       if (method === 'HEAD' || isDevRoute(url)) continue;
       if (config?.access) {
-        table.apiRoutes.push({
+        const route = {
           ...(schema as Partial<ApiRoute>),
           name: `${method} ${url.replace(/^\/api/, '')}`,
           access: config.access,
-        });
+        };
+        table.apiRoutes.push(route);
+        if (!websocket) table.httpRoutes.push(route);
       } else {
         table.otherRouteNames.push(`${method} ${url}`);
       }

@@ -155,7 +155,11 @@ export const VALID_REQUESTS: Record<string, RequestBuilder> = {
 
   'POST /media': async () => {
     const body = new FormData();
-    body.append('file', new Blob([await createPhoto()]), 'photo.jpg');
+    body.append(
+      'file',
+      new Blob([new Uint8Array(await createPhoto())]),
+      'photo.jpg',
+    );
     return { body };
   },
   'GET /posts': buildEmptyRequest,

@@ -31,7 +31,7 @@ await sendCartOperations(
   createAddOperation(otherGuest.productId),
 );
 const owners = await createOwners(shop);
-const httpRoutes = shop.apiRoutes.filter(route => route.name !== 'GET /events');
+const { httpRoutes } = shop;
 
 const OWNER_KEY_ATTEMPTS = [owners.guest, owners.customer].map(
   ({ client: { ownerKey } }): Attempt => {
