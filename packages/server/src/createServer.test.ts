@@ -103,7 +103,8 @@ test.each([
 
 test.each([
   ['/', 200],
-  ['/products/P1', 200],
+  ['/orders/1', 200],
+  ['/products/unknown', 404],
   ['/unknown', 404],
 ])('serves the website at %s with status %i', async (path, status) => {
   const response = await fetch(server.baseUrl + path);
