@@ -56,7 +56,7 @@ export function createPhoto(
 /** Uploads `content` under a name and a MIME type that say nothing about it. */
 export function uploadMedia(
   client: ApiClient,
-  content: Buffer<ArrayBuffer> | Blob,
+  content: Buffer | Blob,
 ): Promise<ApiResponse<VideoMedia & ErrorResponse>> {
   const form = new FormData();
   form.append(

@@ -38,7 +38,8 @@ export async function handleClientMessage(
 
   const shopper = await sessions.findShopper(message.token);
   if (shopper) registry.setShopper(connection, shopper);
-  else
+  // A revocation during the first lookup found no socket to close; it evicted the cached session.
+  if (!shopper || !(await sessions.findShopper(message.token)))
     socket.close(
       SOCKET_CLOSE_CODES.unauthenticated,
       'token is expired or revoked',
