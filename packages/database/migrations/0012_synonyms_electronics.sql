@@ -40,7 +40,6 @@ INSERT INTO search_synonyms (term, synonyms) VALUES
   ('adapter', '{adaptor, converter, адаптер, хувиргагч, шилжүүлэгч, переходник}'),
   ('tablet', '{tablet computer, таблет, планшет}'),
   ('ipad', '{айпад, айпэд, айпед}'),
-  ('айпад', '{таблет}'),
   ('e reader', '{ebook reader, цахим ном уншигч, цахим ном, электронная книга}'),
   ('smartwatch', '{smart watch, ухаалаг цаг, ухаалаг бугуйн цаг, смарт цаг, смарт часы, умные часы, смарт вотч}'),
   ('watch', '{wristwatch, бугуйн цаг, гарын цаг, часы, вотч}'),
@@ -51,8 +50,8 @@ INSERT INTO search_synonyms (term, synonyms) VALUES
   ('phone holder', '{car mount, утас тогтоогч, утасны суурь, держатель телефона}'),
   ('walkie talkie', '{two way radio, гар станц, богино долгионы станц, рация}'),
   -- Computers
-  ('laptop', '{notebook, laptop computer, зөөврийн компьютер, нөүтбүүк, ноутбук, нотебук, нөтбүүк, нотбук, ноут, лаптоп, лэптоп}'),
-  ('desktop computer', '{desktop pc, desktop, суурин компьютер, ширээний компьютер, системный блок, системник, десктоп}'),
+  ('laptop', '{notebook, laptop computer, зөөврийн компьютер, зөөврийн computer, нөүтбүүк, ноутбук, нотебук, нөтбүүк, нотбук, ноут, лаптоп, лэптоп}'),
+  ('desktop computer', '{desktop pc, desktop, суурин компьютер, суурин computer, ширээний компьютер, системный блок, системник, десктоп}'),
   ('computer', '{pc, компьютер, компютер, комп, пк}'),
   ('all in one computer', '{all in one pc, моноблок}'),
   ('monitor', '{монитор, дэлгэц, компьютерын дэлгэц, computer screen, computer display, моник}'),

@@ -2,24 +2,62 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Database } from '@avdar/database';
 
-import { appendToGroup } from '../search/indexing/groups';
 import { SearchIndex } from '../search/indexing/SearchIndex';
 import { Definitions } from './Definitions';
 import {
   type DefinitionRows,
   type ProductRecord,
   selectDefinitions,
+  selectFingerprints,
+  selectProductIds,
   selectProducts,
 } from './queries';
 import { visitInSlices } from './timeSlices';
 
-const BATCH_SIZE = 1000;
+/** The products that one query reads. Parsing them blocks requests. */
+const BATCH_SIZE = 500;
+/** The products that one step of background work handles. Other changes wait for a step. */
+export const STEP_SIZE = 2000;
+const SHAREABLE_FIELDS = [
+  'nameMn',
+  'nameEn',
+  'images',
+  'specs',
+  'similarIds',
+  'stockedLocationIds',
+] as const;
+
+/** An index under construction, which replaces the current one once it has every product. */
+interface Compaction {
+  index: SearchIndex;
+  pendingIds: Set<string>;
+}
+
+function listStepIds(queue: Set<string>): string[] {
+  const ids: string[] = [];
+  for (const id of queue) if (ids.push(id) === STEP_SIZE) break;
+  return ids;
+}
+
+/** Lets the young-generation collector free the new copies, so that a bulk change does not double the heap. */
+function shareUnchangedFields(
+  product: ProductRecord,
+  previous: ProductRecord,
+): void {
+  for (const field of SHAREABLE_FIELDS) {
+    if (isDeepStrictEqual(product[field], previous[field]))
+      Reflect.set(product, field, previous[field]);
+  }
+}
 
 /** This replica's copy of the catalog. Its methods must not run concurrently. */
 export class CatalogStore {
   /** Includes inactive products, which the index omits. */
   readonly products = new Map<string, ProductRecord>();
   index: SearchIndex;
+  /** Products known to differ from the database, in the order in which to reload them. */
+  private readonly staleIds = new Set<string>();
+  private compaction: Compaction | undefined;
 
   private constructor(
     private readonly database: Database,
@@ -33,88 +71,118 @@ export class CatalogStore {
     database: Database,
     signal: AbortSignal,
   ): Promise<CatalogStore> {
-    const definitionRows = await selectDefinitions(database);
-    const store = new CatalogStore(database, signal, definitionRows);
-    await store.visitStoredProducts(product =>
-      store.products.set(product.id, product),
+    const store = new CatalogStore(
+      database,
+      signal,
+      await selectDefinitions(database),
     );
-    if (store.products.size > 0) await store.rebuildIndex();
+    await store.reloadProducts(await selectProductIds(database));
     return store;
   }
 
   /** Reindexes only the products whose brand, category or specification texts changed. */
   async reloadDefinitions(): Promise<void> {
     const rows = await selectDefinitions(this.database);
-    if (isDeepStrictEqual(rows, this.definitionRows)) return;
+    const changedTables = (
+      Object.keys(rows) as (keyof DefinitionRows)[]
+    ).filter(
+      table => !isDeepStrictEqual(rows[table], this.definitionRows[table]),
+    );
+    if (changedTables.length === 0) return;
     this.index.setDefinitions(new Definitions(rows));
-    // Closing or reopening a store changes availability without a write to `stock`.
-    if (
-      isDeepStrictEqual(rows.inactiveStores, this.definitionRows.inactiveStores)
-    ) {
+    this.compaction = undefined;
+    if (changedTables.some(table => table !== 'synonyms')) {
       await visitInSlices(this.products.values(), this.signal, product =>
         this.index.setProduct(product),
       );
-    } else {
-      await this.reloadProducts(null);
     }
+    // Closing or reopening a store changes availability without a write to `stock`.
+    if (changedTables.includes('inactiveStores'))
+      await this.markStaleProducts();
     this.definitionRows = rows;
   }
 
-  /** A null `ids` reloads every product. */
-  async reloadProducts(ids: string[] | null): Promise<void> {
-    const deletedIds = new Set(ids ?? this.products.keys());
-    const applyProduct = (product: ProductRecord): void => {
-      deletedIds.delete(product.id);
-      this.products.set(product.id, product);
-      this.index.setProduct(product);
-    };
-    if (ids) {
-      const products = await selectProducts(this.database, { ids });
-      await visitInSlices(products, this.signal, applyProduct);
-    } else {
-      await this.visitStoredProducts(applyProduct);
+  async reloadProducts(ids: string[]): Promise<void> {
+    const deletedIds = new Set(ids);
+    const selectBatch = (offset: number): Promise<ProductRecord[]> =>
+      selectProducts(this.database, ids.slice(offset, offset + BATCH_SIZE));
+    let products = await selectBatch(0);
+    for (let offset = 0; offset < ids.length; offset += BATCH_SIZE) {
+      // PostgreSQL prepares the next batch while this one is applied.
+      [products] = await Promise.all([
+        selectBatch(offset + BATCH_SIZE),
+        visitInSlices(products, this.signal, product => {
+          deletedIds.delete(product.id);
+          this.setProduct(product);
+        }),
+      ]);
     }
-    await visitInSlices(deletedIds, this.signal, id => {
-      this.products.delete(id);
-      this.index.removeProduct(id);
+    await visitInSlices(deletedIds, this.signal, id => this.deleteProduct(id));
+  }
+
+  /** Queues every product that was added, changed or deleted, for `reloadStaleProducts`. */
+  async markStaleProducts(): Promise<void> {
+    const storedIds = new Set<string>();
+    await visitInSlices(
+      await selectFingerprints(this.database),
+      this.signal,
+      ({ id, fingerprint }) => {
+        storedIds.add(id);
+        if (this.products.get(id)?.fingerprint !== fingerprint)
+          this.staleIds.add(id);
+      },
+    );
+    await visitInSlices(this.products.keys(), this.signal, id => {
+      if (!storedIds.has(id)) this.staleIds.add(id);
     });
   }
 
-  /** Builds a new index while the current one serves, then swaps them. */
-  async rebuildIndex(): Promise<void> {
-    // A query's matches mostly share a category or a brand, so this order keeps them close in memory.
-    const groups = new Map<string, ProductRecord[]>();
-    await visitInSlices(this.products.values(), this.signal, product =>
-      appendToGroup(
-        groups,
-        `${product.categoryId}\0${product.brandId}`,
-        product,
-      ),
-    );
-    const products = [...groups.keys()].sort().flatMap(key => groups.get(key)!);
-    const index = new SearchIndex(this.index.definitions, products.length);
-    await visitInSlices(products, this.signal, product =>
-      index.setProduct(product),
-    );
-    this.index = index;
+  hasStaleProducts(): boolean {
+    return this.staleIds.size > 0;
   }
 
-  private async visitStoredProducts(
-    visitProduct: (product: ProductRecord) => void,
-  ): Promise<void> {
-    const selectBatch = async (
-      afterId: string | undefined,
-    ): Promise<ProductRecord[]> =>
-      afterId === undefined
-        ? []
-        : selectProducts(this.database, { afterId, limit: BATCH_SIZE });
-    let products = await selectBatch('');
-    while (products.length > 0) {
-      // PostgreSQL prepares the next batch while this one is applied.
-      [products] = await Promise.all([
-        selectBatch(products[BATCH_SIZE - 1]?.id),
-        visitInSlices(products, this.signal, visitProduct),
-      ]);
-    }
+  /** Runs one step; repeat while `hasStaleProducts()`. */
+  reloadStaleProducts(): Promise<void> {
+    return this.reloadProducts(listStepIds(this.staleIds));
+  }
+
+  needsCompaction(): boolean {
+    return this.compaction !== undefined || this.index.isFragmented();
+  }
+
+  /** Runs one step; repeat while `needsCompaction()`. The current index serves until the last step. */
+  async compactIndex(): Promise<void> {
+    const { index, pendingIds } = (this.compaction ??= {
+      index: new SearchIndex(this.index.definitions),
+      pendingIds: new Set(await selectProductIds(this.database)),
+    });
+    await visitInSlices(listStepIds(pendingIds), this.signal, id => {
+      const product = this.products.get(id);
+      if (product) index.setProduct(product);
+      else index.removeProduct(id);
+      pendingIds.delete(id);
+    });
+    if (pendingIds.size > 0) return;
+    this.index = index;
+    this.compaction = undefined;
+  }
+
+  private setProduct(product: ProductRecord): void {
+    const previous = this.products.get(product.id);
+    if (previous) shareUnchangedFields(product, previous);
+    this.products.set(product.id, product);
+    this.index.setProduct(product);
+    this.markReloaded(product.id);
+  }
+
+  private deleteProduct(id: string): void {
+    this.products.delete(id);
+    this.index.removeProduct(id);
+    this.markReloaded(id);
+  }
+
+  private markReloaded(id: string): void {
+    this.staleIds.delete(id);
+    this.compaction?.pendingIds.add(id);
   }
 }

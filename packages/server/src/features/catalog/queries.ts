@@ -14,6 +14,8 @@ export interface ProductRecord extends Omit<Selectable<Products>, 'specs'> {
   specs: Record<string, string>;
   /** The locations that have an unreserved unit. */
   stockedLocationIds: string[];
+  /** Changes with the product's row and with `stockedLocationIds`. */
+  fingerprint: number;
 }
 
 export interface DefinitionRows {
@@ -25,27 +27,51 @@ export interface DefinitionRows {
   inactiveStores: { id: string }[];
 }
 
-/** Either the products with `ids`, or one page of all products in id order. */
-type ProductSelection = { ids: string[] } | { afterId: string; limit: number };
+const STOCK_AGGREGATES = sql`array_agg(location_id) AS location_ids, sum(hashtext(location_id)) AS location_hash`;
+/** `xmin` is the id of the transaction that last wrote the row. */
+const FINGERPRINT = sql`products.xmin::text::bigint + coalesce(location_hash, 0) AS fingerprint`;
+/** A query's matches mostly share a category or a brand, so this order keeps them close in memory. */
+const INDEX_ORDER = sql`category_id, brand_id`;
+
+/** Returns every product's id, in the order in which to index them. */
+export async function selectProductIds(database: Database): Promise<string[]> {
+  const { rows } = await sql<{ ids: string[] | null }>`
+    SELECT json_agg(id ORDER BY ${INDEX_ORDER}) AS ids FROM products
+  `.execute(database.withoutPlugins());
+  return rows[0]!.ids ?? [];
+}
+
+/** Returns every product's fingerprint, in the order in which to index them. */
+export async function selectFingerprints(
+  database: Database,
+): Promise<Pick<ProductRecord, 'id' | 'fingerprint'>[]> {
+  const { rows } = await sql<Pick<ProductRecord, 'id' | 'fingerprint'>>`
+    SELECT id, ${FINGERPRINT}
+    FROM products LEFT JOIN (
+      SELECT product_id, ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 GROUP BY product_id
+    ) AS product_stock ON product_id = id
+    ORDER BY ${INDEX_ORDER}
+  `.execute(database.withoutPlugins());
+  return rows;
+}
 
 /** Reads the rows as one JSON value, which parses faster than columns do and into more compact objects. */
 export async function selectProducts(
   database: Database,
-  selection: ProductSelection,
+  ids: string[],
 ): Promise<ProductRecord[]> {
-  const condition =
-    'ids' in selection
-      ? sql`id = ANY(${selection.ids}::text[])`
-      : sql`id > ${selection.afterId} ORDER BY id LIMIT ${selection.limit}`;
+  if (ids.length === 0) return [];
   const { rows } = await sql<{ products: ProductRecord[] | null }>`
-    SELECT json_agg(product ORDER BY id) AS products
+    SELECT json_agg(product ORDER BY "categoryId", "brandId") AS products
     FROM (
       SELECT id, name_mn AS "nameMn", name_en AS "nameEn", brand_id AS "brandId", category_id AS "categoryId",
         price, images, specs, similar_ids AS "similarIds", rating_avg AS "ratingAvg", rating_count AS "ratingCount",
-        warranty_months AS "warrantyMonths", promoted, active,
-        ARRAY(SELECT location_id FROM available_stock WHERE product_id = products.id AND qty > 0) AS "stockedLocationIds"
-      FROM products
-      WHERE ${condition}
+        warranty_months AS "warrantyMonths", promoted, active, coalesce(location_ids, '{}') AS "stockedLocationIds",
+        ${FINGERPRINT}
+      FROM products, LATERAL (
+        SELECT ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 AND product_id = products.id
+      ) AS product_stock
+      WHERE id = ANY(${ids}::text[])
     ) AS product
   `.execute(database.withoutPlugins());
   return rows[0]!.products ?? [];

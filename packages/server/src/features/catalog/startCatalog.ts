@@ -5,14 +5,14 @@ import type { ProductSummary } from '@avdar/domain';
 
 import type { ServerContext } from '../../context';
 import type { SearchIndex } from '../search/indexing/SearchIndex';
-import { CatalogStore } from './CatalogStore';
+import { CatalogStore, STEP_SIZE } from './CatalogStore';
 import { createProductSummary } from './productViews';
 import type { ProductRecord } from './queries';
 
 const RETRY_DELAY_MS = 500;
 
 export interface Catalog {
-  /** A rebuild replaces the index, so do not hold it across an `await`. */
+  /** Compaction replaces the index, so do not hold it across an `await`. */
   getIndex(): SearchIndex;
   /** Returns inactive products too. */
   getProduct(productId: string): ProductRecord | undefined;
@@ -25,7 +25,9 @@ export interface Catalog {
 
 interface PendingChanges {
   hasDefinitions: boolean;
-  productIds: Set<string> | null;
+  /** Whether products other than `productIds` may have changed. */
+  isBulk: boolean;
+  productIds: Set<string>;
 }
 
 /** Loads the catalog into memory, and keeps it current with one serial loop. */
@@ -41,35 +43,52 @@ export async function startCatalog({
   const controller = new AbortController();
   const { signal } = controller;
   let pending: PendingChanges | undefined;
+  let isReloading = false;
 
   function enqueueChanges(ids: string[] | null, hasDefinitions = false): void {
-    pending ??= { hasDefinitions, productIds: new Set() };
+    pending ??= { hasDefinitions, isBulk: false, productIds: new Set() };
     pending.hasDefinitions ||= hasDefinitions;
-    if (ids) for (const id of ids) pending.productIds?.add(id);
-    else pending.productIds = null;
+    if (!ids || pending.productIds.size + ids.length > STEP_SIZE)
+      pending.isBulk = true;
+    else for (const id of ids) pending.productIds.add(id);
     emitter.emit('enqueue');
   }
 
-  async function applyChanges(batch: PendingChanges): Promise<void> {
-    const ids = batch.productIds && [...batch.productIds];
+  async function applyPendingChanges(): Promise<void> {
+    if (!pending) return;
+    const { hasDefinitions, isBulk } = pending;
+    const ids = [...pending.productIds];
+    pending = undefined;
     try {
-      if (batch.hasDefinitions) await store.reloadDefinitions();
-      if (ids?.length !== 0) await store.reloadProducts(ids);
+      if (hasDefinitions) await store.reloadDefinitions();
+      await store.reloadProducts(ids);
+      emitter.emit('change', hasDefinitions ? null : ids);
+      if (isBulk) await store.markStaleProducts();
+      isReloading ||= isBulk || store.hasStaleProducts();
     } catch (error) {
-      enqueueChanges(ids, batch.hasDefinitions);
+      enqueueChanges(isBulk ? null : ids, hasDefinitions);
       throw error;
     }
-    emitter.emit('change', batch.hasDefinitions ? null : ids);
+  }
+
+  /** Long jobs advance one step at a time, so that small changes are applied between the steps. */
+  async function runBackgroundStep(): Promise<void> {
+    if (isReloading) {
+      await store.reloadStaleProducts();
+      isReloading = store.hasStaleProducts();
+      if (!isReloading) emitter.emit('change', null);
+    } else if (store.needsCompaction()) {
+      await store.compactIndex();
+    } else if (!pending) {
+      await once(emitter, 'enqueue', { signal });
+    }
   }
 
   async function runUpdateLoop(): Promise<void> {
     while (!signal.aborted) {
-      const batch = pending;
-      pending = undefined;
       try {
-        if (batch) await applyChanges(batch);
-        else await once(emitter, 'enqueue', { signal });
-        if (store.index.isFragmented()) await store.rebuildIndex();
+        await applyPendingChanges();
+        await runBackgroundStep();
       } catch (error) {
         if (signal.aborted) return;
         logger.warn({ err: error }, 'catalog update failed');

@@ -161,7 +161,7 @@ test.each([
   },
 );
 
-test('bulk changes, and a change during the rebuild that follows them, are applied', async () => {
+test('bulk changes, and a change during the compaction that follows them, are applied', async () => {
   await insertProducts('galaxy', 3000);
   await expectOnEveryReplica({ q: 'galaxy' }, { totalCount: 3000 });
   await server.queryAsBackoffice(

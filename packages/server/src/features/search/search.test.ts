@@ -74,7 +74,7 @@ const PRODUCTS = [
   ],
   ['case', 'Spigen', 'cases', 'iPhone гэр', { compatibility: 'iPhone' }],
   ['fan', 'Midea', 'other', 'Midea сэнс', {}],
-  ['near-fan', 'Midea', 'other', 'Midea сэнж', {}],
+  ['near-fan', 'Midea', 'other', 'Midea LG-7310XY сэнж', {}],
   ['hair', 'Midea', 'other', 'Үс тайрагч', {}],
   ['water', 'Midea', 'other', 'Ус шүүгч', {}],
   ['oak-desk', 'Altai', 'desks', 'Oak writing desk', {}],
@@ -188,6 +188,10 @@ describe('matching', () => {
 
   test('a brand does not match the same letters in a model code', async () => {
     expect(await searchIds('lg')).toEqual(['tv-100']);
+  });
+
+  test('the letters of a model code may spell a brand', async () => {
+    expect((await searchIds('lg 7310xy'))[0]).toBe('near-fan');
   });
 
   test('a product id and the name of a department are found', async () => {
@@ -338,6 +342,22 @@ describe('suggestions', () => {
       expect((await getSuggestions(query))[0]).toMatchObject({
         categoryId: 'tv',
       });
+    },
+  );
+
+  test.each([
+    ['wv-949', ['WV', '949']],
+    ['samsung wv 9496m', ['Samsung', 'WV', '9496']],
+    ['самс telev', ['Sams', 'телев']],
+  ])(
+    '"%s" is highlighted in the name of a product',
+    async (query, expectedParts) => {
+      const { text, highlights } = (await getSuggestions(query)).find(
+        ({ type }) => type === 'product',
+      );
+      expect(
+        highlights.map(({ start, end }) => text.slice(start, end)),
+      ).toEqual(expectedParts);
     },
   );
 

@@ -61,6 +61,13 @@ export function transliterateWord(word: string): string {
   return replaceCyrillicLetters(word) + (word.endsWith('ь') ? 'i' : '');
 }
 
+/** Returns the two commonest ways to write a word in Latin letters, which differ in ө and ы. */
+export function listLatinSpellings(word: string): string[] {
+  return [word, word.replaceAll('ө', 'у').replaceAll('ы', 'ий')].map(
+    transliterateWord,
+  );
+}
+
 /** Maps Cyrillic and its Latin spellings to one alphabet, in which о, ө, у and ү are equal. */
 export function foldLetters(word: string): string {
   return (isCyrillic(word) ? transliterateWord(word) : word)

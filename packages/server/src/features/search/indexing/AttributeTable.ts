@@ -5,13 +5,7 @@ import type { Definitions } from '../../catalog/Definitions';
 import type { ProductRecord } from '../../catalog/queries';
 import { parseSpecValue, type SpecValue } from '../../catalog/specs';
 import { splitCategoryName } from './categoryNames';
-import {
-  analyzeField,
-  type Field,
-  FIELDS,
-  mergeOccurrences,
-  type Occurrences,
-} from './fields';
+import { analyzeField, type Field, FIELDS, type Occurrence } from './fields';
 import type { Vocabulary } from './Vocabulary';
 
 /** The brands, the categories, or the values of one specification key. */
@@ -27,7 +21,7 @@ export interface Facet {
 export interface Attribute extends SpecValue {
   id: number;
   facet: Facet;
-  occurrences: Occurrences;
+  occurrences: Occurrence[];
   searchText: string;
   /** Documents below this number were indexed with an earlier `searchText`. */
   firstCurrentDocument: number;
@@ -155,11 +149,14 @@ export class AttributeTable {
     if (searchText !== attribute.searchText) {
       attribute.searchText = searchText;
       attribute.firstCurrentDocument = this.documents.count;
-      attribute.occurrences = analyzeField(this.vocabulary, facet.field, texts);
-      mergeOccurrences(
-        attribute.occurrences,
-        analyzeField(this.vocabulary, FIELDS.ancestorCategory, ancestorTexts),
-      );
+      attribute.occurrences = [
+        ...analyzeField(this.vocabulary, facet.field, texts),
+        ...analyzeField(
+          this.vocabulary,
+          FIELDS.ancestorCategory,
+          ancestorTexts,
+        ),
+      ];
     }
     facet.attributesByStoredValue.set(storedValue, attribute);
     return attribute;
@@ -175,7 +172,7 @@ export class AttributeTable {
       value,
       label,
       quantity,
-      occurrences: new Map(),
+      occurrences: [],
       searchText: '',
       firstCurrentDocument: 0,
       jsonPrefix: undefined,

@@ -1,17 +1,14 @@
-import { LRUCache } from 'lru-cache';
-
+import { combineWeights, type Occurrence } from './fields';
 import {
-  copyMatches,
   MATCH_SIZE,
   type MatchList,
   NO_MATCHES,
   POSITIONS_OFFSET,
   SCORE_OFFSET,
 } from './matchList';
+import { PostingCache } from './PostingCache';
 import { ensureCapacity } from './typedArrays';
 
-const MAX_DERIVED_BYTES = 32 * 2 ** 20;
-const LIST_OVERHEAD_BYTES = 1024;
 /** The capacity that a full list needs after a purge, relative to its length, so that purges stay rare. */
 const MIN_HEADROOM = 1.1;
 
@@ -24,24 +21,38 @@ interface PostingList {
 
 /** Maps keys to the documents that contain them. Documents must be added in ascending order. */
 export class InvertedIndex {
+  /** Emptied by every change to the postings. */
+  readonly cache = new PostingCache();
+  removedCount = 0;
   private readonly postingLists = new Map<object, PostingList>();
-  private readonly derivedLists = new LRUCache<object | string, MatchList>({
-    maxSize: MAX_DERIVED_BYTES,
-    sizeCalculation: ({ data }) => data.byteLength + LIST_OVERHEAD_BYTES,
-  });
   private removedFlags = new Int32Array(0);
-  private removedCount = 0;
 
+  addField(document: number, occurrences: Occurrence[]): void {
+    for (const { key, positions, weight } of occurrences)
+      this.addPosting(key, document, positions, weight);
+  }
+
+  /** Merges with the posting of the same key and document from another field. */
   addPosting(
     key: object,
     document: number,
     positions: number,
     weight: number,
   ): void {
+    this.cache.clear();
     let list = this.postingLists.get(key);
     if (!list) {
       list = { data: NO_MATCHES.data, end: 0, purgedCount: this.removedCount };
       this.postingLists.set(key, list);
+    }
+    const last = list.end - MATCH_SIZE;
+    if (last >= 0 && list.data[last] === document) {
+      list.data[last + POSITIONS_OFFSET]! |= positions;
+      list.data[last + SCORE_OFFSET] = combineWeights(
+        list.data[last + SCORE_OFFSET]!,
+        weight,
+      );
+      return;
     }
     if (list.end + MATCH_SIZE > list.data.length) {
       // Reusing the space of removed documents keeps a bulk rename from doubling the index.
@@ -54,14 +65,13 @@ export class InvertedIndex {
     list.data[list.end++] = document;
     list.data[list.end++] = positions;
     list.data[list.end++] = weight;
-    if (this.derivedLists.size > 0) this.derivedLists.clear();
   }
 
   removeDocument(document: number): void {
     this.removedFlags = ensureCapacity(this.removedFlags, document + 1);
     this.removedFlags[document] = 1;
     this.removedCount++;
-    this.derivedLists.clear();
+    this.cache.clear();
   }
 
   getMatches(key: object | undefined): MatchList {
@@ -73,19 +83,6 @@ export class InvertedIndex {
 
   countDocuments(key: object): number {
     return (this.getPostingList(key)?.end ?? 0) / MATCH_SIZE;
-  }
-
-  /** Returns a posting list that is computed from others, and keeps it until the index changes. */
-  getDerivedMatches(
-    key: object | string,
-    computeMatches: () => MatchList,
-  ): MatchList {
-    let matches = this.derivedLists.get(key);
-    if (!matches) {
-      matches = copyMatches(computeMatches());
-      this.derivedLists.set(key, matches);
-    }
-    return matches;
   }
 
   /** Purges on read, so that a removal costs the same however long the document's lists are. */

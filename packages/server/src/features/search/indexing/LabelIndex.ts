@@ -1,5 +1,8 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
 import type { CategoryNode } from '../../catalog/categoryTree';
 import type { Definitions } from '../../catalog/Definitions';
+import { listLatinSpellings } from '../analysis/folding';
 import { tokenizeText } from '../analysis/tokenizer';
 import { isAccessoryCategory } from './accessories';
 import { splitCategoryName } from './categoryNames';
@@ -23,6 +26,8 @@ export class LabelIndex {
   readonly postings = new InvertedIndex();
   readonly labels: Label[] = [];
   readonly accessoryCategoryIds = new Set<string>();
+  /** The labels' words, as written and in Latin letters. Most typos are of these few. */
+  readonly spellingTree = new SearchableMap<Set<Term>>();
 
   constructor(vocabulary: Vocabulary, definitions: Definitions) {
     for (const category of definitions.categories.values()) {
@@ -53,6 +58,11 @@ export class LabelIndex {
       );
     });
     for (const [term, positions] of positionsByTerm) {
+      for (const spelling of term.kind === 'word'
+        ? [term.text, ...listLatinSpellings(term.text)]
+        : []) {
+        this.spellingTree.fetch(spelling, () => new Set()).add(term);
+      }
       this.postings.addPosting(
         term,
         this.labels.length,

@@ -3,7 +3,7 @@ import type { Definitions } from '../../catalog/Definitions';
 import type { ProductRecord } from '../../catalog/queries';
 import { type Attribute, AttributeTable } from './AttributeTable';
 import { DocumentTable } from './DocumentTable';
-import { analyzeField, FIELDS, mergeOccurrences } from './fields';
+import { analyzeField, FIELDS } from './fields';
 import { InvertedIndex } from './InvertedIndex';
 import { LabelIndex } from './LabelIndex';
 import { countMatches, type MatchList } from './matchList';
@@ -11,7 +11,7 @@ import { indexSynonyms, type Synonyms } from './synonyms';
 import { type Term, Vocabulary } from './Vocabulary';
 
 const ALL_PRODUCTS_KEY = {};
-const MIN_FRAGMENTED_DOCUMENTS = 5000;
+const MIN_REMOVED_DOCUMENTS = 2000;
 
 /** The in-memory index of the active products. Each update is synchronous and leaves it consistent. */
 export class SearchIndex {
@@ -25,11 +25,7 @@ export class SearchIndex {
   labelIndex!: LabelIndex;
   synonyms!: Synonyms;
 
-  /** `initialCount` is the number of products that the caller is about to add in category order. */
-  constructor(
-    definitions: Definitions,
-    private readonly initialCount = 0,
-  ) {
+  constructor(definitions: Definitions) {
     this.attributes = new AttributeTable(
       this.vocabulary,
       definitions,
@@ -42,6 +38,7 @@ export class SearchIndex {
   setDefinitions(definitions: Definitions): void {
     this.definitions = definitions;
     this.completionsByPrefix.clear();
+    this.postings.cache.clear();
     this.attributes.setDefinitions(definitions);
     this.labelIndex = new LabelIndex(this.vocabulary, definitions);
     this.synonyms = indexSynonyms(this.vocabulary, definitions.synonymGroups);
@@ -71,15 +68,15 @@ export class SearchIndex {
     this.completionsByPrefix.clear();
   }
 
-  /** Whether so many documents were appended or replaced that a rebuild would save memory and time. */
+  /** Whether removed documents outnumber the others. Their array entries and terms stay until compaction. */
   isFragmented(): boolean {
-    const appendedCount = this.documents.count - this.initialCount;
     return (
-      appendedCount > Math.max(MIN_FRAGMENTED_DOCUMENTS, this.initialCount / 2)
+      this.postings.removedCount >
+      Math.max(MIN_REMOVED_DOCUMENTS, this.documents.count / 2)
     );
   }
 
-  /** The vocabulary keeps the terms of removed products and synonyms until the next rebuild. */
+  /** The vocabulary keeps the terms of removed products and synonyms until compaction. */
   isInUse(term: Term): boolean {
     return (
       this.postings.countDocuments(term) > 0 ||
@@ -137,21 +134,18 @@ export class SearchIndex {
 
   private addDocument(product: ProductRecord, attributes: Attribute[]): void {
     this.completionsByPrefix.clear();
-    const occurrences = analyzeField(this.vocabulary, FIELDS.name, [
+    const nameOccurrences = analyzeField(this.vocabulary, FIELDS.name, [
       product.nameMn,
       product.nameEn,
     ]);
     const document = this.documents.addDocument(
       product,
       attributes.map(attribute => attribute.id),
-      occurrences.size,
+      nameOccurrences.length,
     );
-    for (const attribute of attributes) {
-      mergeOccurrences(occurrences, attribute.occurrences);
-    }
-    occurrences.forEach(({ positions, weight }, key) =>
-      this.postings.addPosting(key, document, positions, weight),
-    );
+    this.postings.addField(document, nameOccurrences);
+    for (const { occurrences } of attributes)
+      this.postings.addField(document, occurrences);
     const [brand, category] = attributes;
     for (const key of [ALL_PRODUCTS_KEY, brand!, category!]) {
       this.postings.addPosting(key, document, 0, 0);

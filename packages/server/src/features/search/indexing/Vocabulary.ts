@@ -11,7 +11,9 @@ import { appendToGroup } from './groups';
 export interface Term {
   text: string;
   kind: 'word' | 'number' | 'code';
-  shape?: WordShape;
+  shape: WordShape | undefined;
+  /** Marks a query's term that stands for every model code part that starts with `text`. */
+  isPrefix: boolean;
 }
 
 export interface WordTerm extends Term {
@@ -58,7 +60,12 @@ export class Vocabulary {
   }
 
   private addCode(text: string): Term {
-    const term: Term = { text, kind: 'code' };
+    const term: Term = {
+      text,
+      kind: 'code',
+      shape: undefined,
+      isPrefix: false,
+    };
     this.codesByText.set(text, term);
     this.codeTree.set(text, term);
     return term;
@@ -73,7 +80,7 @@ export class Vocabulary {
     const text = unit ? `${digits} ${unit.symbol.en} ${kind}` : digits;
     let term = this.numbersByText.get(text);
     if (term) return term;
-    term = { text: digits, kind };
+    term = { text: digits, kind, shape: undefined, isPrefix: false };
     this.numbersByText.set(text, term);
     appendToGroup(this.numbersByValue, digits, term);
     if (unit) {
@@ -84,7 +91,7 @@ export class Vocabulary {
 
   private addWord(text: string): Term {
     const shape = analyzeWord(text);
-    const term: WordTerm = { text, kind: 'word', shape };
+    const term: WordTerm = { text, kind: 'word', shape, isPrefix: false };
     this.formsByWord.clear();
     this.wordsByText.set(text, term);
     this.textTree.set(text, term);

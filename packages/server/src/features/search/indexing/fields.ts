@@ -15,6 +15,8 @@ const HEAD_WORD_WEIGHT = 125;
 const PREPOSITIONAL_WEIGHT = 75;
 /** The share of its weight that a term gains from each further field, which saturates like BM25. */
 const REPEAT_SHARE = 0.3;
+/** Bounds the cost of a very long specification value. No product name has more words. */
+const MAX_FIELD_WORDS = 500;
 
 export const FIELDS = {
   name: { weight: BASE_WEIGHT, firstPosition: 0, positionCount: 19 },
@@ -25,26 +27,42 @@ export const FIELDS = {
 } satisfies Record<string, Field>;
 
 export interface Occurrence {
+  /** A term, or the base symbol of a quantity's unit. */
+  key: object;
   positions: number;
   weight: number;
 }
-
-/** Keyed by term, and by the base symbol of each quantity's unit. */
-export type Occurrences = Map<object, Occurrence>;
 
 /** Finds the word that names the product's type: the last one before a comma or a preposition. */
 function findHeadToken(name: string, tokens: Token[]): Token | undefined {
   const separatorIndex = name.search(/, |\(/);
   const phraseEnd = separatorIndex < 0 ? name.length : separatorIndex;
-  const words = tokens.filter(
-    token =>
-      !token.isNumber &&
-      !token.isCodePart &&
-      !token.followsPreposition &&
-      token.end <= phraseEnd,
-  );
+  const isCandidate = (token: Token): boolean =>
+    !token.isNumber &&
+    !token.isCodePart &&
+    !token.followsPreposition &&
+    token.end <= phraseEnd;
   // In a Mongolian name, Latin words are the brand and the model.
-  return words.findLast(token => isCyrillic(token.text)) ?? words.at(-1);
+  return (
+    tokens.findLast(token => isCandidate(token) && isCyrillic(token.text)) ??
+    tokens.findLast(isCandidate)
+  );
+}
+
+function addOccurrence(
+  occurrences: Occurrence[],
+  key: object,
+  positions: number,
+  weight: number,
+): void {
+  // A linear search is faster than a map for the few words of a field.
+  for (const occurrence of occurrences) {
+    if (occurrence.key !== key) continue;
+    occurrence.positions |= positions;
+    occurrence.weight = Math.max(occurrence.weight, weight);
+    return;
+  }
+  occurrences.push({ key, positions, weight });
 }
 
 /** Analyzes the translations of one field's value. A term that they repeat counts once. */
@@ -52,49 +70,34 @@ export function analyzeField(
   vocabulary: Vocabulary,
   field: Field,
   texts: string[],
-): Occurrences {
-  const occurrences: Occurrences = new Map();
+): Occurrence[] {
+  const occurrences: Occurrence[] = [];
   const isName = field === FIELDS.name;
-  for (const text of new Set(texts)) {
+  for (const text of texts) {
     const tokens = tokenizeText(text);
     const headToken = isName ? findHeadToken(text, tokens) : undefined;
-    tokens.forEach((token, index) => {
-      const term = vocabulary.addToken(token);
+    for (
+      let index = 0;
+      index < Math.min(tokens.length, MAX_FIELD_WORDS);
+      index++
+    ) {
+      const token = tokens[index]!;
       let weight = token === headToken ? HEAD_WORD_WEIGHT : field.weight;
       if (isName && token.followsPreposition) weight = PREPOSITIONAL_WEIGHT;
       const position = field.firstPosition + (index % field.positionCount);
-      const previous = occurrences.get(term);
-      occurrences.set(term, {
-        positions: (previous?.positions ?? 0) | (1 << position),
-        weight: Math.max(previous?.weight ?? 0, weight),
-      });
-      if (token.unit) {
-        occurrences.set(token.unit.baseSymbol, { positions: 0, weight: 0 });
-      }
-    });
+      addOccurrence(
+        occurrences,
+        vocabulary.addToken(token),
+        1 << position,
+        weight,
+      );
+      if (token.unit) addOccurrence(occurrences, token.unit.baseSymbol, 0, 0);
+    }
   }
   return occurrences;
 }
 
-/** Adds the occurrences of another field to `target`. */
-export function mergeOccurrences(
-  target: Occurrences,
-  source: Occurrences,
-): void {
-  source.forEach((occurrence, key) => {
-    const previous = target.get(key);
-    target.set(
-      key,
-      previous
-        ? {
-            positions: previous.positions | occurrence.positions,
-            weight:
-              Math.max(previous.weight, occurrence.weight) +
-              Math.round(
-                Math.min(previous.weight, occurrence.weight) * REPEAT_SHARE,
-              ),
-          }
-        : occurrence,
-    );
-  });
+/** Returns the weight of a term that occurs in two fields. */
+export function combineWeights(a: number, b: number): number {
+  return Math.max(a, b) + Math.round(Math.min(a, b) * REPEAT_SHARE);
 }

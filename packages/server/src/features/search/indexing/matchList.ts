@@ -57,6 +57,7 @@ export function scaleMatches(list: MatchList, factor: number): MatchList {
 
 /** Returns a copy that outlives the query. */
 export function copyMatches({ data, start, end, scale }: MatchList): MatchList {
+  if (start === end) return NO_MATCHES;
   return { data: data.slice(start, end), start: 0, end: end - start, scale };
 }
 
@@ -130,7 +131,15 @@ export function intersectMatches(
   return commitList(result, end);
 }
 
-function unitePair(left: MatchList, right: MatchList): MatchList {
+/**
+ * Returns the documents of either list. One in both keeps its higher score or, given an
+ * `adjacencyBonus`, is scored as in `intersectMatches`.
+ */
+export function unitePair(
+  left: MatchList,
+  right: MatchList,
+  adjacencyBonus?: number,
+): MatchList {
   const { data: leftData, end: leftEnd, scale: leftScale } = left;
   const { data: rightData, end: rightEnd, scale: rightScale } = right;
   let leftOffset = left.start;
@@ -152,8 +161,13 @@ function unitePair(left: MatchList, right: MatchList): MatchList {
       leftOffset += MATCH_SIZE;
     }
     if (rightDocument <= leftDocument) {
-      positions |= rightData[rightOffset + 1]!;
-      score = Math.max(score, (rightData[rightOffset + 2]! * rightScale) | 0);
+      const rightPositions = rightData[rightOffset + 1]!;
+      const rightScore = (rightData[rightOffset + 2]! * rightScale) | 0;
+      if (adjacencyBonus === undefined) score = Math.max(score, rightScore);
+      else
+        score +=
+          rightScore + ((positions << 1) & rightPositions ? adjacencyBonus : 0);
+      positions |= rightPositions;
       rightOffset += MATCH_SIZE;
     }
     data[end++] = Math.min(leftDocument, rightDocument);
@@ -165,6 +179,7 @@ function unitePair(left: MatchList, right: MatchList): MatchList {
 
 /** Returns the documents of any list, each with its highest score. */
 export function uniteMatches(lists: MatchList[]): MatchList {
+  if (lists.length === 1) return lists[0]!;
   const queue = lists.filter(hasMatches);
   // Merging the two shortest lists first copies each match the fewest times.
   if (queue.length > 2) queue.sort((a, b) => countMatches(b) - countMatches(a));

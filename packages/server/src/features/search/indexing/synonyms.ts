@@ -3,10 +3,20 @@ import { appendToGroup } from './groups';
 import type { Term, Vocabulary } from './Vocabulary';
 
 /** Phrases that find one another. */
-export type SynonymGroup = Term[][];
+export interface SynonymGroup {
+  id: number;
+  /** The `term` column of the group's row. */
+  name: string;
+  phrases: Term[][];
+}
+
+export interface SynonymPhrase {
+  terms: Term[];
+  group: SynonymGroup;
+}
 
 export interface Synonyms {
-  phrasesByFirstTerm: Map<Term, { terms: Term[]; group: SynonymGroup }[]>;
+  phrasesByFirstTerm: Map<Term, SynonymPhrase[]>;
   terms: Set<Term>;
 }
 
@@ -19,11 +29,12 @@ export function indexSynonyms(
     phrasesByFirstTerm: new Map(),
     terms: new Set(),
   };
-  for (const texts of groups) {
-    const group = texts
+  for (const [id, texts] of groups.entries()) {
+    const phrases = texts
       .map(text => tokenizeText(text).map(token => vocabulary.addToken(token)))
       .filter(terms => terms.length > 0);
-    for (const terms of group) {
+    const group = { id, name: texts[0]!, phrases };
+    for (const terms of phrases) {
       appendToGroup(synonyms.phrasesByFirstTerm, terms[0]!, { terms, group });
       for (const term of terms) synonyms.terms.add(term);
     }

@@ -11,11 +11,29 @@ import type { SynonymGroup } from '../indexing/synonyms';
 import type { Term, Vocabulary } from '../indexing/Vocabulary';
 import { matchWord, QUALITY } from './wordMatching';
 
+const MAX_CODE_COMPLETIONS = 128;
+
 /** One way in which a document can match a word of the query. */
 export type Alternative =
   | { type: 'term'; target: Term; quality: number }
   | { type: 'phrase'; target: Term[]; quality: number }
   | { type: 'synonyms'; target: SynonymGroup; quality: number };
+
+function matchTerm(
+  postings: InvertedIndex,
+  vocabulary: Vocabulary,
+  term: Term,
+): MatchList {
+  if (!term.isPrefix) return postings.getMatches(term);
+  return postings.cache.getMatches(`${term.text}*`, () => {
+    const lists: MatchList[] = [];
+    for (const completion of vocabulary.codeTree.atPrefix(term.text).values()) {
+      if (lists.push(postings.getMatches(completion)) === MAX_CODE_COMPLETIONS)
+        break;
+    }
+    return uniteMatches(lists);
+  });
+}
 
 /** Keeps the documents where the words are adjacent, with their average score. */
 function matchPhrase(wordMatches: MatchList[]): MatchList {
@@ -48,49 +66,38 @@ function matchInflections(
   );
 }
 
-/** Evaluates `alternative` on the postings of products or of labels. */
-export function matchAlternative(
+function matchTarget(
   postings: InvertedIndex,
   vocabulary: Vocabulary,
-  { type, target, quality }: Alternative,
+  { type, target }: Alternative,
 ): MatchList {
-  if (type === 'term')
-    return scaleMatches(postings.getMatches(target), quality);
-  if (type === 'phrase') {
-    return scaleMatches(
-      matchPhrase(target.map(term => postings.getMatches(term))),
-      quality,
+  if (type === 'term') return matchTerm(postings, vocabulary, target);
+  if (type === 'phrase')
+    return matchPhrase(
+      target.map(term => matchTerm(postings, vocabulary, term)),
     );
-  }
-  const groupMatches = postings.getDerivedMatches(target, () =>
+  return postings.cache.getMatches(target, () =>
     uniteMatches(
-      target.map(terms =>
+      target.phrases.map(terms =>
         matchPhrase(
           terms.map(term => matchInflections(postings, vocabulary, term)),
         ),
       ),
     ),
   );
-  return scaleMatches(groupMatches, quality);
 }
 
-const targetIds = new WeakMap<object, number>();
-let targetCount = 0;
-
-/** Merges the `matchLists` of `alternatives` into a posting list that the index keeps for other queries with that word. */
-export function mergeAlternatives(
+/** Evaluates `alternatives` on the postings of products or of labels, and returns the nonempty lists. */
+export function matchAlternatives(
   postings: InvertedIndex,
-  alternatives: Iterable<Alternative>,
-  matchLists: MatchList[],
+  vocabulary: Vocabulary,
+  alternatives: Alternative[],
 ): MatchList[] {
-  if (matchLists.length < 2) return matchLists;
-  let key = '';
-  for (const { type, target, quality } of alternatives) {
-    // Model codes and numbers seldom recur, and the rarest word of a query narrows them cheaply.
-    if (type === 'phrase' || (type === 'term' && target.kind !== 'word'))
-      return matchLists;
-    if (!targetIds.has(target)) targetIds.set(target, ++targetCount);
-    key += `${targetIds.get(target)}:${Math.round(quality * 1000)} `;
+  const lists: MatchList[] = [];
+  for (const alternative of alternatives) {
+    const matches = matchTarget(postings, vocabulary, alternative);
+    if (hasMatches(matches))
+      lists.push(scaleMatches(matches, alternative.quality));
   }
-  return [postings.getDerivedMatches(key, () => uniteMatches(matchLists))];
+  return lists;
 }

@@ -1,34 +1,33 @@
-import { foldWord } from '../analysis/folding';
 import { getEnglishSingulars } from '../analysis/stemming';
 import type { Token } from '../analysis/tokenizer';
 import {
   countMatches,
-  hasMatches,
   type MatchList,
+  uniteMatches,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term } from '../indexing/Vocabulary';
+import { type Alternative, matchAlternatives } from './alternatives';
 import {
-  type Alternative,
-  matchAlternative,
-  mergeAlternatives,
-} from './alternatives';
-import { findCodeParts, matchToken, matchTokenLoosely } from './tokenMatching';
-import { matchWord, QUALITY, type TermMatches } from './wordMatching';
+  expandTerms,
+  expandToken,
+  type TermExpansion,
+  type TokenExpansion,
+} from './tokenExpansion';
+import { findCodeParts } from './tokenMatching';
+import { matchWord, QUALITY } from './wordMatching';
 
 const MIN_JOINED_LENGTH = 4;
 
-/** One word of the query. A phrase is an alternative of each word that it spans. */
+/** One word of the query. */
 export interface Clause {
   token: Token;
-  terms: TermMatches;
-  /** The token's folded key, once `terms` includes completions and loose matches. */
-  prefixKey: string | undefined;
-  /** Whether the token matches a product without those, or is unfinished and matches with them. */
+  expansion: TokenExpansion;
+  /** Alternatives that span several words. Each is listed in every clause that it spans. */
+  spans: Alternative[];
+  /** Whether the token matches a product without loose matching, or is unfinished and matches with it. */
   isStrictMatch: boolean;
-  /** Keyed by target, so that each has only its best quality. */
-  alternatives: Map<object, Alternative>;
-  /** Nonempty lists whose union is the products of all alternatives. */
+  /** Nonempty lists whose union is the products of `expansion` and `spans`. */
   matchLists: MatchList[];
   /** The document frequency of the most common alternative. */
   documentCount: number;
@@ -38,18 +37,27 @@ export function isMatched(clause: Clause): boolean {
   return clause.matchLists.length > 0;
 }
 
-function addAlternative(
+export function listAlternatives({ expansion, spans }: Clause): Alternative[] {
+  return spans.length > 0
+    ? [...expansion.alternatives, ...spans]
+    : expansion.alternatives;
+}
+
+function addSpan(
   clauses: Clause[],
   start: number,
   end: number,
-  alternative: Alternative,
+  span: Alternative,
 ): void {
+  const isAtLeastAsGood = ({ target, quality }: Alternative): boolean =>
+    target === span.target && quality >= span.quality;
   for (let index = start; index < end; index++) {
-    const { alternatives } = clauses[index]!;
-    const { target, quality } = alternative;
-    if (quality > (alternatives.get(target)?.quality ?? 0)) {
-      alternatives.set(target, alternative);
-    }
+    const { expansion, spans } = clauses[index]!;
+    if (
+      !spans.some(isAtLeastAsGood) &&
+      !expansion.alternatives.some(isAtLeastAsGood)
+    )
+      spans.push(span);
   }
 }
 
@@ -58,114 +66,146 @@ function getContinuationQuality(
   term: Term,
 ): number {
   if (!clause) return 0;
-  const { terms, prefixKey } = clause;
+  const { terms, prefixKey } = clause.expansion;
   const isCompletion =
     prefixKey !== undefined && term.shape?.foldedKey.startsWith(prefixKey);
   return terms.get(term) ?? (isCompletion ? QUALITY.prefix : 0);
 }
 
-/** Adds the terms that the clauses from `start` to `end` spell, and the synonym phrases that begin with them. */
-function addTerms(
-  index: SearchIndex,
+/** Adds the synonym phrases that the clauses from `start` to `end` begin and the following clauses continue. */
+function addSynonymPhrases(
   clauses: Clause[],
   start: number,
   end: number,
-  terms: TermMatches,
+  { phraseStarts }: TermExpansion,
 ): void {
-  terms.forEach((termQuality, term) => {
-    addAlternative(clauses, start, end, {
-      type: 'term',
-      target: term,
-      quality: termQuality,
-    });
-    for (const phrase of index.synonyms.phrasesByFirstTerm.get(term) ?? []) {
-      let quality = termQuality;
-      for (
-        let offset = 1;
-        offset < phrase.terms.length && quality > 0;
-        offset++
-      ) {
-        quality = Math.min(
-          quality,
-          getContinuationQuality(
-            clauses[end + offset - 1],
-            phrase.terms[offset]!,
-          ),
-        );
-      }
-      if (quality === 0) continue;
-      addAlternative(clauses, start, end + phrase.terms.length - 1, {
-        type: 'synonyms',
-        target: phrase.group,
-        quality: quality * QUALITY.synonym,
-      });
+  for (const { phrase, quality: firstQuality } of phraseStarts) {
+    let quality = firstQuality;
+    for (
+      let offset = 1;
+      offset < phrase.terms.length && quality > 0;
+      offset++
+    ) {
+      quality = Math.min(
+        quality,
+        getContinuationQuality(
+          clauses[end + offset - 1],
+          phrase.terms[offset]!,
+        ),
+      );
     }
-  });
+    if (quality === 0) continue;
+    addSpan(clauses, start, end + phrase.terms.length - 1, {
+      type: 'synonyms',
+      target: phrase.group,
+      quality: quality * QUALITY.synonym,
+    });
+  }
 }
 
-/** Adds the readings of two neighbouring tokens as one word ("dish washer") or one model code ("wv 9496"). */
-function addJoinedTokens(
+/** Reads two neighbouring words as one: "dish washer". */
+function addJoinedWords(
   index: SearchIndex,
   clauses: Clause[],
   start: number,
 ): void {
   const { vocabulary } = index;
-  const pair = clauses.slice(start, start + 2) as [Clause, Clause];
-  const [{ token: left }, { token: right }] = pair;
-  if (!left.isNumber && !right.isNumber) {
-    const word = left.text + right.text;
-    // Two valid words are one only in that word's own spelling, which spares most queries an analysis.
-    const areValidWords = pair.every(({ token }) =>
-      vocabulary.wordsByText.has(token.text),
-    );
-    if (
-      word.length < MIN_JOINED_LENGTH ||
-      (areValidWords &&
-        !getEnglishSingulars(word).some(form =>
-          vocabulary.wordsByText.has(form),
-        ))
-    )
-      return;
-    addTerms(index, clauses, start, start + 2, matchWord(vocabulary, word));
-  } else if (left.isNumber !== right.isNumber) {
-    const [leftTerms, rightTerms] = pair.map(({ token, terms }) =>
-      token.isNumber
-        ? [...terms.keys()].filter(term => term.kind === 'code')
-        : findCodeParts(vocabulary, token),
-    );
-    for (const leftTerm of leftTerms!) {
-      for (const rightTerm of rightTerms!) {
-        addAlternative(clauses, start, start + 2, {
-          type: 'phrase',
-          target: [leftTerm, rightTerm],
-          quality: QUALITY.exact,
-        });
-      }
+  const [left, right] = [clauses[start]!, clauses[start + 1]!];
+  const word = left.token.text + right.token.text;
+  if (word.length < MIN_JOINED_LENGTH) return;
+  // Two valid words are one only in that word's own spelling, which spares most queries an analysis.
+  const isValid = ({ token, expansion }: Clause): boolean =>
+    token.isCodePart ||
+    vocabulary.wordsByText.has(token.text) ||
+    (expansion === right.expansion && expansion.documentCount > 0);
+  if (
+    isValid(left) &&
+    isValid(right) &&
+    !getEnglishSingulars(word).some(form => vocabulary.wordsByText.has(form))
+  )
+    return;
+
+  const expansion = expandTerms(index, matchWord(vocabulary, word));
+  for (const alternative of expansion.alternatives)
+    addSpan(clauses, start, start + 2, alternative);
+  addSynonymPhrases(clauses, start, start + 2, expansion);
+}
+
+function listCodeTerms(
+  { vocabulary }: SearchIndex,
+  { token, expansion }: Clause,
+): Term[] {
+  if (!token.isNumber && !token.isCodePart)
+    return findCodeParts(vocabulary, token);
+  return [...expansion.terms.keys()].filter(term => term.kind === 'code');
+}
+
+/** Reads neighbouring letters and digits as one model code: "wv 9496". */
+function addModelCodes(
+  index: SearchIndex,
+  clauses: Clause[],
+  start: number,
+): void {
+  for (const left of listCodeTerms(index, clauses[start]!)) {
+    for (const right of listCodeTerms(index, clauses[start + 1]!)) {
+      const quality =
+        left.isPrefix || right.isPrefix ? QUALITY.prefix : QUALITY.exact;
+      addSpan(clauses, start, start + 2, {
+        type: 'phrase',
+        target: [left, right],
+        quality,
+      });
     }
   }
 }
 
-function resolveAlternatives(index: SearchIndex, clauses: Clause[]): void {
-  clauses.forEach((clause, start) => {
-    addTerms(index, clauses, start, start + 1, clause.terms);
-    if (start + 1 < clauses.length) addJoinedTokens(index, clauses, start);
-  });
-  for (const clause of clauses) {
-    clause.matchLists = [];
-    for (const alternative of clause.alternatives.values()) {
-      const matches = matchAlternative(
-        index.postings,
-        index.vocabulary,
-        alternative,
-      );
-      if (!hasMatches(matches)) continue;
-      clause.matchLists.push(matches);
-      clause.documentCount = Math.max(
-        clause.documentCount,
-        countMatches(matches),
-      );
-    }
+function matchSpans(
+  { postings, vocabulary }: SearchIndex,
+  clause: Clause,
+): void {
+  const spanLists = matchAlternatives(postings, vocabulary, clause.spans);
+  if (spanLists.length === 0) return;
+  const lists = [...clause.matchLists, ...spanLists];
+  clause.matchLists = lists;
+  clause.documentCount = Math.max(
+    clause.documentCount,
+    ...spanLists.map(countMatches),
+  );
+  if (lists.length === 1) return;
+
+  let cacheKey = clause.expansion.cacheKey;
+  for (const { type, target, quality } of clause.spans) {
+    // Model codes and split words seldom recur, and the rarest word of a query narrows them cheaply.
+    if (type !== 'synonyms') return;
+    cacheKey += ` ${target.id}:${Math.round(quality * 100)}`;
   }
+  clause.matchLists = [
+    postings.cache.getMatches(cacheKey, () => uniteMatches(lists)),
+  ];
+}
+
+function createClauses(
+  index: SearchIndex,
+  tokens: Token[],
+  expansions: TokenExpansion[],
+): Clause[] {
+  const clauses = expansions.map((expansion, tokenIndex): Clause => ({
+    token: tokens[tokenIndex]!,
+    expansion,
+    spans: [],
+    isStrictMatch: false,
+    matchLists: expansion.matchLists,
+    documentCount: expansion.documentCount,
+  }));
+  for (let start = 0; start + 1 < clauses.length; start++) {
+    addSynonymPhrases(clauses, start, start + 1, expansions[start]!);
+    const { isNumber } = tokens[start]!;
+    if (isNumber !== tokens[start + 1]!.isNumber)
+      addModelCodes(index, clauses, start);
+    else if (!isNumber) addJoinedWords(index, clauses, start);
+  }
+  for (const clause of clauses) matchSpans(index, clause);
+  return clauses;
 }
 
 /**
@@ -178,41 +218,36 @@ export function buildClauses(
   looseIndex: number,
   unfinishedIndex: number,
 ): Clause[] {
-  const clauses = tokens.map((token): Clause => ({
-    token,
-    terms: matchToken(index.vocabulary, token),
-    prefixKey: undefined,
-    isStrictMatch: false,
-    alternatives: new Map(),
-    matchLists: [],
-    documentCount: 0,
-  }));
-  resolveAlternatives(index, clauses);
-
+  const expandLoosely = (tokenIndex: number): TokenExpansion =>
+    expandToken(index, tokens[tokenIndex]!, {
+      isUnfinished: tokenIndex === unfinishedIndex,
+      isAlone: tokens.length === 1,
+      isLast: tokenIndex === tokens.length - 1,
+    });
+  const strictClauses = createClauses(
+    index,
+    tokens,
+    tokens.map((token, tokenIndex) =>
+      tokenIndex === unfinishedIndex
+        ? expandLoosely(tokenIndex)
+        : expandToken(index, token),
+    ),
+  );
+  const expansions = strictClauses.map((clause, tokenIndex) =>
+    isMatched(clause) && tokenIndex !== looseIndex
+      ? clause.expansion
+      : expandLoosely(tokenIndex),
+  );
+  const isUnchanged = strictClauses.every(
+    ({ expansion }, tokenIndex) => expansion === expansions[tokenIndex],
+  );
+  const clauses = isUnchanged
+    ? strictClauses
+    : createClauses(index, tokens, expansions);
   clauses.forEach((clause, tokenIndex) => {
-    clause.isStrictMatch = isMatched(clause);
-    const isUnfinished = tokenIndex === unfinishedIndex;
-    if (!clause.isStrictMatch || isUnfinished || tokenIndex === looseIndex) {
-      clause.prefixKey = foldWord(clause.token.text);
-      clause.terms = matchTokenLoosely(index, clause.token, clause.terms, {
-        isUnfinished,
-        isAlone: clauses.length === 1,
-        isLast: tokenIndex === clauses.length - 1,
-      });
-    }
-  });
-  if (clauses.some(clause => clause.prefixKey !== undefined)) {
-    resolveAlternatives(index, clauses);
-  }
-  const unfinishedClause = clauses[unfinishedIndex];
-  if (unfinishedClause)
-    unfinishedClause.isStrictMatch = isMatched(unfinishedClause);
-  for (const clause of clauses) {
-    clause.matchLists = mergeAlternatives(
-      index.postings,
-      clause.alternatives.values(),
-      clause.matchLists,
+    clause.isStrictMatch = isMatched(
+      tokenIndex === unfinishedIndex ? clause : strictClauses[tokenIndex]!,
     );
-  }
+  });
   return clauses;
 }

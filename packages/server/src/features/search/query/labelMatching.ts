@@ -6,7 +6,7 @@ import {
   SCORE_OFFSET,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
-import { matchAlternative } from './alternatives';
+import { matchAlternatives } from './alternatives';
 import type { Clause } from './clauses';
 
 export interface LabelMatch {
@@ -26,13 +26,11 @@ export function matchLabels(
 ): Map<Label, LabelMatch> {
   const { postings, labels } = index.labelIndex;
   const labelMatches = new Map<Label, LabelMatch>();
-  clauses.forEach(({ alternatives }, clauseIndex) => {
-    for (const alternative of alternatives.values()) {
-      const { data, start, end, scale } = matchAlternative(
-        postings,
-        index.vocabulary,
-        alternative,
-      );
+  clauses.forEach(({ expansion, spans }, clauseIndex) => {
+    const lists = expansion.labelLists.concat(
+      matchAlternatives(postings, index.vocabulary, spans),
+    );
+    for (const { data, start, end, scale } of lists) {
       for (let offset = start; offset < end; offset += MATCH_SIZE) {
         const label = labels[data[offset]!]!;
         let match = labelMatches.get(label);

@@ -4,22 +4,33 @@ import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Clause } from './clauses';
 import type { Interpretation } from './Interpreter';
 import { isKnownWord } from './spelling';
-import { matchWord, matchWordLoosely } from './wordMatching';
+import { matchWord, matchWordLoosely, QUALITY } from './wordMatching';
 
 const MIN_PREFIX_LENGTH = 3;
 const MIN_APPROXIMATE_LENGTH = 6;
 
 type WordTest = (index: SearchIndex, word: string) => boolean;
 
-/** A conversion yields arbitrary letters, so a folded look-alike is not enough: the spelling must agree. */
-export const isExactWord: WordTest = (index, word) =>
-  [...matchWord(index.vocabulary, word).keys()].some(
-    term =>
-      index.isInUse(term) &&
-      (word.length < MIN_APPROXIMATE_LENGTH
+/** A conversion yields arbitrary letters, so the spelling must agree, unless it is a Latin label's in Cyrillic. */
+export const isExactWord: WordTest = (index, word) => {
+  for (const [term, quality] of matchWord(index.vocabulary, word)) {
+    const hasSameSpelling =
+      word.length < MIN_APPROXIMATE_LENGTH
         ? word === term.text
-        : word.startsWith(term.text.slice(0, MIN_PREFIX_LENGTH))),
-  );
+        : word.startsWith(term.text.slice(0, MIN_PREFIX_LENGTH));
+    const isLatinName =
+      quality === QUALITY.folded &&
+      word.length >= MIN_PREFIX_LENGTH &&
+      !term.shape?.isCyrillic;
+    if (
+      hasSameSpelling
+        ? index.isInUse(term)
+        : isLatinName && index.isLabelTerm(term)
+    )
+      return true;
+  }
+  return false;
+};
 
 export const isApproximateWord: WordTest = (index, word) => {
   const { vocabulary } = index;

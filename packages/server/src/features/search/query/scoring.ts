@@ -8,9 +8,10 @@ import {
   scaleMatches,
   subtractMatches,
   uniteMatches,
+  unitePair,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
-import { type Clause } from './clauses';
+import { type Clause, listAlternatives } from './clauses';
 
 const IDF_SCALE = 10;
 /** What any word is worth, so that two ordinary words outweigh one rare word. */
@@ -94,15 +95,13 @@ export function findFullMatches(clauses: WeightedClause[]): MatchList {
 }
 
 /** A number or a part of a model code says nothing without the rest of the query. */
-export function isSignificant(
-  index: SearchIndex,
-  { token, alternatives }: Clause,
-): boolean {
+export function isSignificant(index: SearchIndex, clause: Clause): boolean {
+  const { token } = clause;
   return (
     !token.isNumber &&
     !token.isCodePart &&
     token.text.length > 1 &&
-    [...alternatives.values()].some(
+    listAlternatives(clause).some(
       ({ type, target }) =>
         type === 'synonyms' ||
         (type === 'term' &&
@@ -122,6 +121,11 @@ export function findPartialMatches(
     .toSorted((a, b) => b.weight - a.weight)
     .slice(0, MAX_PARTIAL_CLAUSES);
   const clauses = allClauses.filter(clause => rarestClauses.includes(clause));
+  const significantClauses = clauses.filter(({ clause }) =>
+    isSignificant(index, clause),
+  );
+  if (significantClauses.length === 0) return NO_MATCHES;
+
   let matches = NO_MATCHES;
   const significantLists: MatchList[] = [];
   const excludedLists = [fullMatches];
@@ -132,12 +136,8 @@ export function findPartialMatches(
       clauses[clauseIndex - 1] ?? weightedClause,
       weightedClause,
     );
-    matches = uniteMatches([
-      matches,
-      list,
-      intersectMatches(matches, list, bonus),
-    ]);
-    if (isSignificant(index, clause))
+    matches = unitePair(matches, list, bonus);
+    if (significantClauses.includes(weightedClause))
       significantLists.push(scaleMatches(list, 0));
     // Once the requested size exists, a product of another size is no near miss.
     if (clause.token.unit && hasMatches(fullMatches)) {
@@ -147,8 +147,7 @@ export function findPartialMatches(
       excludedLists.push(subtractMatches(sameDimension, list));
     }
   });
-  return excludedLists.reduce(
-    subtractMatches,
-    intersectMatches(matches, uniteMatches(significantLists), 0),
-  );
+  if (significantClauses.length < clauses.length)
+    matches = intersectMatches(matches, uniteMatches(significantLists), 0);
+  return excludedLists.filter(hasMatches).reduce(subtractMatches, matches);
 }

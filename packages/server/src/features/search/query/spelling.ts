@@ -50,10 +50,12 @@ function splitWord(
   const splits: string[] = [];
   for (let end = word.length - MIN_PART_LENGTH; end >= MIN_PART_LENGTH; end--) {
     const [head, tail] = [word.slice(0, end), word.slice(end)];
-    if (!wordsByText.has(head) && !wordsByFoldedKey.has(foldWord(head)))
-      continue;
-    if (isStopWord(head) || isStopWord(tail) || !isKnownWord(index, head))
-      continue;
+    // A stop word counts only between two others, as in "chestofdrawers".
+    const isValidHead = isStopWord(head)
+      ? partCount < MAX_PART_COUNT
+      : (wordsByText.has(head) || wordsByFoldedKey.has(foldWord(head))) &&
+        isKnownWord(index, head);
+    if (!isValidHead || isStopWord(tail)) continue;
     if (isKnownWord(index, tail, QUALITY.inflected))
       splits.push(`${head} ${tail}`);
     else if (partCount > 2) {
@@ -98,7 +100,8 @@ export function* generateCorrections(
   // Most three-letter strings are one edit from some word, so only category and brand words qualify.
   const isPlausible = (term: Term): boolean =>
     word.length > MIN_CORRECTED_LENGTH ||
-    ((term.text[0] === word[0] || transpositions.includes(term.text)) &&
+    ((term.shape!.foldedKey[0] === key[0] ||
+      transpositions.includes(term.text)) &&
       index.isLabelTerm(term));
   const rankTerms = (terms: Term[]): string[] =>
     sortByImportance(index, terms.filter(isPlausible), ({ text }) =>
@@ -110,7 +113,7 @@ export function* generateCorrections(
       .filter(text => !seenTexts.has(text) && seenTexts.add(text));
   const findByText = (distance: number): Term[] =>
     [...textTree.fuzzyGet(word, distance).values()].map(([term]) => term);
-  // Edits of a folded key are too coarse between two English words.
+  // Edits of a folded key are too coarse between two English words, and at the first letter.
   const findByKey = (distance: number): Term[] =>
     [...foldedKeyTree.fuzzyGet(key, distance).values()]
       .flatMap(([terms]) => terms)
@@ -119,8 +122,22 @@ export function* generateCorrections(
           text => wordsByFoldedKey.get(foldWord(text)) ?? [],
         ),
       )
-      .filter(term => isCyrillic(word + term.text));
+      .filter(
+        term =>
+          isCyrillic(word + term.text) && term.shape.foldedKey[0] === key[0],
+      );
 
+  const { spellingTree } = index.labelIndex;
+  yield* rankTerms(
+    [...spellingTree.fuzzyGet(word, 1).keys(), ...transpositions].flatMap(
+      text => [...(spellingTree.get(text) ?? [])],
+    ),
+  );
+
+  const isLongUnknownWord =
+    word.length >= MIN_FOLDED_EDIT_LENGTH && !isKnownWord(index, word);
+  if (isUnfinished && isLongUnknownWord)
+    yield* rankTerms(findFuzzyCompletions(index, word));
   yield* rankTerms([
     ...findByText(1),
     ...transpositions.flatMap(text => wordsByText.get(text) ?? []),
@@ -128,8 +145,8 @@ export function* generateCorrections(
       ? (wordsByFoldedKey.get(key) ?? [])
       : []),
   ]);
-  if (word.length < MIN_FOLDED_EDIT_LENGTH || isKnownWord(index, word)) return;
-  if (isUnfinished) yield* rankTerms(findFuzzyCompletions(index, word));
+  if (!isLongUnknownWord) return;
+
   yield* splitWord(index, word, MAX_PART_COUNT);
   if (key.length > MIN_CORRECTED_LENGTH) yield* rankTerms(findByKey(1));
   if (word.length >= MIN_TWO_EDIT_LENGTH) yield* rankTerms(findByText(2));

@@ -13,10 +13,10 @@ import {
 
 /** A lone prefix has no other word to narrow its completions, so suggestions search only the likeliest. */
 const MAX_LONE_COMPLETIONS = 4;
-const MAX_CODE_COMPLETIONS = 128;
+
 const MIN_INNER_PREFIX_LENGTH = 3;
 
-interface TokenContext {
+export interface LooseContext {
   isAlone: boolean;
   isLast: boolean;
   /** Whether the shopper is still typing the token. */
@@ -54,15 +54,14 @@ export function matchToken(vocabulary: Vocabulary, token: Token): TermMatches {
   return matches;
 }
 
-/** Extends `strictMatches` with completions of `token` and with its loose matches. */
+/** Extends `matchToken` with completions of `token` and with its loose matches. */
 export function matchTokenLoosely(
   index: SearchIndex,
   token: Token,
-  strictMatches: TermMatches,
-  { isUnfinished, isAlone, isLast }: TokenContext,
+  { isUnfinished, isAlone, isLast }: LooseContext,
 ): TermMatches {
   const { vocabulary } = index;
-  const matches = new Map(strictMatches);
+  const matches = new Map(matchToken(vocabulary, token));
   const addTerms = (terms: Term[], quality: number): void => {
     for (const term of terms) {
       if (quality > (matches.get(term) ?? 0)) matches.set(term, quality);
@@ -73,11 +72,15 @@ export function matchTokenLoosely(
     // Letters that read as a unit end the number before them, and one digit starts too many numbers.
     if (token.unit || (token.isNumber && token.text.length === 1))
       return matches;
-    for (const term of vocabulary.codeTree.atPrefix(token.text).values()) {
-      if (matches.size >= MAX_CODE_COMPLETIONS) break;
-      addTerms([term], QUALITY.loose);
-    }
-  } else if (!token.isNumber) {
+    matches.set(
+      { text: token.text, kind: 'code', shape: undefined, isPrefix: true },
+      QUALITY.loose,
+    );
+  } else if (token.isNumber) {
+    // While typing "wv 9496mg", its beginning "9496m" reads as a length.
+    if (token.unit && isUnfinished)
+      addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
+  } else {
     const mayBePrefix = isLast || token.text.length >= MIN_INNER_PREFIX_LENGTH;
     const completions = mayBePrefix ? findCompletions(index, token.text) : [];
     addTerms(

@@ -8,6 +8,7 @@ import {
   isComplete,
 } from './Interpreter';
 import { matchLabels } from './labelMatching';
+import { findRelatedType } from './relatedTypes';
 import {
   generateCorrections,
   isKnownWord,
@@ -24,6 +25,10 @@ const MIN_FREQUENCY_RATIO = 10;
 const isPlainWord = ({ token }: Clause): boolean =>
   !token.isNumber && !token.isCodePart;
 
+function replaceToken(text: string, token: Token, replacement: string): string {
+  return text.slice(0, token.start) + replacement + text.slice(token.end);
+}
+
 /** Yields the readings of the query with `token` replaced by each of its likeliest corrections. */
 function* generateRespellings(
   interpreter: Interpreter,
@@ -38,15 +43,57 @@ function* generateRespellings(
     token.text,
     interpreter.isUnfinished(text, token),
   )) {
-    yield interpreter.interpretText(
-      text.slice(0, token.start) + correction + text.slice(token.end),
-    );
+    yield interpreter.interpretText(replaceToken(text, token, correction));
     if (++count === MAX_CORRECTIONS_PER_WORD || !interpreter.hasBudget())
       return;
   }
 }
 
-/** Corrects unknown words, preferring a correction that occurs together with the other words. */
+/** Prefers a correction that occurs together with the other words. */
+function respellUnknownWord(
+  interpreter: Interpreter,
+  current: Interpretation,
+  clauseIndex: number,
+): Interpretation | undefined {
+  let fallback: Interpretation | undefined;
+  for (const candidate of generateRespellings(
+    interpreter,
+    current,
+    current.clauses[clauseIndex]!.token,
+  )) {
+    const replacement = candidate.clauses[clauseIndex];
+    // A correction that in turn matches only loosely would be a second guess.
+    if (
+      !replacement?.isStrictMatch ||
+      countUnmatched(candidate) >= countUnmatched(current)
+    )
+      continue;
+    if (hasMatches(candidate.fullMatches)) return candidate;
+    // Without that evidence, accept only a word of a product type or brand, and no split.
+    if (
+      candidate.clauses.length === current.clauses.length &&
+      matchLabels(interpreter.index, [replacement]).size > 0
+    ) {
+      fallback ??= candidate;
+    }
+  }
+  return fallback;
+}
+
+function substituteRelatedType(
+  interpreter: Interpreter,
+  current: Interpretation,
+  clause: Clause,
+): Interpretation | undefined {
+  const relatedType = findRelatedType(clause);
+  if (!relatedType || !interpreter.hasBudget()) return;
+  const candidate = interpreter.interpretText(
+    replaceToken(current.text, clause.token, relatedType),
+  );
+  return isComplete(candidate) ? candidate : undefined;
+}
+
+/** Replaces each word that matches no product: a valid one with a related type, any other with a correction. */
 export function correctUnknownWords(
   interpreter: Interpreter,
   initial: Interpretation,
@@ -56,29 +103,11 @@ export function correctUnknownWords(
   for (let index = initial.clauses.length - 1; index >= 0; index--) {
     const clause = current.clauses[index];
     if (!clause || isMatched(clause) || !isPlainWord(clause)) continue;
-    if (isKnownWord(interpreter.index, clause.token.text)) continue;
-    let best: Interpretation | undefined;
-    for (const candidate of generateRespellings(
-      interpreter,
-      current,
-      clause.token,
-    )) {
-      const isImproved = countUnmatched(candidate) < countUnmatched(current);
-      if (isImproved && hasMatches(candidate.fullMatches)) {
-        best = candidate;
-        break;
-      }
-      // Without that evidence, accept only a word of a product type or brand, and no split.
-      const replacement = candidate.clauses.slice(index, index + 1);
-      if (
-        isImproved &&
-        candidate.clauses.length === current.clauses.length &&
-        matchLabels(interpreter.index, replacement).size > 0
-      ) {
-        best ??= candidate;
-      }
+    let candidate = substituteRelatedType(interpreter, current, clause);
+    if (!candidate && !isKnownWord(interpreter.index, clause.token.text)) {
+      candidate = respellUnknownWord(interpreter, current, index);
     }
-    current = best ?? current;
+    current = candidate ?? current;
   }
   return current;
 }
@@ -93,13 +122,13 @@ function loosenKnownWord(
     index >= 0 && interpreter.hasBudget();
     index--
   ) {
-    const { token, prefixKey } = clauses[index]!;
+    const { token, expansion } = clauses[index]!;
     const isLast = index === clauses.length - 1;
     const mayBeLoose = token.isNumber
       ? isLast && token.isCodePart
       : !wordsByText.has(token.text) ||
         (isLast && token.text.length >= MIN_CORRECTED_LENGTH);
-    if (prefixKey !== undefined || !mayBeLoose) continue;
+    if (expansion.prefixKey !== undefined || !mayBeLoose) continue;
     const candidate = interpreter.interpretText(text, index);
     if (isComplete(candidate)) return candidate;
   }

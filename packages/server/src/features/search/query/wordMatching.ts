@@ -104,10 +104,28 @@ function findOwnForms(vocabulary: Vocabulary, term: WordTerm): TermMatches {
   return forms.set(term, QUALITY.exact);
 }
 
+/** A rare ending may share a stem only with another inflection: буйданыг reaches буйдан through буйдангийн. */
+function addBaseForms(
+  vocabulary: Vocabulary,
+  forms: Map<Term, number>,
+): TermMatches {
+  for (const [form, quality] of forms) {
+    if (quality !== QUALITY.inflected) continue;
+    for (const base of matchWord(vocabulary, form.text).keys()) {
+      const isBase =
+        base.text.length <= form.text.length &&
+        form.text.startsWith(base.text.slice(0, -1));
+      if (isBase && !forms.has(base)) forms.set(base, quality);
+    }
+  }
+  return forms;
+}
+
 /** Finds the word itself, its spellings in the other script, and its common inflections. */
 export function matchWord(vocabulary: Vocabulary, text: string): TermMatches {
   const term = vocabulary.wordsByText.get(text);
-  if (!term) return findForms(vocabulary, analyzeWord(text));
+  if (!term)
+    return addBaseForms(vocabulary, findForms(vocabulary, analyzeWord(text)));
   let forms = vocabulary.formsByWord.get(term);
   if (!forms) {
     forms = findOwnForms(vocabulary, term);

@@ -7,15 +7,21 @@ import type { SearchIndex } from '../indexing/SearchIndex';
  */
 export type EncodedJson = string;
 
-export function encodeJson(value: unknown): EncodedJson {
-  return Buffer.from(JSON.stringify(value)).toString('latin1');
+function encodeText(json: string): EncodedJson {
+  return Buffer.from(json).toString('latin1');
 }
 
-/** Encodes an object without its closing brace, so that the caller can append properties. */
+export function encodeJson(value: unknown): EncodedJson {
+  return encodeText(JSON.stringify(value));
+}
+
+/** Encodes `value` up to its last property's value, which must be null. The caller appends the rest. */
 export function encodeJsonPrefix(value: object): EncodedJson {
-  return Buffer.from(`${JSON.stringify(value).slice(0, -1)},`).toString(
-    'latin1',
-  );
+  return encodeText(JSON.stringify(value).slice(0, -'null}'.length));
+}
+
+export function joinJson(items: EncodedJson[]): EncodedJson {
+  return `[${items.join()}]`;
 }
 
 export function createJsonBuffer(json: EncodedJson): Buffer {

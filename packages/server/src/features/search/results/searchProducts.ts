@@ -16,6 +16,7 @@ import {
   createJsonBuffer,
   encodeJsonPrefix,
   encodeProductSummary,
+  joinJson,
 } from './encodedJson';
 import { encodeFacets } from './facets';
 import { compileFilters } from './filters';
@@ -90,8 +91,9 @@ export function searchProducts(
       fullMatchCount,
       correctedQuery,
       droppedWords,
+      items: null,
     }) +
-      `"items":[${items.map(item => encodeProductSummary(index, item.document)).join()}],` +
-      `"facets":${facets}}`,
+      joinJson(items.map(item => encodeProductSummary(index, item.document))) +
+      `,"facets":${facets}}`,
   );
 }

@@ -1,4 +1,5 @@
 import {
+  type Language,
   localizeText,
   MIN_SUGGESTION_QUERY_LENGTH,
   type Suggestion,
@@ -7,19 +8,26 @@ import {
 
 import type { SearchIndex } from '../indexing/SearchIndex';
 import { createCategoryBonus } from '../query/categoryBonus';
-import { countUnmatched, isComplete } from '../query/Interpreter';
+import { isMatched } from '../query/clauses';
+import {
+  countUnmatched,
+  type Interpretation,
+  isComplete,
+} from '../query/Interpreter';
 import { matchLabels } from '../query/labelMatching';
 import { planQuery } from '../query/planQuery';
 import {
   createJsonBuffer,
-  type EncodedJson,
   encodeJson,
-  encodeJsonPrefix,
   encodeProductSummary,
 } from '../results/encodedJson';
 import { createHighlighter } from './highlights';
-import { groupBySubject, suggestLabels } from './labelSuggestions';
-import { summarizeMatches } from './matchSummary';
+import {
+  groupBySubject,
+  type SubjectMatches,
+  suggestLabels,
+} from './labelSuggestions';
+import { type MatchGroup, summarizeMatches } from './matchSummary';
 import {
   MAX_TERM_SUGGESTIONS,
   suggestBrandTypes,
@@ -28,82 +36,92 @@ import {
 
 const MAX_PRODUCT_SUGGESTIONS = 4;
 
-function encodeSuggestions(
+/** `encodePage` replaces the null with the product's serialized summary. */
+type ProductPlaceholder = Pick<Suggestion, 'text' | 'highlights'> & {
+  type: 'product';
+  product: null;
+};
+type DraftSuggestion = Suggestion | ProductPlaceholder;
+
+function encodePage(
   index: SearchIndex,
-  { q, language }: SuggestionQuery,
-): EncodedJson[] {
-  if (q.trim().length < MIN_SUGGESTION_QUERY_LENGTH) return [];
-  const plan = planQuery(index, q.trimStart(), { completesLastWord: true });
-  const { clauses, matchedClauses, fullMatches } = plan;
-  const findHighlights = createHighlighter(clauses);
-
-  // A department's name can match a word that no product has, so labels see every clause.
-  const labelMatches = matchLabels(index, clauses);
-  const subjects = groupBySubject(labelMatches);
-  const allClauseBits = (1 << clauses.length) - 1;
-  const bonuses = createCategoryBonus(
-    index,
-    matchedClauses,
-    countUnmatched(plan) === 0
-      ? labelMatches
-      : matchLabels(
-          index,
-          matchedClauses.map(({ clause }) => clause),
-        ),
-    'full',
+  items: DraftSuggestion[],
+  documents: number[],
+): Buffer {
+  // JSON escapes the quotes in a text, so only a placeholder contains the separator.
+  const parts = encodeJson({ items, nextCursor: null }).split('"product":null');
+  return createJsonBuffer(
+    parts.reduce(
+      (json, part, partIndex) =>
+        `${json}"product":${encodeProductSummary(index, documents[partIndex - 1]!)}${part}`,
+    ),
   );
-  const { topDocuments, groups } = summarizeMatches(
-    index,
-    fullMatches,
-    bonuses,
-    MAX_PRODUCT_SUGGESTIONS,
-  );
+}
 
-  const suggestions: Suggestion[] = suggestLabels(
+/** Suggests categories, brands and then terms. */
+function suggestQueries(
+  index: SearchIndex,
+  plan: Interpretation,
+  subjects: SubjectMatches,
+  groups: MatchGroup[],
+  language: Language,
+): Suggestion[] {
+  const allClauseBits = (1 << plan.clauses.length) - 1;
+  const suggestions = suggestLabels(index, subjects, allClauseBits, language);
+  if (!isComplete(plan)) return suggestions;
+
+  const terms = suggestBrandTypes(
     index,
+    groups,
     subjects,
     allClauseBits,
     language,
   );
-  if (isComplete(plan)) {
-    const terms = suggestBrandTypes(
-      index,
-      groups,
-      subjects,
-      allClauseBits,
-      language,
-    );
-    if (terms.length < MAX_TERM_SUGGESTIONS)
-      terms.push(...suggestCompletions(index, plan));
-    if (terms.length + suggestions.length === 0) terms.push(plan.text.trim());
-    for (const text of new Set(terms.slice(0, MAX_TERM_SUGGESTIONS))) {
-      suggestions.push({ type: 'term', text, highlights: [] });
-    }
+  if (terms.length < MAX_TERM_SUGGESTIONS)
+    terms.push(...suggestCompletions(index, plan));
+  if (terms.length + suggestions.length === 0) terms.push(plan.text.trim());
+  for (const text of new Set(terms.slice(0, MAX_TERM_SUGGESTIONS))) {
+    suggestions.push({ type: 'term', text, highlights: [] });
   }
-
-  for (const suggestion of suggestions)
-    suggestion.highlights = findHighlights(suggestion.text);
-  const items =
-    suggestions.length > 0 ? [encodeJson(suggestions).slice(1, -1)] : [];
-  for (const document of topDocuments) {
-    const { nameMn, nameEn } = index.documents.getProduct(document);
-    const text = localizeText({ mn: nameMn, en: nameEn }, language);
-    const prefix = encodeJsonPrefix({
-      type: 'product',
-      text,
-      highlights: findHighlights(text),
-    });
-    items.push(`${prefix}"product":${encodeProductSummary(index, document)}}`);
-  }
-  return items;
+  return suggestions;
 }
 
 /** Returns a page of the API's `Suggestion` as UTF-8 JSON: categories, brands, terms, then products. */
 export function listSuggestions(
   index: SearchIndex,
-  query: SuggestionQuery,
+  { q, language }: SuggestionQuery,
 ): Buffer {
-  return createJsonBuffer(
-    `{"items":[${encodeSuggestions(index, query).join()}],"nextCursor":null}`,
+  if (q.trim().length < MIN_SUGGESTION_QUERY_LENGTH)
+    return encodePage(index, [], []);
+  const plan = planQuery(index, q.trimStart(), { completesLastWord: true });
+  const { clauses, matchedClauses, fullMatches } = plan;
+
+  // A department's name can match a word that no product has, so labels see every clause.
+  const labelMatches = matchLabels(index, clauses);
+  const scoredLabelMatches =
+    countUnmatched(plan) === 0
+      ? labelMatches
+      : matchLabels(index, clauses.filter(isMatched));
+  const { topDocuments, groups } = summarizeMatches(
+    index,
+    fullMatches,
+    createCategoryBonus(index, matchedClauses, scoredLabelMatches, 'full'),
+    MAX_PRODUCT_SUGGESTIONS,
   );
+
+  const items: DraftSuggestion[] = suggestQueries(
+    index,
+    plan,
+    groupBySubject(labelMatches),
+    groups,
+    language,
+  );
+  for (const document of topDocuments) {
+    const { nameMn, nameEn } = index.documents.getProduct(document);
+    const text = localizeText({ mn: nameMn, en: nameEn }, language);
+    items.push({ type: 'product', text, highlights: [], product: null });
+  }
+  const findHighlights = createHighlighter(clauses);
+  for (const item of items) item.highlights = findHighlights(item.text);
+  return encodePage(index, items, topDocuments);
 }

@@ -18,7 +18,6 @@ export interface MatchGroup {
 
 export interface MatchSummary {
   topDocuments: number[];
-  /** Most relevant first, then largest first. */
   groups: MatchGroup[];
 }
 
@@ -44,7 +43,8 @@ export function summarizeMatches(
     // Documents are numbered by category and brand, so the group seldom changes.
     if (!group || key !== groupKey) {
       groupKey = key;
-      bonus = getCategoryBonus(categoryId);
+      if (categoryId !== group?.category.id)
+        bonus = getCategoryBonus(categoryId);
       group = groups.get(key) ?? {
         brand: attributes.list[brandId]!,
         category: attributes.list[categoryId]!,
@@ -60,8 +60,6 @@ export function summarizeMatches(
   }
   return {
     topDocuments: top.entries.map(entry => entry.document),
-    groups: [...groups.values()].sort(
-      (a, b) => b.bestScore - a.bestScore || b.count - a.count,
-    ),
+    groups: [...groups.values()],
   };
 }

@@ -23,19 +23,21 @@ export function suggestBrandTypes(
   requiredBits: number,
   language: Language,
 ): string[] {
-  const texts: string[] = [];
-  for (const { brand, category } of groups) {
+  const coversQuery = ({ brand, category }: MatchGroup): boolean => {
     const brandBits = subjects.get(brand.value)?.clauseBits ?? 0;
     const categoryBits =
       subjects.get(index.definitions.categories.get(category.value))
         ?.clauseBits ?? 0;
-    if ((brandBits | categoryBits) !== requiredBits) continue;
-    texts.push(
-      `${brand.label.mn} ${decapitalize(localizeText(category.label, language))}`,
+    return (brandBits | categoryBits) === requiredBits;
+  };
+  return groups
+    .filter(coversQuery)
+    .sort((a, b) => b.bestScore - a.bestScore || b.count - a.count)
+    .slice(0, MAX_TERM_SUGGESTIONS)
+    .map(
+      ({ brand, category }) =>
+        `${brand.label.mn} ${decapitalize(localizeText(category.label, language))}`,
     );
-    if (texts.length === MAX_TERM_SUGGESTIONS) break;
-  }
-  return texts;
 }
 
 /** Completes the last word with words of the matching products: `samsung gal` gives "samsung galaxy". */
@@ -43,9 +45,9 @@ export function suggestCompletions(
   index: SearchIndex,
   { text, clauses, fullMatches }: Interpretation,
 ): string[] {
-  const { token, terms } = clauses.at(-1)!;
+  const { token, expansion } = clauses.at(-1)!;
   const texts: string[] = [];
-  for (const [term, quality] of terms) {
+  for (const [term, quality] of expansion.terms) {
     // Words of categories and brands have suggestions of their own.
     if (quality !== QUALITY.prefix || index.isLabelTerm(term)) continue;
     if (
