@@ -4,6 +4,7 @@ import {
   setDeliveryZone,
   setStock,
 } from '@avdar/dev/testing/index';
+import { swipeByTouch } from '@avdar/dev/testing/touch';
 
 import { getProductCards, readProductCards } from './support/catalog';
 import { expect, test } from './support/fixtures';
@@ -166,7 +167,7 @@ test('photos follow a swipe, and open full screen on a tap', async ({
 test('an unknown product leads back to the catalog', async ({ page }) => {
   await page.goto('/products/unknown');
   await expect(page.getByText('Item not found')).toBeVisible();
-  await page.getByRole('button', { name: 'Browse the catalog' }).click();
+  await page.getByRole('button', { name: 'Browse products' }).click();
   await expect(page).toHaveURL('/categories');
 });
 
@@ -199,4 +200,27 @@ test('what was browsed stays readable offline after a restart', async ({
   ).toBeVisible();
   await setNetworkMode(page, 'Wi-Fi');
   await expect(getProductCards(page).first()).toContainText(/sofa/i);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, viewport: { width: 390, height: 1000 } });
+
+  test('a photo turns on a horizontal swipe, and scrolls the page on a vertical one', async ({
+    page,
+  }) => {
+    await page.goto('/products/AV100001');
+    await expect(page.getByTestId('delivery-stock')).toBeVisible();
+    await swipeByTouch(page, { x: -220 });
+    await expect(
+      page.getByRole('tab', { name: 'Photo 1 of 3', selected: false }),
+    ).toBeVisible();
+
+    const heading = page.getByTestId('product-heading');
+    const initialBox = await heading.boundingBox();
+    await swipeByTouch(page, { y: -300 });
+    await expect
+      .poll(async () => (await heading.boundingBox()).y)
+      .toBeLessThan(initialBox.y - 100);
+    await expect(page).toHaveURL('/products/AV100001');
+  });
 });

@@ -73,3 +73,12 @@ test("a screen whose code failed to download opens after 'Try again'", async ({
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('Welcome to Avdar')).toBeVisible();
 });
+
+test("a link to another shopper's order offers the lookup form", async ({
+  page,
+}) => {
+  await page.goto(`/orders/${crypto.randomUUID()}/payment`);
+  await expect(page.getByText('Order not found')).toBeVisible();
+  await page.getByRole('button', { name: 'Find order' }).click();
+  await expect(page).toHaveURL('/order-lookup');
+});

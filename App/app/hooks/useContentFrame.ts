@@ -1,7 +1,11 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTHS, type ContentWidth, SPACING } from '@app/theme';
+
+/** The width of the enclosing dialog; null in a screen that fills the window. */
+export const FrameWidthContext = createContext<number | null>(null);
 
 interface ContentFrame {
   contentWidth: number;
@@ -10,7 +14,8 @@ interface ContentFrame {
 }
 
 export function useContentFrame(maxWidth: ContentWidth): ContentFrame {
-  const { width } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const width = use(FrameWidthContext) ?? windowWidth;
   const { left, right } = useSafeAreaInsets();
   const gutter = Math.max(
     SPACING.lg + Math.max(left, right),

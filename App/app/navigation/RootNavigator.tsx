@@ -13,6 +13,7 @@ import { useServices } from '@app/services';
 import { useTheme } from '@app/theme';
 
 import CloseButton from './components/CloseButton';
+import DialogUnderlay from './components/DialogUnderlay';
 import { createLinking } from './linking';
 import { navigationRef } from './navigationRef';
 import { MODAL_SCREENS, preloadScreens } from './screens';
@@ -83,6 +84,7 @@ export default function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}
+          layout={({ children }) => <DialogUnderlay>{children}</DialogUnderlay>}
           options={{ headerShown: false }}
         />
         <Stack.Group

@@ -1,5 +1,7 @@
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 
+import LoadingScreen from './components/LoadingScreen';
+
 export type LazyScreen<Props> = ((props: Props) => ReactNode) & {
   preload(): Promise<void>;
 };
@@ -25,7 +27,7 @@ export function createLazyScreen<Props extends object>(
     }, [isLoaded]);
 
     if (error) throw error;
-    return Screen && <Screen {...props} />;
+    return Screen ? <Screen {...props} /> : <LoadingScreen />;
   }
 
   return Object.assign(LoadedScreen, { preload });

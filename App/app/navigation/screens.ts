@@ -87,6 +87,7 @@ export const STACK_SCREENS: ScreenDefinitions<keyof TabStackParamList> = {
     component: createLazyScreen(
       () => import('@app/features/checkout/screens/CheckoutScreen'),
     ),
+    maxWidth: 'medium',
   },
   Payment: {
     component: createLazyScreen(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains an icon carries the label. */
-export default function Icon({
+function Icon({
   name,
   size = 22,
   color = 'text',
@@ -31,3 +31,5 @@ export default function Icon({
     />
   );
 }
+
+export default memo(Icon);

@@ -39,7 +39,7 @@ export default function ProductRow({
         <Touchable {...link} style={[styles.row, styles.flexible]}>
           <ProductImage url={imageUrl} size={72} />
           <View style={[styles.details, styles.flexible]}>
-            <Text variant="callout" weight="medium" numberOfLines={3}>
+            <Text variant="callout" weight="medium" numberOfLines={5}>
               {localize(name)}
             </Text>
             {children}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import BareInput from '@app/components/BareInput';
 import IconButton from '@app/components/IconButton';
+import { useFocusState } from '@app/hooks/useFocusState';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from '@app/theme';
 
 interface QuantityStepperProps {
@@ -50,8 +51,10 @@ export default function QuantityStepper({
     onStep(delta);
   };
 
+  const [isFocused, focusHandlers] = useFocusState({ onBlur: commitDraft });
+
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, isFocused && styles.focusedStepper]}>
       <IconButton
         icon="minus"
         size={20}
@@ -70,7 +73,7 @@ export default function QuantityStepper({
         maxFontSizeMultiplier={1.3}
         value={draft ?? String(value)}
         onChangeText={changeDraft}
-        onBlur={commitDraft}
+        {...focusHandlers}
         style={styles.input}
       />
       <IconButton
@@ -94,6 +97,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.fill,
   },
+  focusedStepper: { boxShadow: `0 0 0 2px ${colors.accentText}` },
   button: { borderRadius: RADIUS.md },
   input: { fontWeight: '600', textAlign: 'center' },
 }));

@@ -19,6 +19,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderShownContext } from '@react-navigation/elements';
 
 import OfflineBanner from '@app/components/OfflineBanner';
+import Sidebar, { SIDEBAR_INSET } from '@app/components/Sidebar';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
@@ -33,6 +34,8 @@ export interface ScreenFrameProps {
   header?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Stays beside the scrolling content; for wide windows. */
+  sidebar?: ReactNode;
   /** Covers the content, which stays mounted and keeps its scroll position. */
   overlay?: ReactNode;
   onRefresh?: () => unknown;
@@ -45,6 +48,7 @@ export default function Screen({
   maxWidth = 'narrow',
   header,
   footer,
+  sidebar,
   overlay,
   onRefresh,
   scrollRef,
@@ -108,7 +112,10 @@ export default function Screen({
               <View
                 style={[
                   styles.content,
-                  { paddingHorizontal: gutter },
+                  {
+                    paddingLeft: gutter,
+                    paddingRight: gutter + (sidebar ? SIDEBAR_INSET : 0),
+                  },
                   !footer && { marginBottom: bottomInset },
                 ]}
               >
@@ -124,6 +131,7 @@ export default function Screen({
             </>
           )}
         </View>
+        {!!sidebar && <Sidebar gutter={gutter}>{sidebar}</Sidebar>}
         {!!overlay && <View style={styles.overlay}>{overlay}</View>}
       </View>
       {footer ? (

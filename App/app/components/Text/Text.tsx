@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import { type ColorName, FONT_FAMILY, useTheme } from '@app/theme';
+import { type ColorName, createThemedStyles,FONT_FAMILY } from '@app/theme';
 
 export type TextVariant = keyof typeof variantStyles;
 
@@ -13,7 +13,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: keyof typeof weightStyles;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignStyles;
   /** Makes the text a heading for screen readers. */
   headingLevel?: 1 | 2 | 3;
 }
@@ -27,7 +27,7 @@ export default function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
@@ -36,7 +36,8 @@ export default function Text({
         styles.text,
         variantStyles[variant],
         weight && weightStyles[weight],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && alignStyles[align],
         style,
       ]}
     />
@@ -44,6 +45,19 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({ text: { fontFamily: FONT_FAMILY } });
+
+// An inline style would bypass react-native-web's style cache on every text.
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 const variantStyles = StyleSheet.create({
   display: {

@@ -15,7 +15,7 @@ export default {
     retry: 'Дахин оролдох',
     save: 'Хадгалах',
     search: 'Хайх',
-    seeAll: 'Бүгдийг үзэх',
+    seeAll: 'Бүгдийг харах',
     select: 'Сонгох',
     undo: 'Буцаах',
   },

@@ -1,1 +1,2 @@
+export { default as LanguageButton } from './components/LanguageButton';
 export { default as LanguageSection } from './components/LanguageSection';

@@ -8,6 +8,7 @@ import {
 
 import Logo from '@app/components/Logo';
 import Touchable from '@app/components/Touchable';
+import { LanguageButton } from '@app/features/language';
 import SearchBox from '@app/features/search/components/SearchBox';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
@@ -86,6 +87,7 @@ export default function TabBar({
           />
         ))}
       </View>
+      {isWide && <LanguageButton />}
     </View>
   );
 }
@@ -99,7 +101,7 @@ const useStyles = createThemedStyles(colors => ({
   siteHeader: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xxl,
+    gap: SPACING.xl,
     // The search suggestions overflow onto the screen.
     zIndex: 1,
     borderBottomWidth: StyleSheet.hairlineWidth,
@@ -109,5 +111,5 @@ const useStyles = createThemedStyles(colors => ({
   logo: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
   search: { flex: 1 },
   tabs: { flexDirection: 'row' },
-  wideTabs: { width: 380, paddingVertical: SPACING.sm },
+  wideTabs: { width: 350, paddingVertical: SPACING.sm },
 }));

@@ -64,6 +64,9 @@ export default function AddressForm({
     isFinished: saving.isSuccess || deletion.isSuccess,
   });
 
+  const submitAddress = (): void =>
+    void handleSubmit(values => saveAddress({ ...values, id }))();
+
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: t('deleteQuestion'),
@@ -82,9 +85,7 @@ export default function AddressForm({
           <Button
             label={t('common:actions.save')}
             isLoading={saving.isLoading}
-            onPress={() =>
-              void handleSubmit(values => saveAddress({ ...values, id }))()
-            }
+            onPress={submitAddress}
           />
         </>
       }
@@ -97,6 +98,7 @@ export default function AddressForm({
           label={t('fields.label')}
           placeholder={t('labelPlaceholder')}
           maxLength={MAX_ADDRESS_LABEL_LENGTH}
+          onSubmitEditing={submitAddress}
         />
       </Card>
       <ListSection>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  CAPITAL_PROVINCE_CODE,
   type DeliveryAddress,
   findDistrict,
   findProvince,
@@ -19,8 +20,15 @@ export function useFormatAddress(): (
     const province = findProvince(address.province);
     const district = findDistrict(address.province, address.district);
     return [
-      province ? localize(province.name) : address.province,
-      district ? localize(district) : address.district,
+      t(
+        address.province === CAPITAL_PROVINCE_CODE
+          ? 'capitalLocality'
+          : 'ruralLocality',
+        {
+          province: province ? localize(province.name) : address.province,
+          district: district ? localize(district) : address.district,
+        },
+      ),
       district?.khorooCount && address.khoroo
         ? t('khorooName', { number: address.khoroo })
         : address.khoroo,

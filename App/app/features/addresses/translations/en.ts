@@ -9,6 +9,8 @@ export default {
   deleteMessage: 'Orders that you have already placed still go to it.',
   emptyTitle: 'No saved addresses',
   emptyMessage: 'Save an address once, then pick it at checkout.',
+  capitalLocality: '{{province}}, {{district}}',
+  ruralLocality: '{{province}}, {{district}}',
   khorooName: 'Khoroo {{number}}',
   detailHint: 'Street or complex, building, entrance, door number',
   labelPlaceholder: 'Home, work',

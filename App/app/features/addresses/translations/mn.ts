@@ -7,6 +7,8 @@ export default {
   deleteMessage: 'Өмнө өгсөн захиалга энэ хаягаар хүргэгдэнэ.',
   emptyTitle: 'Хадгалсан хаяг алга',
   emptyMessage: 'Хаягаа нэг удаа хадгалаад захиалга өгөхдөө сонгоорой.',
+  capitalLocality: '{{province}}, {{district}} дүүрэг',
+  ruralLocality: '{{province}} аймаг, {{district}} сум',
   khorooName: '{{number}}-р хороо',
   detailHint: 'Гудамж эсвэл хотхон, байр, орц, тоот',
   labelPlaceholder: 'Гэр, ажил',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import Card from '@app/components/Card';
+import Sidebar, { SIDEBAR_INSET } from '@app/components/Sidebar';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
@@ -13,8 +14,6 @@ import CartNotices from './CartNotices';
 import CheckoutSummary from './CheckoutSummary';
 import FulfilmentSection from './FulfilmentSection';
 import StoreCodeRow from './StoreCodeRow';
-
-const SIDEBAR_WIDTH = 340;
 
 interface CartContentProps {
   lines: DisplayedLine[];
@@ -32,15 +31,10 @@ export default function CartContent({
   const { gutter } = useContentFrame('wide');
   const refreshProps = usePullToRefresh(onRefresh);
   const sections = (
-    <View style={styles.sections}>
-      {isWide && (
-        <Card>
-          <CheckoutSummary />
-        </Card>
-      )}
+    <>
       <StoreCodeRow onPress={onShowStoreCode} />
       <FulfilmentSection />
-    </View>
+    </>
   );
 
   return (
@@ -56,7 +50,9 @@ export default function CartContent({
           />
         )}
         ListHeaderComponent={CartNotices}
-        ListFooterComponent={isWide ? null : sections}
+        ListFooterComponent={
+          isWide ? null : <View style={styles.sections}>{sections}</View>
+        }
         windowSize={5}
         contentInsetAdjustmentBehavior="automatic"
         keyboardShouldPersistTaps="handled"
@@ -65,14 +61,17 @@ export default function CartContent({
           styles.list,
           {
             paddingLeft: gutter,
-            paddingRight: gutter + (isWide ? SIDEBAR_WIDTH + SPACING.xl : 0),
+            paddingRight: gutter + (isWide ? SIDEBAR_INSET : 0),
           },
         ]}
       />
       {isWide && (
-        <ScrollView style={[styles.sidebar, { right: gutter }]}>
+        <Sidebar gutter={gutter}>
+          <Card>
+            <CheckoutSummary />
+          </Card>
           {sections}
-        </ScrollView>
+        </Sidebar>
       )}
     </>
   );
@@ -81,10 +80,4 @@ export default function CartContent({
 const styles = StyleSheet.create({
   list: { paddingVertical: SPACING.lg },
   sections: { gap: SPACING.lg, paddingVertical: SPACING.lg },
-  sidebar: {
-    position: 'absolute',
-    top: 0,
-    maxHeight: '100%',
-    width: SIDEBAR_WIDTH,
-  },
 });

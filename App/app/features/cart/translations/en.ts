@@ -48,8 +48,8 @@ export default {
   },
   supply: {
     all: 'Everything is in stock',
-    some: '{{suppliedCount}} of {{lineCount}} products in stock',
-    none: 'Not in stock',
+    some: '{{suppliedCount}} of {{lineCount}} items in stock',
+    none: 'Not enough in stock',
   },
   storeCode: {
     title: 'Store code',
@@ -58,7 +58,7 @@ export default {
     qrLabel: 'QR code of your cart',
     validity: 'Valid for {{duration}}',
     explanation:
-      'With this code, the cashier can add to your cart and spend your points. Show it only at the till.',
+      'With this code, the cashier can add to your cart and spend your points. Do not show it to anyone else.',
     pending: 'The cashier cannot see your latest changes until they sync.',
   },
   merge: {

@@ -19,7 +19,7 @@ export default {
       store: 'Салбарт нэмсэн',
     },
     pending: 'Илгээгдээгүй',
-    limited: 'Зөвхөн {{qty}} ширхэг үлдсэн',
+    limited: 'Ердөө {{qty}} ширхэг үлдсэн',
     soldOut: 'Дууссан',
     inactive: 'Худалдаанаас хасагдсан',
     changeTo: '{{qty}} ширхэг болгох',
@@ -34,7 +34,7 @@ export default {
   },
   fulfilment: {
     delivery: 'Хүргэлтээр авах',
-    pickup: 'Салбараас авах',
+    pickup: 'Очиж авах',
     stores_one: 'Бүх бараа {{count}} салбарт бэлэн байна',
     stores_other: 'Бүх бараа {{count}} салбарт бэлэн байна',
     noStore: 'Бүх бараа нь бэлэн байгаа салбар алга',

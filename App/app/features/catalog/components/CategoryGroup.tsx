@@ -40,8 +40,7 @@ function AllProductsRow({ category }: { category: Category }): ReactElement {
     <ListRow
       {...link}
       variant="action"
-      title={t('actions.seeAll')}
-      value={formatInteger(category.productCount)}
+      title={`${t('actions.seeAll')} (${formatInteger(category.productCount)})`}
     />
   );
 }

@@ -16,7 +16,7 @@ export default {
       message: 'Улаанбаатар болон 21 аймагт',
     },
     pickup: {
-      title: 'Салбараас үнэгүй авна',
+      title: 'Салбараас очиж авна',
       message: 'Салбар бүрийн үлдэгдэл шууд харагдана',
     },
     payment: {
@@ -29,8 +29,8 @@ export default {
   itemCount_other: '{{formattedCount}} бараа',
   product: {
     code: 'Код: {{id}}',
-    reviewCount_one: '{{count}} үнэлгээ',
-    reviewCount_other: '{{count}} үнэлгээ',
+    reviewCount_one: '{{count}} сэтгэгдэл',
+    reviewCount_other: '{{count}} сэтгэгдэл',
     vatIncluded: 'НӨАТ багтсан',
     warranty: '{{months}} сарын баталгаа',
     specifications: 'Үзүүлэлт',
@@ -38,9 +38,9 @@ export default {
     similar: 'Төстэй бараа',
     addToCart: 'Сагсанд нэмэх',
     addedToCart: 'Сагсанд нэмлээ',
-    viewCart: 'Сагс үзэх',
+    viewCart: 'Сагс харах',
     discontinued:
-      'Энэ бараа худалдаанаас гарсан. Доорх төстэй бараанаас сонгоорой.',
+      'Энэ бараа худалдаанаас хасагдсан. Доорх төстэй бараанаас сонгоорой.',
     notFoundTitle: 'Бараа олдсонгүй',
     notFoundMessage: 'Холбоос буруу эсвэл бараа устгагдсан байна.',
   },
@@ -68,7 +68,7 @@ export default {
     title: 'Салбарын үлдэгдэл',
     available: '{{qty}} ширхэг',
     low: '{{qty}} үлдсэн',
-    none: 'Байхгүй',
-    showAll: 'Бүх {{total}} салбарыг харах',
+    none: 'Дууссан',
+    showAll: 'Бүх салбарыг харах ({{total}})',
   },
 };

@@ -7,6 +7,7 @@ import Screen from '@app/components/Screen';
 import type { DisplayedCart } from '@app/features/cart';
 import { OrderTotals } from '@app/features/orders';
 import { useCurrentUser } from '@app/features/session';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useAppNavigation } from '@app/navigation';
 
 import { useCheckout } from '../hooks/useCheckout';
@@ -24,6 +25,7 @@ export default function CheckoutContent({
   const { t } = useTranslation(['checkout', 'orders']);
   const navigation = useAppNavigation();
   const user = useCurrentUser();
+  const { isWide } = useBreakpoint();
   const scrollRef = useRef<ScrollView>(null);
   const checkout = useCheckout(cart);
   const {
@@ -38,10 +40,24 @@ export default function CheckoutContent({
     scrollRef.current?.scrollToEnd();
   };
 
+  const totals = latestQuote && destination.request && (
+    <OrderTotals amounts={{ ...destination.request, ...latestQuote }} />
+  );
+  const footer = <CheckoutFooter checkout={checkout} onReview={showChanges} />;
+
   return (
     <Screen
       scrollRef={scrollRef}
-      footer={<CheckoutFooter checkout={checkout} onReview={showChanges} />}
+      maxWidth="medium"
+      footer={!isWide && footer}
+      sidebar={
+        isWide && (
+          <>
+            {totals}
+            {footer}
+          </>
+        )
+      }
     >
       {!!pendingOrderId && (
         <Notice
@@ -69,9 +85,7 @@ export default function CheckoutContent({
         title={t('orders:items')}
         lines={lineSelection.orderedLines}
       />
-      {latestQuote && destination.request && (
-        <OrderTotals amounts={{ ...destination.request, ...latestQuote }} />
-      )}
+      {!isWide && totals}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import Notice from '@app/components/Notice';
 import Price from '@app/components/Price';
 import Text from '@app/components/Text';
 import { useIsOnline } from '@app/features/connectivity';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useErrorMessage } from '@app/i18n';
 import { SPACING } from '@app/theme';
 
@@ -50,13 +51,15 @@ export default function CheckoutFooter({
 }): ReactElement {
   const { t } = useTranslation('checkout');
   const isOnline = useIsOnline();
+  const { isWide } = useBreakpoint();
   const { latestQuote, currentQuote } = checkout.quote;
 
   return (
     <>
       <StatusNotice checkout={checkout} />
       <View style={styles.row}>
-        {latestQuote && (
+        {/* A wide window shows the totals directly above. */}
+        {latestQuote && !isWide && (
           <View>
             <Text variant="footnote" color="secondaryText">
               {t('amountDue')}

@@ -28,7 +28,7 @@ export default {
   },
   shortage: {
     onlyAvailable: 'Only {{qty}} available',
-    noneAvailable: 'None available',
+    noneAvailable: 'Out of stock',
     delivery_one: 'We do not have enough of {{count}} item for delivery.',
     delivery_other: 'We do not have enough of {{count}} items for delivery.',
     pickup_one: 'The selected store does not have enough of {{count}} item.',

@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Language, languageSchema } from '@avdar/domain';
+import { languageSchema } from '@avdar/domain';
 
 import ListSection from '@app/components/ListSection';
 import RadioRow from '@app/components/RadioRow';
 import { useLanguage } from '@app/i18n';
 import { useAppDispatch } from '@app/redux';
 
+import { LANGUAGE_NAMES } from '../languageNames';
 import { languageChosen } from '../slice';
-
-// Not translated, so that a reader of either language finds their own.
-const LANGUAGE_NAMES: Record<Language, string> = {
-  mn: 'Монгол',
-  en: 'English',
-};
 
 export default function LanguageSection(): ReactElement {
   const { t } = useTranslation('account');

@@ -32,7 +32,7 @@ export default function OrderCard({
       <View style={styles.row}>
         <ProductImage url={firstLine?.imageUrl} size={64} />
         <View style={styles.details}>
-          <Text variant="callout" numberOfLines={2}>
+          <Text variant="callout" numberOfLines={5}>
             {firstLine && localize(firstLine.name)}
           </Text>
           {order.lines.length > 1 && (

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { OrderSummary } from '@avdar/domain';
 
 import Card from '@app/components/Card';
-import ListSection from '@app/components/ListSection';
 import Text from '@app/components/Text';
-import { WarrantyTerms } from '@app/features/warranties';
 
 import FulfilmentSection from './FulfilmentSection';
 import OrderHeading from './OrderHeading';
-import OrderLineRow from './OrderLineRow';
+import OrderLines from './OrderLines';
 import OrderTimeline from './OrderTimeline';
 import OrderTotals from './OrderTotals';
 import RefundNotices from './RefundNotices';
@@ -34,17 +32,7 @@ export default function OrderDetails({
         )}
       </Card>
       <FulfilmentSection order={order} />
-      <ListSection title={t('items')}>
-        {order.lines.map(line => (
-          <OrderLineRow key={line.productId} line={line}>
-            {order.warranties
-              .filter(warranty => warranty.productId === line.productId)
-              .map(warranty => (
-                <WarrantyTerms key={warranty.id} warranty={warranty} />
-              ))}
-          </OrderLineRow>
-        ))}
-      </ListSection>
+      <OrderLines order={order} />
       <OrderTotals amounts={order} />
     </>
   );

@@ -6,6 +6,7 @@ import { formatOrderNumber, type OrderSummary } from '@avdar/domain';
 
 import Badge from '@app/components/Badge';
 import Text from '@app/components/Text';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { SPACING } from '@app/theme';
 import { formatDateTime } from '@app/utils/dates';
 
@@ -17,8 +18,9 @@ export default function OrderHeading({
   order: OrderSummary;
 }): ReactElement {
   const { t } = useTranslation('orders');
+  const { isWide } = useBreakpoint();
   return (
-    <View style={styles.row}>
+    <View style={[styles.heading, isWide && styles.wideHeading]}>
       <View>
         <Text weight="semibold">{`№ ${formatOrderNumber(order.number)}`}</Text>
         <Text variant="footnote" color="secondaryText">
@@ -28,7 +30,7 @@ export default function OrderHeading({
           )}
         </Text>
       </View>
-      <View style={styles.row}>
+      <View style={styles.badges}>
         <StatusBadge status={order.status} />
         {order.refunds.some(refund => !refund.settledAt) && (
           <Badge label={t('refund.badge')} tone="warning" />
@@ -39,12 +41,11 @@ export default function OrderHeading({
 }
 
 const styles = StyleSheet.create({
-  row: {
+  heading: { gap: SPACING.sm },
+  wideHeading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
   },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

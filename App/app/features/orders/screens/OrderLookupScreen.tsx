@@ -21,7 +21,7 @@ export default function OrderLookupScreen(): ReactElement {
   const { t } = useTranslation('orders');
   const [lookUpOrder, { data: order, error, isLoading, reset }] =
     useLookUpOrderMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(orderLookupSchema),
     defaultValues: { phone: '', number: '' },
   });
@@ -47,7 +47,13 @@ export default function OrderLookupScreen(): ReactElement {
   return (
     <Screen>
       <ListSection isPadded footnote={t('lookup.hint')}>
-        <PhoneField control={control} name="phone" label={t('lookup.phone')} />
+        <PhoneField
+          control={control}
+          name="phone"
+          label={t('lookup.phone')}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('number')}
+        />
         <TextField
           control={control}
           name="number"

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { OrderSummary } from '@avdar/domain';
 
 import Button from '@app/components/Button';
-import QueryBoundary from '@app/components/QueryBoundary';
 import Screen from '@app/components/Screen';
 import { useIsOnline } from '@app/features/connectivity';
 import type { ScreenProps } from '@app/navigation';
 
 import { ordersApi, useGetOrderQuery } from '../api';
+import OrderBoundary from '../components/OrderBoundary';
 import OrderDetails from '../components/OrderDetails';
 
 export default function OrderScreen({
@@ -40,9 +40,9 @@ export default function OrderScreen({
         )
       }
     >
-      <QueryBoundary query={{ data: order, error, refetch }}>
+      <OrderBoundary query={{ data: order, error, refetch }}>
         {data => <OrderDetails order={data} />}
-      </QueryBoundary>
+      </OrderBoundary>
     </Screen>
   );
 }

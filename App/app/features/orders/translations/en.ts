@@ -65,6 +65,11 @@ export default {
     message: 'Your online and store purchases will appear here.',
     lookup: 'Find a guest order',
   },
+  notFound: {
+    title: 'Order not found',
+    message:
+      'Sign in to the account that placed it, or find it by phone number and order number.',
+  },
   lookup: {
     phone: 'Phone number',
     hint: 'For an order placed without signing in. Use the phone number that you gave at checkout.',

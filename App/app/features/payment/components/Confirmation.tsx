@@ -11,6 +11,7 @@ import Text from '@app/components/Text';
 import { checkoutCompleted } from '@app/features/checkout';
 import {
   FulfilmentSection,
+  OrderLines,
   OrderTotals,
   RefundNotices,
 } from '@app/features/orders';
@@ -61,6 +62,7 @@ export default function Confirmation({
       </Card>
       <RefundNotices refunds={order.refunds} />
       <FulfilmentSection order={order} />
+      <OrderLines order={order} />
       <OrderTotals amounts={order} />
     </>
   );

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { isConfirmedStatus } from '@avdar/domain';
 
 import Button from '@app/components/Button';
-import QueryBoundary from '@app/components/QueryBoundary';
 import Screen from '@app/components/Screen';
-import { openOrder, useGetOrderQuery } from '@app/features/orders';
+import {
+  openOrder,
+  OrderBoundary,
+  useGetOrderQuery,
+} from '@app/features/orders';
 import { type ScreenProps, useOpenTab } from '@app/navigation';
 
 import Confirmation from '../components/Confirmation';
@@ -48,11 +51,11 @@ export default function OrderConfirmedScreen({
         )
       }
     >
-      <QueryBoundary query={{ data: currentData, error, refetch }}>
+      <OrderBoundary query={{ data: currentData, error, refetch }}>
         {order =>
           isConfirmedStatus(order.status) && <Confirmation order={order} />
         }
-      </QueryBoundary>
+      </OrderBoundary>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
-import QueryBoundary from '@app/components/QueryBoundary';
 import Screen from '@app/components/Screen';
 import { useIsOnline } from '@app/features/connectivity';
 import {
+  OrderBoundary,
   ordersApi,
   RefundNotices,
   useGetOrderQuery,
@@ -42,7 +42,7 @@ export default function PaymentScreen({
         currentData?.invoice && <PaymentCheckButton orderId={orderId} />
       }
     >
-      <QueryBoundary query={{ data: currentData, error, refetch }}>
+      <OrderBoundary query={{ data: currentData, error, refetch }}>
         {order => (
           <>
             <RefundNotices refunds={order.refunds} />
@@ -52,7 +52,7 @@ export default function PaymentScreen({
             {order.status === 'expired' && <ExpiredPayment order={order} />}
           </>
         )}
-      </QueryBoundary>
+      </OrderBoundary>
     </Screen>
   );
 }

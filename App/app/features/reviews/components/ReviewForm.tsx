@@ -6,19 +6,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_REVIEW_LENGTH, reviewInputSchema } from '@avdar/domain';
 
 import Button from '@app/components/Button';
-import ListRow from '@app/components/ListRow';
 import ListSection from '@app/components/ListSection';
 import Notice from '@app/components/Notice';
 import { useToast } from '@app/components/OverlayProvider';
-import ProductImage from '@app/components/ProductImage';
 import RequestErrorNotice from '@app/components/RequestErrorNotice';
 import Screen from '@app/components/Screen';
 import TextField from '@app/components/TextField';
-import { useGetProductQuery } from '@app/features/catalog';
-import { useLocalize } from '@app/i18n';
 import { useFormDismissal } from '@app/navigation';
 
 import { useCreateReviewMutation, useGetReviewEligibilityQuery } from '../api';
+import ReviewedProduct from './ReviewedProduct';
 import StarInput from './StarInput';
 
 const REFUSAL_CODES = {
@@ -36,9 +33,7 @@ export default function ReviewForm({
   authorName,
 }: ReviewFormProps): ReactElement {
   const { t } = useTranslation('reviews');
-  const localize = useLocalize();
   const showToast = useToast();
-  const product = useGetProductQuery(productId).data;
   const status =
     useGetReviewEligibilityQuery(productId).data?.status ?? 'eligible';
   const [createReview, { error, isLoading, isSuccess }] =
@@ -73,14 +68,7 @@ export default function ReviewForm({
         )
       }
     >
-      {product && (
-        <ListSection>
-          <ListRow
-            leading={<ProductImage url={product.images[0]} size={56} />}
-            title={localize(product.name)}
-          />
-        </ListSection>
-      )}
+      <ReviewedProduct productId={productId} />
       <ListSection
         isPadded
         footnote={t('form.authorNote', {

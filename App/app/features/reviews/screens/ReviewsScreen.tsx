@@ -9,6 +9,7 @@ import { SPACING } from '@app/theme';
 import { useGetReviewsInfiniteQuery } from '../api';
 import RatingSummary from '../components/RatingSummary';
 import ReviewCard from '../components/ReviewCard';
+import ReviewedProduct from '../components/ReviewedProduct';
 
 export default function ReviewsScreen({
   route,
@@ -24,7 +25,12 @@ export default function ReviewsScreen({
         items={pages?.flatMap(page => page.items)}
         keyExtractor={review => review.id}
         ListHeaderComponent={
-          pages?.[0] && <RatingSummary productId={productId} page={pages[0]} />
+          pages?.[0] && (
+            <View style={styles.header}>
+              <ReviewedProduct productId={productId} />
+              <RatingSummary productId={productId} page={pages[0]} />
+            </View>
+          )
         }
         // The summary already says that there are no reviews.
         emptyState={<View />}
@@ -38,4 +44,7 @@ export default function ReviewsScreen({
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingTop: SPACING.md } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  item: { paddingTop: SPACING.md },
+});

@@ -10,7 +10,7 @@ export default {
     category: 'Category',
     brand: 'Brand',
     searchFor: 'Search for “{{text}}”',
-    hint: 'Type in Mongolian or English, in either alphabet: fridge, hurgugch, samsung 55',
+    hint: 'Type in Mongolian or English, in either alphabet: fridge, hurgugch, samsung\u00A055',
   },
   notices: {
     corrected: 'Showing results for “{{text}}”.',

@@ -8,10 +8,10 @@ export default {
     category: 'Ангилал',
     brand: 'Брэнд',
     searchFor: '«{{text}}» гэж хайх',
-    hint: 'Кирилл, латин аль ч үсгээр хайж болно: хөргөгч, hurgugch, samsung 55',
+    hint: 'Кирилл, латин аль ч үсгээр хайж болно: хөргөгч, hurgugch, samsung\u00A055',
   },
   notices: {
-    corrected: '«{{text}}» гэсэн илэрцийг харуулж байна.',
+    corrected: '«{{text}}» хайлтын илэрцийг харуулж байна.',
     dropped: '«{{text}}» олдсонгүй тул хасаж хайлаа.',
     partialCount_one: 'хэсэгчлэн тохирсон {{formattedCount}}',
     partialCount_other: 'хэсэгчлэн тохирсон {{formattedCount}}',

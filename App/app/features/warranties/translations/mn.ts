@@ -1,7 +1,7 @@
 export default {
   startDate: 'Авсан: {{date}}',
   endDate: 'Баталгаа: {{date}} хүртэл',
-  serial: 'Сериал дугаар: {{serial}}',
+  serial: 'Серийн дугаар: {{serial}}',
   none: 'Баталгаагүй',
   ended: 'Баталгаа дууссан',
   endsToday: 'Өнөөдөр дуусна',

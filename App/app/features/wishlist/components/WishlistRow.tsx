@@ -11,6 +11,7 @@ import Price from '@app/components/Price';
 import ProductRow from '@app/components/ProductRow';
 import StockBadge from '@app/components/StockBadge';
 import { useCartActions } from '@app/features/cart';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useOpenTab } from '@app/navigation';
 import { SPACING } from '@app/theme';
 
@@ -23,6 +24,7 @@ export default function WishlistRow({
 }): ReactElement {
   const { t } = useTranslation(['wishlist', 'common']);
   const showToast = useToast();
+  const { isWide } = useBreakpoint();
   const openTab = useOpenTab();
   const { addItem } = useCartActions();
   const { isSaved, setIsSaved } = useWishlistItem(product.id);
@@ -48,33 +50,36 @@ export default function WishlistRow({
     });
   };
 
+  const actions = (
+    <View style={styles.actions}>
+      {product.availability !== 'sold_out' && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="cart-plus"
+          label={t('moveToCart')}
+          disabled={!isSaved}
+          onPress={moveToCart}
+          style={styles.moveButton}
+        />
+      )}
+      <IconButton
+        icon="trash-can-outline"
+        color="secondaryText"
+        label={t('remove')}
+        disabled={!isSaved}
+        onPress={removeItem}
+      />
+    </View>
+  );
+
   return (
     <ProductRow
       productId={product.id}
       name={product.name}
       imageUrl={product.images[0]}
-      footer={
-        <View style={styles.actions}>
-          {product.availability !== 'sold_out' && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="cart-plus"
-              label={t('moveToCart')}
-              disabled={!isSaved}
-              onPress={moveToCart}
-              style={styles.moveButton}
-            />
-          )}
-          <IconButton
-            icon="trash-can-outline"
-            color="secondaryText"
-            label={t('remove')}
-            disabled={!isSaved}
-            onPress={removeItem}
-          />
-        </View>
-      }
+      trailing={isWide && actions}
+      footer={!isWide && actions}
     >
       <Price amount={product.price} />
       <StockBadge availability={product.availability} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,7 @@ export const FILTER_PANEL_WIDTH = 300;
 const TYPING_DELAY_MS = 700;
 
 /** The side panel of a wide window, whose edits apply at once. */
-export default function FilterPanel(props: FilterProps): ReactElement {
+function FilterPanel(props: FilterProps): ReactElement {
   const { params, onChange } = props;
   const { t } = useTranslation(['search', 'common']);
   return (
@@ -49,6 +49,8 @@ export default function FilterPanel(props: FilterProps): ReactElement {
     </View>
   );
 }
+
+export default memo(FilterPanel);
 
 const styles = StyleSheet.create({
   panel: { width: FILTER_PANEL_WIDTH },

@@ -1,0 +1,1 @@
+export { default, SIDEBAR_INSET } from './Sidebar';
