@@ -2,26 +2,26 @@ import type { Category } from '@avdar/domain';
 
 import { MATCH_SIZE } from '../search/indexing/matchList';
 import type { SearchIndex } from '../search/indexing/SearchIndex';
+import { TopDocuments } from '../search/results/TopDocuments';
 import { listSubtree } from './categoryTree';
-import type { ProductRecord } from './queries';
 
-/** Prefers a promoted product, then the lowest id, so that the image is stable across replicas and sales. */
+/** Prefers a promoted product, then the highest price, so that the image is stable across replicas and sales. */
 function findCategoryImage(index: SearchIndex, id: string): string | undefined {
+  const { documents } = index;
   const { data, start, end } = index.getCategoryMatches(id);
-  let best: ProductRecord | undefined;
+  const top = new TopDocuments(documents, 1);
   for (let offset = start; offset < end; offset += MATCH_SIZE) {
-    const product = index.documents.getProduct(data[offset]!);
-    if (product.images.length === 0) continue;
-    if (
-      !best ||
-      (product.promoted === best.promoted
-        ? product.id < best.id
-        : product.promoted)
-    ) {
-      best = product;
-    }
+    const document = data[offset]!;
+    const sortKey = Number(documents.isPromoted(document));
+    const price = documents.prices[document]!;
+    const best = top.entries[0];
+    // Reading every product's record would cost far more than these typed arrays.
+    if (best && (sortKey - best.sortKey || price - best.tieBreak) < 0) continue;
+    if (documents.getProduct(document).images.length > 0)
+      top.addDocument(document, sortKey, price);
   }
-  return best?.images[0];
+  const [best] = top.entries;
+  return best && documents.getProduct(best.document).images[0];
 }
 
 /** Lists the categories that hold active products, depth first. */
