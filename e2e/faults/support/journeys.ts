@@ -33,6 +33,7 @@ export interface JourneyResult {
   verifyWrites?(): Promise<void>;
 }
 
+type PayOrder = () => Promise<JourneyResult>;
 type Journey = (
   client: RetryingClient,
   deployment: Deployment,
@@ -65,11 +66,12 @@ export async function signInCustomer(
   }
 }
 
-async function buyCart(
+/** Orders the cart, and returns the function that pays for it. */
+async function orderCart(
   buyer: RetryingClient,
   { qpay }: Deployment,
   pointsUsed: number,
-): Promise<JourneyResult> {
+): Promise<PayOrder> {
   const { id: orderId, invoice } = await placeOrder(buyer, { pointsUsed });
   const requestInvoice = async (): Promise<Order['invoice']> => {
     const path = `/orders/${orderId}/invoice`;
@@ -83,9 +85,8 @@ async function buyCart(
       requestInvoice,
       RETRY_OPTIONS,
     ));
-  await qpay.payInvoice(invoiceId);
 
-  return {
+  const result: JourneyResult = {
     purchase: { buyer, orderId },
     async verifyWrites() {
       const { items } = (await buyer.get<{ items: Order[] }>('/orders')).body;
@@ -102,6 +103,14 @@ async function buyCart(
       assert.deepEqual((await fetchCart(buyer)).lines, []);
     },
   };
+  return () => qpay.payInvoice(invoiceId).then(() => result);
+}
+
+export async function orderAsGuest(
+  client: RetryingClient,
+  deployment: Deployment,
+): Promise<PayOrder> {
+  return orderCart(await fillGuestCart(client), deployment, 0);
 }
 
 const browseCatalog: Journey = async client => {
@@ -120,8 +129,10 @@ const editCart: Journey = async client => {
   };
 };
 
-const buyAsGuest: Journey = async (client, deployment) =>
-  buyCart(await fillGuestCart(client), deployment, 0);
+const buyAsGuest: Journey = async (client, deployment) => {
+  const payOrder = await orderAsGuest(client, deployment);
+  return payOrder();
+};
 
 const buyWithPoints: Journey = async (client, deployment) => {
   const { customer, userId } = await signInCustomer(
@@ -134,7 +145,8 @@ const buyWithPoints: Journey = async (client, deployment) => {
       () => false,
     ),
   );
-  return buyCart(customer, deployment, POINTS_USED);
+  const payOrder = await orderCart(customer, deployment, POINTS_USED);
+  return payOrder();
 };
 
 const publishPhoto: Journey = async (client, deployment) => {

@@ -7,6 +7,7 @@ import { listInvariantViolations } from '@avdar/dev/testing/invariants';
 import { waitUntil } from '@avdar/dev/testing/waitUntil';
 
 import { type Deployment, REPRICED_PRODUCT_ID } from './deployment';
+import { orderAsGuest } from './journeys';
 import type { RequestFailure } from './RetryingClient';
 import { ShoppingLoad } from './ShoppingLoad';
 
@@ -103,11 +104,18 @@ export async function runScenario(
   options: ScenarioOptions,
 ): Promise<ScenarioReport> {
   const load = new ShoppingLoad(deployment);
+  const [client] = load.createClients({ canFailOver: true });
+  const payOrder = await orderAsGuest(client!, deployment);
   const context: ScenarioContext = {
     ...deployment,
     load,
     async waitForFailures(...expectedCodes) {
-      await sleep(options.minFaultMs);
+      // This payment's callback arrives during the fault.
+      const [result] = await Promise.all([
+        payOrder(),
+        sleep(options.minFaultMs),
+      ]);
+      load.results.push(result);
       for (const code of expectedCodes) {
         await waitUntil(`a request fails with ${code}`, () =>
           load.failures.some(failure => failure.code === code),
