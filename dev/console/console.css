@@ -17,11 +17,22 @@ body {
 nav {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px 20px;
-  padding: 14px 16px;
+  align-items: center;
+  gap: 0 20px;
+  padding: 4px 16px;
   background: var(--card);
   border-bottom: 1px solid var(--separator);
 }
+nav > * {
+  padding: 11px 0;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+strong {
+  white-space: nowrap;
+}
+
 main {
   max-width: 760px;
   margin: 0 auto;
@@ -59,17 +70,28 @@ tbody tr {
 }
 label {
   display: grid;
+  min-width: 0;
   gap: 4px;
 }
 input,
 select,
 button {
+  min-width: 0;
   min-height: 44px;
   padding: 0 12px;
   border: 1px solid var(--separator);
   border-radius: 8px;
   font: inherit;
 }
+input,
+select {
+  background: transparent;
+}
+
+option {
+  background: var(--card);
+}
+
 button {
   border: 0;
   background: var(--accent);
@@ -99,4 +121,20 @@ button.secondary {
 .amount {
   font-size: 32px;
   font-weight: 700;
+}
+
+@media (width < 480px) {
+  nav strong {
+    width: 100%;
+    padding-bottom: 0;
+  }
+  nav {
+    column-gap: 12px;
+    font-size: 14px;
+  }
+  th,
+  td {
+    padding-inline: 4px;
+    font-size: 14px;
+  }
 }

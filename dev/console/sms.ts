@@ -18,7 +18,7 @@ export function registerSmsConsole(app: Api, sms: SmsInbox): void {
     const rows = sms.listMessages().map(
       ({ phone, text }) =>
         html`<tr>
-          <td>${formatPhone(phone)}</td>
+          <td><strong>${formatPhone(phone)}</strong></td>
           <td lang="mn">${text}</td>
         </tr>`,
     );

@@ -14,8 +14,10 @@ export function renderBankOverview(
     ({ id, description, amount, status }) =>
       html`<tr>
         <td><a href="/dev/bank/invoices/${id}">${description}</a></td>
-        <td>${formatMoney(amount)}</td>
-        <td>${STATUS_LABELS[status]}</td>
+        <td>
+          ${formatMoney(amount)}
+          <div class="muted">${STATUS_LABELS[status]}</div>
+        </td>
       </tr>`,
   );
   const options = Object.keys(FAULT_PRESETS).map(

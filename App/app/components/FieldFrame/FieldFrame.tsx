@@ -56,4 +56,5 @@ export const useFieldStyles = createThemedStyles(colors => ({
     boxShadow: `0 0 0 1px ${colors.accentText}`,
   },
   invalidBox: { borderColor: colors.danger },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

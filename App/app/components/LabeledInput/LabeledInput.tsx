@@ -36,6 +36,7 @@ export default function LabeledInput({
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,
           !!error && fieldStyles.invalidBox,
+          !!error && isFocused && fieldStyles.focusedInvalidBox,
         ]}
       >
         {!!prefix && <Text color="secondaryText">{prefix}</Text>}
@@ -57,7 +58,7 @@ export default function LabeledInput({
 
 const styles = StyleSheet.create({
   multiline: {
-    minHeight: 96,
+    minHeight: 128,
     paddingVertical: SPACING.md,
     verticalAlign: 'top',
   },

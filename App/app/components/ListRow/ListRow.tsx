@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import Icon, { type IconName } from '@app/components/Icon';
 import Text from '@app/components/Text';
 import Touchable, { type TouchableProps } from '@app/components/Touchable';
 import { SPACING } from '@app/theme';
+
+/** With less room for the title, the value moves below it. */
+const MIN_LABEL_WIDTH = 104;
 
 const TITLE_COLORS = {
   default: 'text',
@@ -49,20 +52,29 @@ export default function ListRow({
           color={variant === 'destructive' ? 'danger' : 'accentText'}
         />
       )}
-      <View style={styles.labels}>
-        <Text color={TITLE_COLORS[variant]}>{title}</Text>
-        {!!subtitle && (
-          <Text variant="footnote" color="secondaryText">
-            {subtitle}
+      <View style={styles.texts}>
+        <View
+          style={[
+            styles.labels,
+            !!value && {
+              flexBasis: MIN_LABEL_WIDTH * PixelRatio.getFontScale(),
+            },
+          ]}
+        >
+          <Text color={TITLE_COLORS[variant]}>{title}</Text>
+          {!!subtitle && (
+            <Text variant="footnote" color="secondaryText">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {!!value && (
+          <Text color="secondaryText" style={styles.value}>
+            {value}
           </Text>
         )}
-        {children}
       </View>
-      {!!value && (
-        <Text color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-right" color="outline" style={styles.chevron} />
@@ -94,7 +106,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
-  labels: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  value: { maxWidth: '100%' },
   chevron: { marginHorizontal: -6 },
 });

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
   },
   selectedSegment: {
-    backgroundColor: colors.card,
+    backgroundColor: colors.raisedFill,
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)',
   },
   label: { flexShrink: 1 },

@@ -4,3 +4,4 @@ export {
   useGetStoresQuery,
 } from './api';
 export { productOpened, regionSelected, selectRegion } from './slice';
+export { sortStores } from './utils/storeStock';

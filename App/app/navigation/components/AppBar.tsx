@@ -48,7 +48,8 @@ export default function AppBar({
       <Text
         variant={leadingButton ? 'heading' : 'title'}
         headingLevel={1}
-        numberOfLines={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.15}
         style={styles.title}
       >
         {typeof options.headerTitle === 'string'
@@ -62,5 +63,6 @@ export default function AppBar({
 
 const useStyles = createThemedStyles(colors => ({
   bar: { backgroundColor: colors.page },
-  title: { flex: 1, paddingHorizontal: SPACING.md },
+  // Two lines fit in the bar at the largest text size.
+  title: { flex: 1, lineHeight: 24, paddingHorizontal: SPACING.md },
 }));

@@ -17,7 +17,11 @@ const INPUT_SELECTOR = 'input, textarea';
 function focusScrollView({ key, target, currentTarget }: KeyboardEvent): void {
   if (target !== currentTarget || !SCROLL_KEYS.includes(key)) return;
   const [scrollView] = [...currentTarget.querySelectorAll('div')]
-    .filter(element => getComputedStyle(element).overflowY === 'auto')
+    .filter(
+      element =>
+        element.scrollHeight > element.clientHeight &&
+        getComputedStyle(element).overflowY === 'auto',
+    )
     .sort((first, second) => second.clientWidth - first.clientWidth);
   if (!scrollView) return;
   scrollView.tabIndex = -1;

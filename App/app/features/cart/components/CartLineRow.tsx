@@ -57,7 +57,13 @@ function CartLineRow({
   };
 
   const controls = (
-    <View style={[styles.controls, isInline && styles.inlineControls]}>
+    <View
+      style={[
+        styles.controls,
+        styles.wrapping,
+        isInline && styles.inlineControls,
+      ]}
+    >
       <QuantityStepper
         value={line.qty}
         max={MAX_LINE_QTY}
@@ -131,7 +137,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   removeButton: { marginTop: -SPACING.sm, marginHorizontal: -SPACING.md },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap' },
   inlineControls: { width: 280 },
   inlineRemoveButton: { marginRight: -SPACING.sm },
-  total: { flex: 1, alignItems: 'flex-end' },
+  total: { flexGrow: 1, alignItems: 'flex-end' },
 }));

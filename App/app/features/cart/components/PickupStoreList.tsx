@@ -12,8 +12,13 @@ import EmptyState from '@app/components/EmptyState';
 import ListRow from '@app/components/ListRow';
 import ListSection from '@app/components/ListSection';
 import QueryBoundary from '@app/components/QueryBoundary';
-import { useGetStoresQuery } from '@app/features/catalog';
+import {
+  selectRegion,
+  sortStores,
+  useGetStoresQuery,
+} from '@app/features/catalog';
 import { useLocalize } from '@app/i18n';
+import { useAppSelector } from '@app/redux';
 
 import { describeSupply } from '../utils/describeSupply';
 
@@ -40,7 +45,8 @@ export default function PickupStoreList({
   const { t } = useTranslation('cart');
   const localize = useLocalize();
   const query = useGetStoresQuery();
-  const stores = rankStores(query.data ?? [], lines);
+  const region = useAppSelector(selectRegion);
+  const stores = rankStores(sortStores(query.data ?? [], region), lines);
 
   return (
     <QueryBoundary

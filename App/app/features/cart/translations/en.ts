@@ -52,7 +52,7 @@ export default {
     none: 'Not enough in stock',
   },
   storeCode: {
-    title: 'Store code',
+    title: 'Cart code',
     prompt: 'Shopping in a store?',
     hint: 'Show the cashier your code',
     qrLabel: 'QR code of your cart',

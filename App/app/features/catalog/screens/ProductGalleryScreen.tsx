@@ -28,7 +28,13 @@ export default function ProductGalleryScreen({
       <SafeAreaView testID="product-gallery" style={styles.screen}>
         <StatusBar barStyle="dark-content" />
         <View style={styles.header}>
-          <Text weight="semibold" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="callout"
+            weight="semibold"
+            headingLevel={1}
+            numberOfLines={3}
+            style={styles.title}
+          >
             {query.data && localize(query.data.name)}
           </Text>
           <IconButton

@@ -5,6 +5,7 @@ import Button from '@app/components/Button';
 import EmptyState from '@app/components/EmptyState';
 import PagedList from '@app/components/PagedList';
 import Screen from '@app/components/Screen';
+import { SignInButton } from '@app/features/account';
 import { useScreenLink } from '@app/hooks/useScreenLink';
 import { useOpenTab } from '@app/navigation';
 
@@ -31,7 +32,13 @@ export default function OrdersScreen(): ReactElement {
             message={t('empty.message')}
             action={{ label: t('browse'), onPress: () => openTab('Home') }}
           >
-            <Button {...lookupLink} variant="plain" label={t('empty.lookup')} />
+            <SignInButton />
+            <Button
+              {...lookupLink}
+              variant="plain"
+              size="small"
+              label={t('empty.lookup')}
+            />
           </EmptyState>
         }
       />

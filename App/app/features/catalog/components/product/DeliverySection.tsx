@@ -76,8 +76,9 @@ export default function DeliverySection({
                 : t('delivery.days', { count: zone.etaDays })
             }
             subtitle={describeFee(t, zone, price)}
-            trailing={<QuantityBadge qty={warehouseQty} />}
-          />
+          >
+            <QuantityBadge qty={warehouseQty} />
+          </ListRow>
         ) : (
           <ListRow
             testID="delivery-stock"
@@ -85,8 +86,9 @@ export default function DeliverySection({
             title={t(
               warehouseQty > 0 ? 'delivery.noZone' : 'delivery.unavailable',
             )}
-            trailing={<QuantityBadge qty={warehouseQty} />}
-          />
+          >
+            <QuantityBadge qty={warehouseQty} />
+          </ListRow>
         )}
       </ListSection>
       <PickerSheet

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 
 import SectionHeading from '@app/components/SectionHeading';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
@@ -42,7 +42,7 @@ export default function SimilarProducts({
         >
           <ProductGridRow
             products={products}
-            cardWidth={SCROLLING_CARD_WIDTH}
+            cardWidth={SCROLLING_CARD_WIDTH * PixelRatio.getFontScale()}
           />
         </ScrollView>
       )}

@@ -43,8 +43,9 @@ export default function StoreSection({
           subtitle={[localize(store.address), store.hours]
             .filter(Boolean)
             .join('\n')}
-          trailing={<QuantityBadge qty={getStockQty(stock, store.id)} />}
-        />
+        >
+          <QuantityBadge qty={getStockQty(stock, store.id)} />
+        </ListRow>
       ))}
       {visibleStores.length < stores.length && (
         <ListRow
