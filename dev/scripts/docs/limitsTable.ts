@@ -4,7 +4,7 @@ import * as backoffice from '@avdar/backoffice';
 import * as domain from '@avdar/domain';
 import { parseSettings } from '@avdar/server';
 import {
-  getHourlyCodeLimit,
+  HOURLY_CODES_PER_CLIENT,
   PHONE_LIMITS,
 } from '@avdar/server/features/auth/codeSender';
 import { MAX_POSTS_PER_DAY } from '@avdar/server/features/feed/postRoutes';
@@ -19,6 +19,7 @@ import {
   MAX_SOCKETS_PER_REPLICA,
 } from '@avdar/server/features/realtime/index';
 import { MAX_SOCKETS_PER_OWNER } from '@avdar/server/features/realtime/SocketRegistry';
+import { scaleClientLimit } from '@avdar/server/http/clientRateLimit';
 
 import { type DevServer, getStandInEnvironment } from '../../server/devServer';
 import { formatCode, renderTable } from './markdown';
@@ -148,8 +149,14 @@ const USAGE_LIMITS: Limit[] = [
 ];
 
 function listClientLimits(rateLimitPerMinute: number): Limit[] {
-  const lookupCount =
-    rateLimitPerMinute * lookup.CLIENT_FAILURES_PER_REQUEST_LIMIT;
+  const codeCount = scaleClientLimit(
+    rateLimitPerMinute,
+    HOURLY_CODES_PER_CLIENT,
+  );
+  const lookupCount = scaleClientLimit(
+    rateLimitPerMinute,
+    lookup.FAILURES_PER_CLIENT,
+  );
   return [
     [
       'API requests per client',
@@ -157,11 +164,7 @@ function listClientLimits(rateLimitPerMinute: number): Limit[] {
       RATE_LIMITED,
     ],
     ['Sockets per client', rateLimitPerMinute, RATE_LIMITED],
-    [
-      'Sign-in codes per client',
-      formatRate(getHourlyCodeLimit(rateLimitPerMinute), 3600),
-      RATE_LIMITED,
-    ],
+    ['Sign-in codes per client', formatRate(codeCount, 3600), RATE_LIMITED],
     [
       'Failed order lookups per client',
       formatRate(lookupCount, lookup.WINDOW_SECONDS),

@@ -2,8 +2,6 @@ import * as z from 'zod';
 
 import { ACCOUNT_ERROR_STATUSES } from './account/errors';
 import { AUTH_ERROR_STATUSES } from './auth/errors';
-import { CART_ERROR_STATUSES } from './cart/errors';
-import { CATALOG_ERROR_STATUSES } from './catalog/errors';
 import { FEED_ERROR_STATUSES } from './feed/errors';
 import { ORDER_ERROR_STATUSES } from './orders/errors';
 
@@ -23,8 +21,6 @@ export const ERROR_STATUSES = {
   ...COMMON_ERROR_STATUSES,
   ...ACCOUNT_ERROR_STATUSES,
   ...AUTH_ERROR_STATUSES,
-  ...CART_ERROR_STATUSES,
-  ...CATALOG_ERROR_STATUSES,
   ...FEED_ERROR_STATUSES,
   ...ORDER_ERROR_STATUSES,
 } as const;

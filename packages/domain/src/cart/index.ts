@@ -1,6 +1,5 @@
 export * from './adjustment';
 export * from './cart';
-export * from './errors';
 export * from './operation';
 export * from './storeCode';
 export * from './supply';

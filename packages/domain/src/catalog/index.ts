@@ -1,5 +1,4 @@
 export * from './category';
-export * from './errors';
 export * from './product';
 export * from './productImages';
 export * from './productQuery';

@@ -11,8 +11,10 @@ export const textSchema = z
     'must not contain NUL or a lone surrogate',
   );
 
+export const MAX_KEY_LENGTH = 100;
+
 /** An id that staff assign: product, store, brand or category. */
-export const keySchema = textSchema.min(1).max(100);
+export const keySchema = textSchema.min(1).max(MAX_KEY_LENGTH);
 
 /** An id that the server or a client generates. */
 export const uuidSchema = z.guid().toLowerCase();

@@ -5,7 +5,8 @@ import type { ConnectionError } from 'fastify';
 
 import { ERROR_STATUSES } from '@avdar/domain';
 
-import { ApiError, serializeErrorResponse } from './errors';
+import { serializeErrorResponse } from './errorHandler';
+import { ApiError } from './errors';
 
 /** Answers a request that Node.js refuses before Fastify receives it. */
 export function sendClientError(error: ConnectionError, socket: Socket): void {

@@ -2,7 +2,7 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 
 import type { Api } from '../context';
-import { createRateLimitError } from '../infrastructure/rateLimiter';
+import { createRateLimitError } from './errors';
 
 const TRACKED_CLIENT_COUNT = 100_000;
 const OMITTED_HEADERS = {
@@ -29,4 +29,12 @@ export async function registerClientRateLimit(
 /** The key of a per-client limit: an IPv4 address, or an IPv6 subnet, since one client controls all of it. */
 export function getClientKey(request: FastifyRequest): string {
   return normalizeIP(request.ip);
+}
+
+/** One carrier address can serve many customers, so a per-client limit is a `fraction` of the operator's general one. */
+export function scaleClientLimit(
+  rateLimitPerMinute: number,
+  { fraction, minCount }: { fraction: number; minCount: number },
+): number {
+  return Math.max(minCount, Math.ceil(rateLimitPerMinute * fraction));
 }

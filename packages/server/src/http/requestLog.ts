@@ -2,12 +2,6 @@ import type { Api } from '../context';
 
 /** Logs one line per request, with the route pattern instead of the URL, which may hold a phone number or token. */
 export function registerRequestLog(root: Api): void {
-  root.addHook('onRequest', (request, reply, done) => {
-    reply
-      .header('x-request-id', request.id)
-      .header('x-content-type-options', 'nosniff');
-    done();
-  });
   root.addHook('onResponse', (request, reply, done) => {
     request.log.info(
       {

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { ApiError } from '../http/errors';
+import { createRateLimitError } from '../http/errors';
 
 export interface RateLimit {
   name: string;
@@ -16,18 +16,6 @@ export interface RateLimiter {
   /** Reverts one `consume`. */
   refund(key: string): Promise<void>;
   reset(key: string): Promise<void>;
-}
-
-export function createRateLimitError(
-  limitName: string,
-  remainingMs: number,
-): ApiError {
-  const retryAfterSeconds = Math.max(1, Math.ceil(remainingMs / 1000));
-  return new ApiError(
-    'RATE_LIMITED',
-    `limit ${limitName} exceeded; retry in ${retryAfterSeconds} s`,
-    { retryAfterSeconds },
-  );
 }
 
 export function createRateLimiter(pool: Pool, limit: RateLimit): RateLimiter {

@@ -1,8 +1,9 @@
 import { stripVTControlCharacters } from 'node:util';
 
+import { MAX_KEY_LENGTH } from '@avdar/domain';
+
 import { CellError, type CellParser } from './parser';
 
-export const MAX_KEY_LENGTH = 100;
 const MAX_TEXT_LENGTH = 500;
 
 const UNCLEAN_PATTERN = /[^ -~\u0400-\u0482\u048a-\u04ff]| {2}/;

@@ -1,4 +1,4 @@
-import { WAREHOUSE_ID } from '@avdar/domain';
+import { MAX_KEY_LENGTH, WAREHOUSE_ID } from '@avdar/domain';
 
 import { parseBoolean, parseProvince } from '../cells/choices';
 import {
@@ -9,7 +9,6 @@ import {
 import { allowBlank, CellError, requireValue } from '../cells/parser';
 import {
   createListParser,
-  MAX_KEY_LENGTH,
   parseId,
   parseSpecKey,
   parseText,

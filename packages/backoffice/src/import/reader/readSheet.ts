@@ -1,9 +1,8 @@
-import { readFile, stat } from 'node:fs/promises';
-
 import { formatInteger } from '@avdar/domain';
 
 import { ImportError } from '../diagnostics';
 import type { Importer } from '../importer';
+import { readBoundedFile } from '../readBoundedFile';
 import { parseCsv } from './csv';
 import { MAX_ROW_COUNT, type Sheet } from './sheet';
 import { parseXlsx } from './xlsx';
@@ -17,24 +16,6 @@ export interface ReadOptions {
   /** Of a CSV file that is neither UTF-8 nor marked by a BOM. */
   encoding?: string;
   sheet?: string;
-}
-
-export async function readBoundedFile(
-  filePath: string,
-  maxMegabytes: number,
-): Promise<Buffer> {
-  try {
-    if ((await stat(filePath)).size <= maxMegabytes * 2 ** 20)
-      return await readFile(filePath);
-  } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException;
-    throw new ImportError(
-      `Cannot read ${filePath}: ${code === 'ENOENT' ? 'no such file' : message}.`,
-    );
-  }
-  throw new ImportError(
-    `${filePath} is larger than the limit of ${maxMegabytes} MB.`,
-  );
 }
 
 export async function readSheet(

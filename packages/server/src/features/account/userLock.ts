@@ -1,6 +1,6 @@
 import type { Database } from '@avdar/database';
 
-import { ApiError } from '../../http/errors';
+import { createAccountDeletedError } from '../../http/errors';
 
 /** Runs `task` in a transaction that excludes the user's other writes and the account's deletion. */
 export function runWithUserLock<Result>(
@@ -14,9 +14,7 @@ export function runWithUserLock<Result>(
       .select('id')
       .where('id', '=', userId)
       .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(
-        () => new ApiError('UNAUTHENTICATED', 'the account was deleted'),
-      );
+      .executeTakeFirstOrThrow(createAccountDeletedError);
     return task(transaction);
   });
 }

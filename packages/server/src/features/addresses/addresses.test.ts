@@ -3,15 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer } from '@avdar/dev/testing/index';
+import { TEST_ADDRESS } from '@avdar/dev/testing/orders';
 import { MAX_ADDRESS_COUNT } from '@avdar/domain';
-
-const ADDRESS = {
-  province: 'MN-1',
-  district: 'Баянзүрх',
-  khoroo: '15',
-  detail: '12-р байр, 34 тоот',
-  phone: '+97699112233',
-};
 
 let server;
 beforeAll(async () => {
@@ -20,7 +13,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const createAddress = async (customer, fields) =>
-  (await customer.post('/addresses', { ...ADDRESS, ...fields })).body;
+  (await customer.post('/addresses', { ...TEST_ADDRESS, ...fields })).body;
 const listAddresses = async customer =>
   (await customer.get('/addresses')).body.items;
 const listDefaultLabels = async customer =>
@@ -38,7 +31,7 @@ test('an address is stored in its canonical form', async () => {
     phone: '9911-2233',
   });
   expect(await listAddresses(customer)).toMatchObject([
-    { ...ADDRESS, label: 'Гэр', isDefault: true },
+    { ...TEST_ADDRESS, label: 'Гэр', isDefault: true },
   ]);
 });
 
@@ -103,9 +96,9 @@ test("a customer cannot read, replace or delete another's address", async () => 
   const address = await createAddress(owner, { label: 'home' });
 
   expect(await listAddresses(stranger)).toEqual([]);
-  expect((await stranger.put(`/addresses/${address.id}`, ADDRESS)).status).toBe(
-    404,
-  );
+  expect(
+    (await stranger.put(`/addresses/${address.id}`, TEST_ADDRESS)).status,
+  ).toBe(404);
   expect((await stranger.delete(`/addresses/${address.id}`)).status).toBe(404);
   await createAddress(stranger, {
     id: address.id,

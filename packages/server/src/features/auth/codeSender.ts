@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE_LIFETIME_SECONDS } from '@avdar/domain';
 
 import type { ServerContext } from '../../context';
+import { scaleClientLimit } from '../../http/clientRateLimit';
 import { ApiError } from '../../http/errors';
 import { generateCode, storeCode } from './signInCodes';
 
@@ -8,18 +9,9 @@ export const PHONE_LIMITS = [
   { name: 'codes_per_phone', maxCount: 5, windowSeconds: 15 * 60 },
   { name: 'daily_codes_per_phone', maxCount: 20, windowSeconds: 24 * 3600 },
 ];
-const HOURLY_CODES_PER_REQUEST_LIMIT = 1 / 10;
-const MIN_HOURLY_CODES_PER_CLIENT = 30;
+export const HOURLY_CODES_PER_CLIENT = { fraction: 1 / 10, minCount: 30 };
 
-/** One carrier address can serve many customers, so this limit scales with the operator's general one. */
-export function getHourlyCodeLimit(rateLimitPerMinute: number): number {
-  return Math.max(
-    MIN_HOURLY_CODES_PER_CLIENT,
-    Math.ceil(rateLimitPerMinute * HOURLY_CODES_PER_REQUEST_LIMIT),
-  );
-}
-
-export interface CodeSender {
+interface CodeSender {
   sendCode(phone: string, clientKey: string): Promise<void>;
   /** A successful sign-in proves that the codes reached their owner. */
   resetPhoneLimits(phone: string): Promise<void>;
@@ -35,7 +27,10 @@ export function createCodeSender({
   const phoneLimiters = PHONE_LIMITS.map(createRateLimiter);
   const clientLimiter = createRateLimiter({
     name: 'codes_per_client',
-    maxCount: getHourlyCodeLimit(settings.rateLimitPerMinute),
+    maxCount: scaleClientLimit(
+      settings.rateLimitPerMinute,
+      HOURLY_CODES_PER_CLIENT,
+    ),
     windowSeconds: 3600,
   });
 

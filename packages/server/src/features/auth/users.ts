@@ -3,7 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Database, DB } from '@avdar/database';
 import type { User } from '@avdar/domain';
 
-import { ApiError } from '../../http/errors';
+import { createAccountDeletedError } from '../../http/errors';
 
 function selectUsers(
   database: Database,
@@ -24,9 +24,7 @@ function selectUsers(
 export function getUser(database: Database, userId: string): Promise<User> {
   return selectUsers(database)
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('UNAUTHENTICATED', 'the account was deleted'),
-    );
+    .executeTakeFirstOrThrow(createAccountDeletedError);
 }
 
 export async function findOrCreateUser(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -294,7 +294,7 @@ async function settlePayments() {
       id,
     ]);
   }
-  await delay(CHECK_LAG_MS);
+  await sleep(CHECK_LAG_MS);
   const listUnsettled = async () => {
     await shop.query(
       "UPDATE invoices SET due_at = now() WHERE id IN (SELECT id FROM invoices WHERE status = 'cancelled' AND due_at > now() FOR NO KEY UPDATE SKIP LOCKED)",
@@ -328,7 +328,10 @@ async function expectGatewayToMatch() {
     .toEqual(getAmounts(invoices.flatMap(invoice => invoice.payments)));
 }
 
-async function expectStockToAddUp({ productIds, restockedKeys }: Simulation) {
+async function expectStockConservation({
+  productIds,
+  restockedKeys,
+}: Simulation) {
   const rows = await shop.query(
     `SELECT reserved_qty <= qty AS is_covered, qty + (
        SELECT coalesce(sum(qty), 0) FROM order_lines JOIN orders ON id = order_id
@@ -379,7 +382,7 @@ it(
 
         await settlePayments();
         await expectGatewayToMatch();
-        await expectStockToAddUp(simulation);
+        await expectStockConservation(simulation);
         expect(await listInvariantViolations(shop.database)).toEqual([]);
       },
     );

@@ -3,8 +3,6 @@ import { registerCheckoutRoutes } from './checkoutRoutes';
 import { registerLookupRoute } from './lookupRoute';
 import { registerOrderRoutes } from './orderRoutes';
 
-export { isBeforeCursor } from './timeCursor';
-
 export const registerOrdersFeature: Feature = (api, context) => {
   registerCheckoutRoutes(api, context);
   registerOrderRoutes(api, context);

@@ -1,13 +1,15 @@
 import { orderLookupSchema, orderSchema } from '@avdar/domain';
 
 import type { Api, ServerContext } from '../../context';
-import { getClientKey } from '../../http/clientRateLimit';
+import { getClientKey, scaleClientLimit } from '../../http/clientRateLimit';
 import { getGuestOrder } from './orderQueries';
 
 export const WINDOW_SECONDS = 15 * 60;
 export const MAX_FAILURES_PER_PHONE = 10;
-// One carrier address can serve many customers, so this limit scales with the operator's general one.
-export const CLIENT_FAILURES_PER_REQUEST_LIMIT = 1 / 100;
+export const FAILURES_PER_CLIENT = {
+  fraction: 1 / 100,
+  minCount: MAX_FAILURES_PER_PHONE,
+};
 
 export function registerLookupRoute(
   api: Api,
@@ -20,11 +22,9 @@ export function registerLookupRoute(
   });
   const clientLimiter = createRateLimiter({
     name: 'failed_lookups_per_client',
-    maxCount: Math.max(
-      MAX_FAILURES_PER_PHONE,
-      Math.ceil(
-        settings.rateLimitPerMinute * CLIENT_FAILURES_PER_REQUEST_LIMIT,
-      ),
+    maxCount: scaleClientLimit(
+      settings.rateLimitPerMinute,
+      FAILURES_PER_CLIENT,
     ),
     windowSeconds: WINDOW_SECONDS,
   });

@@ -10,7 +10,7 @@ import {
 
 import { createPage } from '../../http/cursor';
 import { ApiError } from '../../http/errors';
-import { isBeforeCursor } from './timeCursor';
+import { isBeforeCursor } from '../../http/timeCursor';
 
 const ORDER_WITH_INVOICE = sql<Order>`serialize_order(orders)::jsonb || jsonb_build_object(
   'invoice', (

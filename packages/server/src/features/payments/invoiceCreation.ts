@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
@@ -109,5 +109,5 @@ export async function ensureInvoice(
     .where('orderId', '=', orderId)
     .where(IS_BEING_CREATED);
   while (await concurrentAttempt.executeTakeFirst())
-    await delay(CREATION_POLL_INTERVAL_MS);
+    await sleep(CREATION_POLL_INTERVAL_MS);
 }

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { ServerContext } from '../../context';
 import { formatInvoiceReference } from './invoiceIdentifiers';
@@ -95,6 +95,6 @@ export async function reconcileInvoiceNow(
     );
   await Promise.race([
     reconciliation,
-    delay(MAX_REQUEST_WAIT_MS, null, { ref: false }),
+    sleep(MAX_REQUEST_WAIT_MS, null, { ref: false }),
   ]);
 }

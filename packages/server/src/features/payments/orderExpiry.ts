@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 import type { LimitFunction } from 'p-limit';
@@ -76,7 +76,7 @@ export async function expireOverdueOrder(
 ): Promise<void> {
   if (invoice) {
     let hasTimedOut = false;
-    const timeout = delay(LAST_CHECK_TIMEOUT_MS, null, { ref: false }).then(
+    const timeout = sleep(LAST_CHECK_TIMEOUT_MS, null, { ref: false }).then(
       () => (hasTimedOut = true),
     );
     const lastCheck = limitConcurrency(

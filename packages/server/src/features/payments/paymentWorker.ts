@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import pLimit from 'p-limit';
 
@@ -87,7 +87,7 @@ export function startPaymentWorker(
     clearInterval(timer);
     await Promise.race([
       Promise.all(runningTasks.values()),
-      delay(STOP_TIMEOUT_MS, null, { ref: false }),
+      sleep(STOP_TIMEOUT_MS, null, { ref: false }),
     ]);
   };
 }

@@ -5,7 +5,7 @@ import type { Database } from '@avdar/database';
 import type { PageQuery, PointsEntry, PointsPage } from '@avdar/domain';
 
 import { createPage } from '../../http/cursor';
-import { isBeforeCursor } from '../orders';
+import { isBeforeCursor } from '../../http/timeCursor';
 
 export async function getPointsPage(
   database: Database,

@@ -1,43 +1,17 @@
 import websocket from '@fastify/websocket';
-import { sql } from 'kysely';
 
-import type { Database } from '@avdar/database';
-import { HEARTBEAT_INTERVAL_MS, SOCKET_CLOSE_CODES } from '@avdar/domain';
+import { HEARTBEAT_INTERVAL_MS } from '@avdar/domain';
 
 import type { Feature } from '../../context';
 import { getClientKey } from '../../http/clientRateLimit';
-import { ApiError } from '../../http/errors';
-import { createRateLimitError } from '../../infrastructure/rateLimiter';
+import { ApiError, createRateLimitError } from '../../http/errors';
 import { handleClientMessage } from './clientMessages';
 import { closeRefusedUpgrades } from './refusedUpgrades';
+import { closeRevokedSockets } from './revokedSockets';
 import { SocketRegistry } from './SocketRegistry';
 
 export const MAX_SOCKETS_PER_REPLICA = 20_000;
 export const MAX_MESSAGE_BYTES = 128 * 1024;
-
-/** A null `tokenHashes` checks every socket. */
-async function closeRevokedSockets(
-  database: Database,
-  registry: SocketRegistry,
-  tokenHashes: string[] | null,
-): Promise<void> {
-  const { connectionsByTokenHash } = registry;
-  const connectedHashes =
-    tokenHashes?.filter(
-      tokenHash => connectionsByTokenHash.get(tokenHash).size > 0,
-    ) ?? connectionsByTokenHash.getKeys();
-  if (connectedHashes.length === 0) return;
-
-  const { rows } = await sql<{ tokenHash: string }>`
-    SELECT token_hash FROM unnest(${connectedHashes}::text[]) AS connected (token_hash)
-    WHERE NOT EXISTS (SELECT FROM sessions WHERE token_hash = connected.token_hash AND expires_at > now())
-  `.execute(database);
-  for (const { tokenHash } of rows) {
-    for (const { socket } of connectionsByTokenHash.get(tokenHash)) {
-      socket.close(SOCKET_CLOSE_CODES.unauthenticated, 'token was revoked');
-    }
-  }
-}
 
 /** Relays database notifications to clients over the WebSocket at `/api/events`. */
 export const registerRealtimeFeature: Feature = async (

@@ -11,7 +11,8 @@ import {
 
 import type { Feature } from '../../context';
 import { getUserId } from '../../http/access';
-import { createReview, getReviewEligibility } from './createReview';
+import { createReview } from './createReview';
+import { getReviewEligibility } from './eligibility';
 import { listReviews } from './listReviews';
 
 const params = z.object({ id: keySchema });

@@ -1,18 +1,11 @@
 import { sql } from 'kysely';
-import * as z from 'zod';
 
 import type { Database } from '@avdar/database';
-import {
-  type PageQuery,
-  type ReviewPage,
-  timestampSchema,
-  uuidSchema,
-} from '@avdar/domain';
+import { type PageQuery, type ReviewPage, uuidSchema } from '@avdar/domain';
 
-import { createPage, decodeCursor } from '../../http/cursor';
-import { ApiError } from '../../http/errors';
-
-const cursorSchema = z.tuple([timestampSchema, uuidSchema]);
+import { createPage } from '../../http/cursor';
+import { createProductNotFoundError } from '../../http/errors';
+import { isBeforeCursor } from '../../http/timeCursor';
 
 /** Lists a product's visible reviews, newest first. */
 export async function listReviews(
@@ -20,14 +13,16 @@ export async function listReviews(
   productId: string,
   { limit, cursor }: PageQuery,
 ): Promise<ReviewPage> {
-  const lastSortKey = cursor ? decodeCursor(cursor, cursorSchema) : [];
+  const cursorCondition = isBeforeCursor(
+    sql`(reviews.created_at, reviews.id)`,
+    uuidSchema,
+    cursor,
+  );
   const rating = await database
     .selectFrom('products')
     .select(['ratingAvg', 'ratingCount'])
     .where('id', '=', productId)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('NOT_FOUND', `product ${productId} does not exist`),
-    );
+    .executeTakeFirstOrThrow(() => createProductNotFoundError(productId));
   if (rating.ratingCount === 0)
     return { ...rating, items: [], nextCursor: null };
 
@@ -44,17 +39,13 @@ export async function listReviews(
     ])
     .where('productId', '=', productId)
     .where('hidden', '=', false)
-    .$if(lastSortKey.length > 0, query =>
-      query.where(
-        sql<boolean>`(reviews.created_at, reviews.id) < (${sql.join(lastSortKey)})`,
-      ),
-    )
+    .where(cursorCondition)
     .orderBy('reviews.createdAt', 'desc')
     .orderBy('reviews.id', 'desc')
     .limit(limit + 1)
     .execute();
   return {
     ...rating,
-    ...createPage(rows, limit, row => [row.createdAt, row.id]),
+    ...createPage(rows, limit, row => [Date.parse(row.createdAt), row.id]),
   };
 }

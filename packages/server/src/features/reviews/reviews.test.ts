@@ -134,6 +134,7 @@ test('invalid input is refused', async () => {
   for (const cursor of [
     'broken',
     encodeCursor(['0000-01-01T00:00:00Z', buyer.ownerKey]),
+    encodeCursor([Date.parse('0000-01-01T00:00:00Z'), buyer.ownerKey]),
   ]) {
     expect((await server.api.get(`${path}?cursor=${cursor}`)).status).toBe(400);
   }

@@ -5,7 +5,7 @@ import type { Database } from '@avdar/database';
 import type { Page, PageQuery, Warranty } from '@avdar/domain';
 
 import { createPage } from '../../http/cursor';
-import { isBeforeCursor } from '../orders';
+import { isBeforeCursor } from '../../http/timeCursor';
 
 export async function listWarranties(
   database: Database,

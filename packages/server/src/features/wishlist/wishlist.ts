@@ -1,7 +1,7 @@
 import type { Database } from '@avdar/database';
 import { MAX_WISHLIST_SIZE, type WishlistItem } from '@avdar/domain';
 
-import { ApiError } from '../../http/errors';
+import { ApiError, createProductNotFoundError } from '../../http/errors';
 import { runWithUserLock } from '../account/userLock';
 
 export function listWishlistItems(
@@ -44,9 +44,7 @@ export function addWishlistItem(
           .where('id', '=', productId),
       )
       .returning('productId')
-      .executeTakeFirstOrThrow(
-        () => new ApiError('NOT_FOUND', `product ${productId} does not exist`),
-      );
+      .executeTakeFirstOrThrow(() => createProductNotFoundError(productId));
   });
 }
 

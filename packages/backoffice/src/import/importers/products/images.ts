@@ -9,7 +9,7 @@ import {
 } from '../../../productImages';
 import { ImportError } from '../../diagnostics';
 import type { ImportContext, ImportRow } from '../../importer';
-import { readBoundedFile } from '../../reader/readSheet';
+import { readBoundedFile } from '../../readBoundedFile';
 
 export const MAX_IMAGE_MEGABYTES = 30;
 

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
@@ -67,7 +67,7 @@ export function createSharedToken({
         .executeTakeFirst();
       if (stored?.accessToken) return stored.accessToken;
       if (await acquireLease(rejectedToken)) return renewToken(signal);
-      await delay(LEASE_POLL_INTERVAL_MS, null, { signal });
+      await sleep(LEASE_POLL_INTERVAL_MS, null, { signal });
     }
   }
 

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
-import { decodeCursor } from '../../http/cursor';
+import { decodeCursor } from './cursor';
 
 const epochMsSchema = z.int().min(0).max(Date.UTC(9999, 0));
 

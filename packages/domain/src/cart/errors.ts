@@ -1,1 +1,0 @@
-export const CART_ERROR_STATUSES = {} as const;

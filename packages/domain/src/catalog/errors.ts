@@ -1,1 +1,0 @@
-export const CATALOG_ERROR_STATUSES = {} as const;
