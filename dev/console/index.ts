@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { parse as parseQueryString } from 'node:querystring';
 
 import type { Api } from '@avdar/server';
 
 import type { FakeQpay } from '../fakes/qpay';
 import type { SmsInbox } from '../fakes/smsInbox';
+import { createAssetHandler } from './assets';
 import { registerBankConsole } from './bank';
 import { registerPosConsole } from './pos';
 import { registerSmsConsole } from './sms';
@@ -26,14 +26,13 @@ export async function registerDevConsole(
         { parseAs: 'string' },
         (_request, body, done) => done(null, parseQueryString(String(body))),
       );
-      app.get('/console.css', async (_request, reply) =>
-        reply
-          .type('text/css')
-          .send(await readFile(new URL('console.css', import.meta.url))),
+      app.get(
+        '/console.css',
+        createAssetHandler(new URL('console.css', import.meta.url)),
       );
       registerSmsConsole(app, sms);
-      await registerBankConsole(app, { qpay });
-      await registerPosConsole(app, { databaseUrl });
+      registerBankConsole(app, { qpay });
+      registerPosConsole(app, { databaseUrl });
     },
     { prefix: '/dev' },
   );

@@ -4,6 +4,15 @@ export interface ApiResponse<Body> {
   body: Body;
 }
 
+export function getBodyOrThrow<Body>({
+  status,
+  body,
+}: ApiResponse<Body>): Body {
+  if (status !== 200)
+    throw new Error(`request returned ${status}: ${JSON.stringify(body)}`);
+  return body;
+}
+
 /** Calls the API over HTTP as one shopper. Paths are relative to `/api`, and no status throws. */
 export class ApiClient {
   constructor(
@@ -13,13 +22,9 @@ export class ApiClient {
     readonly ownerKey = '',
   ) {}
 
-  async request<Body>(
-    method: string,
-    path: string,
-    body?: unknown,
-  ): Promise<ApiResponse<Body>> {
+  sendRequest(method: string, path: string, body?: unknown): Promise<Response> {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${this.baseUrl}/api${path}`, {
+    return fetch(`${this.baseUrl}/api${path}`, {
       method,
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
@@ -27,6 +32,14 @@ export class ApiClient {
       },
       body: isJson ? JSON.stringify(body) : body,
     });
+  }
+
+  async request<Body>(
+    method: string,
+    path: string,
+    body?: unknown,
+  ): Promise<ApiResponse<Body>> {
+    const response = await this.sendRequest(method, path, body);
     const text = await response.text();
     return {
       status: response.status,

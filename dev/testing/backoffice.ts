@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { runCommand, Terminal } from '@avdar/backoffice';
 
-import { generatePhone } from './factories';
+import { insertUser } from './factories';
+import { creditPoints } from './orders';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 interface CommandResult {
@@ -81,22 +82,12 @@ export async function issueCartCode(
   return row!.code;
 }
 
-/** Inserts a user who stands at the till with a cart code. */
+/** Inserts a user with `pointsBalance` points and a cart code. */
 export async function insertStoreCustomer(
-  { query }: Pick<TestDatabase, 'query'>,
+  { database, query }: Pick<TestDatabase, 'database' | 'query'>,
   pointsBalance = 0,
 ): Promise<{ userId: string; phone: string; cartCode: string }> {
-  const phone = generatePhone();
-  const [user] = await query(
-    'INSERT INTO users (phone) VALUES ($1) RETURNING id',
-    [phone],
-  );
-  const userId: string = user!.id;
-  if (pointsBalance > 0) {
-    await query(
-      "INSERT INTO points_entries (user_id, delta, reason) VALUES ($1, $2, 'earn')",
-      [userId, pointsBalance],
-    );
-  }
+  const { id: userId, phone } = await insertUser(database);
+  if (pointsBalance > 0) await creditPoints(database, userId, pointsBalance);
   return { userId, phone, cartCode: await issueCartCode({ query }, userId) };
 }

@@ -2,17 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Order, OrderRequest, Quote } from '@avdar/domain';
 
-import type { ApiClient, ApiResponse } from './apiClient';
+import { type ApiClient, getBodyOrThrow } from './apiClient';
 import { createAddOperation, sendCartOperations } from './cart';
 import { insertProduct } from './factories';
 import { TEST_ADDRESS } from './orders';
 import type { TestServer } from './testServer';
-
-function getBodyOrThrow<Body>({ status, body }: ApiResponse<Body>): Body {
-  if (status !== 200)
-    throw new Error(`request returned ${status}: ${JSON.stringify(body)}`);
-  return body;
-}
 
 /** Quotes the client's cart and returns the request that orders it: for pickup if `storeId` is given, else for delivery. */
 export async function createOrderRequest(

@@ -1,6 +1,8 @@
 import type { Insertable } from 'kysely';
 
 import type {
+  Brands,
+  Categories,
   Database,
   DeliveryZones,
   Products,
@@ -13,6 +15,17 @@ let sequenceNumber = 0;
 /** Returns an E.164 number that this process has not returned before. */
 export function generatePhone(): string {
   return `+976${55_000_000 + ++sequenceNumber}`;
+}
+
+/** Inserts a user with a new phone number and no session. */
+export function insertUser(
+  database: Database,
+): Promise<{ id: string; phone: string }> {
+  return database
+    .insertInto('users')
+    .values({ phone: generatePhone() })
+    .returning(['id', 'phone'])
+    .executeTakeFirstOrThrow();
 }
 
 /** Sets physical counts, given by location id. */
@@ -32,6 +45,25 @@ export async function setStock(
   }
 }
 
+/** Reads first, because even an INSERT that adds no row to these tables reloads the search index. */
+async function insertIfAbsent(
+  database: Database,
+  table: 'brands' | 'categories',
+  row: Insertable<Brands> | Insertable<Categories>,
+): Promise<void> {
+  const existingRow = await database
+    .selectFrom(table)
+    .select('id')
+    .where('id', '=', row.id)
+    .executeTakeFirst();
+  if (existingRow) return;
+  await database
+    .insertInto(table)
+    .values(row)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
 /** Inserts a product, creating its brand and category if needed, and returns its id. */
 export async function insertProduct(
   database: Database,
@@ -43,33 +75,11 @@ export async function insertProduct(
   const id = overrides.id ?? `test-product-${++sequenceNumber}`;
   const { brandId = 'test-brand', categoryId = 'test-category' } = overrides;
   await database.transaction().execute(async transaction => {
-    // Any write to these tables reloads the search index, so existing rows are left alone.
-    if (
-      !(await transaction
-        .selectFrom('brands')
-        .select('id')
-        .where('id', '=', brandId)
-        .executeTakeFirst())
-    ) {
-      await transaction
-        .insertInto('brands')
-        .values({ id: brandId, name: brandId })
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
-    }
-    if (
-      !(await transaction
-        .selectFrom('categories')
-        .select('id')
-        .where('id', '=', categoryId)
-        .executeTakeFirst())
-    ) {
-      await transaction
-        .insertInto('categories')
-        .values({ id: categoryId, nameMn: categoryId })
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
-    }
+    await insertIfAbsent(transaction, 'brands', { id: brandId, name: brandId });
+    await insertIfAbsent(transaction, 'categories', {
+      id: categoryId,
+      nameMn: categoryId,
+    });
     await transaction
       .insertInto('products')
       .values({

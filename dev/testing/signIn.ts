@@ -1,7 +1,7 @@
 import type { GuestSession, SignInResult } from '@avdar/domain';
 
 import type { SmsInbox } from '../fakes/smsInbox';
-import { ApiClient } from './apiClient';
+import { ApiClient, getBodyOrThrow } from './apiClient';
 
 export async function createGuest(client: ApiClient): Promise<ApiClient> {
   const { body } = await client.post<GuestSession>('/auth/guest');
@@ -15,11 +15,10 @@ export async function signIn(
   phone: string,
 ): Promise<ApiClient> {
   await client.post('/auth/request-code', { phone });
-  const { status, body } = await client.post<SignInResult>('/auth/verify', {
+  const response = await client.post<SignInResult>('/auth/verify', {
     phone,
     code: sms.getLatestCode(phone),
   });
-  if (status !== 200)
-    throw new Error(`sign-in returned ${status}: ${JSON.stringify(body)}`);
-  return new ApiClient(client.baseUrl, body.token, body.user.id);
+  const { token, user } = getBodyOrThrow(response);
+  return new ApiClient(client.baseUrl, token, user.id);
 }

@@ -3,7 +3,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import type { GuestSession, SignInResult } from '@avdar/domain';
 import type { Website } from '@avdar/server';
 
 import {
@@ -13,6 +12,7 @@ import {
 } from '../server/devServer';
 import { ApiClient } from './apiClient';
 import { generatePhone } from './factories';
+import { createGuest, signIn } from './signIn';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 const BLANK_WEBSITE: Website = {
@@ -66,7 +66,7 @@ export async function startTestServer(
     mediaDirectory: environment.MEDIA_DIRECTORY,
     api,
     async createGuest() {
-      const { token } = (await api.post<GuestSession>('/auth/guest')).body;
+      const { token } = await createGuest(api);
       const { ownerKey } = await testDatabase.database
         .selectFrom('sessions')
         .select('ownerKey')
@@ -74,16 +74,7 @@ export async function startTestServer(
         .executeTakeFirstOrThrow();
       return new ApiClient(baseUrl, token, ownerKey);
     },
-    async signIn(phone = generatePhone(), guest = api) {
-      await guest.post('/auth/request-code', { phone });
-      const { status, body } = await guest.post<SignInResult>('/auth/verify', {
-        phone,
-        code: sms.getLatestCode(phone),
-      });
-      if (status !== 200)
-        throw new Error(`sign-in returned ${status}: ${JSON.stringify(body)}`);
-      return new ApiClient(baseUrl, body.token, body.user.id);
-    },
+    signIn: (phone = generatePhone(), guest = api) => signIn(guest, sms, phone),
     async startReplica(overrides) {
       const replica = await startDevServer({
         ...serverOptions,

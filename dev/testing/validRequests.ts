@@ -195,20 +195,13 @@ export async function sendRouteRequest(
   const path = pattern.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(params[name]!),
   );
-  const isJson = body && !(body instanceof FormData);
-  const response = await fetch(
-    `${client.baseUrl}/api${path}?${new URLSearchParams(query)}`,
-    {
-      method,
-      headers: {
-        authorization: `Bearer ${client.token}`,
-        ...(isJson && { 'content-type': 'application/json' }),
-      },
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-    },
+  const response = await client.sendRequest(
+    method,
+    `${path}?${new URLSearchParams(query)}`,
+    body,
   );
   const { status, headers } = response;
-  // ApiClient would fail on the plain text that answers QPay's callback.
+  // The response to QPay's callback is plain text.
   return {
     status,
     headers,

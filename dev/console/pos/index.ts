@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import * as z from 'zod';
 
 import { StoreClient } from '@avdar/backoffice';
@@ -7,17 +5,13 @@ import { createDatabase, createPool } from '@avdar/database';
 import { keySchema } from '@avdar/domain';
 import type { Api } from '@avdar/server';
 
+import { createAssetHandler } from '../assets';
 import { changeQuantity, describeRefusal } from './actions';
 import { createSaleRequest, posFormSchema } from './form';
 import { getReceiptPath, renderError, sendPosPage } from './layout';
 import { renderReceiptPage } from './receiptPage';
 import { renderTerminalPage } from './terminalPage';
 import { loadTerminalState } from './terminalState';
-
-const CONTENT_TYPE_BY_ASSET = {
-  'pos.css': 'text/css',
-  'terminal.js': 'text/javascript',
-};
 
 /** A store terminal. Like a real one, it reaches the shop only through PostgreSQL, as the `backoffice` role. */
 export function registerPosConsole(
@@ -29,11 +23,10 @@ export function registerPosConsole(
   );
   app.addHook('onClose', () => database.destroy());
 
-  for (const [fileName, contentType] of Object.entries(CONTENT_TYPE_BY_ASSET)) {
-    app.get(`/pos/${fileName}`, async (_request, reply) =>
-      reply
-        .type(contentType)
-        .send(await readFile(new URL(fileName, import.meta.url))),
+  for (const fileName of ['pos.css', 'terminal.js']) {
+    app.get(
+      `/pos/${fileName}`,
+      createAssetHandler(new URL(fileName, import.meta.url)),
     );
   }
 

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import Fastify, { type FastifyError } from 'fastify';
 import * as z from 'zod';
@@ -108,7 +108,7 @@ export async function startFakeQpay(): Promise<FakeQpay> {
           ),
         );
       if (callbackDelayMs > 0)
-        void delay(callbackDelayMs, null, { ref: false }).then(sendCallbacks);
+        void sleep(callbackDelayMs, null, { ref: false }).then(sendCallbacks);
       else await sendCallbacks();
       return payment.id;
     },

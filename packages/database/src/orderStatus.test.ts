@@ -2,9 +2,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import {
   createTestDatabase,
-  generatePhone,
   insertProduct,
   insertStore,
+  insertUser,
   type TestDatabase,
 } from '@avdar/dev/testing/index';
 import { listInvariantViolations } from '@avdar/dev/testing/invariants';
@@ -26,12 +26,9 @@ beforeAll(async () => {
 afterAll(() => shop.drop());
 
 async function insertCustomer(points: number) {
-  const [user] = await shop.query(
-    'INSERT INTO users (phone) VALUES ($1) RETURNING id',
-    [generatePhone()],
-  );
-  await creditPoints(shop.database, user!.id, points);
-  return user!.id as string;
+  const { id } = await insertUser(shop.database);
+  await creditPoints(shop.database, id, points);
+  return id;
 }
 
 /** Orders 2 of 5 units at 100,000, spending 1,000 of 5,000 points. */
