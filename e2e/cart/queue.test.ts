@@ -28,7 +28,7 @@ import {
   repeatRejectedEdit,
   setQuantity,
 } from '@app/features/cart/editThunks';
-import { BATCH_SIZE } from '@app/features/cart/sync/CartSynchronizer';
+import { OPERATIONS_PER_REQUEST } from '@app/features/cart/sync/CartSynchronizer';
 import { connectionChanged } from '@app/features/connectivity/slice';
 
 import { createNetworkError, FaultyNetwork } from './support/FaultyNetwork';
@@ -150,7 +150,8 @@ test('a kill between saving the cart and dequeuing an edit does not double it', 
 
 test('a queue longer than one batch is sent in order', async () => {
   device.isConnected = false;
-  for (let index = 0; index < 2 * BATCH_SIZE; index++) device.addProduct('tv');
+  for (let index = 0; index < 2 * OPERATIONS_PER_REQUEST; index++)
+    device.addProduct('tv');
   device.dispatch(setQuantity(device.findLine('tv'), 7));
   await addAndSync('tv');
   await device.restartApp();

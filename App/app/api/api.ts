@@ -55,3 +55,8 @@ export const cursorPageOptions = {
   getNextPageParam: (page: Pick<Page<unknown>, 'nextCursor'>): string | null =>
     page.nextCursor,
 };
+
+/** The `transformResponse` of a list that has one page. */
+export function getPageItems<Item>(page: Page<Item>): Item[] {
+  return page.items;
+}

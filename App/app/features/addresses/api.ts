@@ -1,6 +1,6 @@
-import type { Address, AddressInput, Page } from '@avdar/domain';
+import type { Address, AddressInput } from '@avdar/domain';
 
-import { api } from '@app/api';
+import { api, getPageItems } from '@app/api';
 
 export const {
   useGetAddressesQuery,
@@ -12,7 +12,7 @@ export const {
     /** The default address is first. */
     getAddresses: build.query<Address[], void>({
       query: () => ({ url: '/addresses', access: 'customer' }),
-      transformResponse: (page: Page<Address>) => page.items,
+      transformResponse: getPageItems<Address>,
       providesTags: ['Addresses'],
       extraOptions: { persist: true },
     }),

@@ -18,7 +18,7 @@ const cartApi = api.injectEndpoints({
         code,
         expiresAt: Date.now() + expiresInSeconds * 1000,
       }),
-      // The signal may be gone by the time the customer reaches the till.
+      // The device may be offline when the customer shows the code.
       keepUnusedDataFor: CODE_CACHE_SECONDS,
     }),
   }),

@@ -1,14 +1,13 @@
 import type {
   Category,
   DeliveryZone,
-  Page,
   Product,
   ProductSummary,
   StockLevel,
   Store,
 } from '@avdar/domain';
 
-import { api, type ApiRequest } from '@app/api';
+import { api, type ApiRequest, getPageItems } from '@app/api';
 
 const extraOptions = { persist: true };
 
@@ -22,10 +21,6 @@ function createProductRequest(productId: string, subpath = ''): ApiRequest {
   );
 }
 
-function getItems<Item>(page: Page<Item>): Item[] {
-  return page.items;
-}
-
 export const catalogApi = api
   .enhanceEndpoints({ addTagTypes: ['Product'] })
   .injectEndpoints({
@@ -37,33 +32,33 @@ export const catalogApi = api
       }),
       getProductStock: build.query<StockLevel[], string>({
         query: productId => createProductRequest(productId, '/stock'),
-        transformResponse: getItems<StockLevel>,
+        transformResponse: getPageItems<StockLevel>,
         providesTags: (_stock, _error, id) => [{ type: 'Product', id }],
         extraOptions,
       }),
       getSimilarProducts: build.query<ProductSummary[], string>({
         query: productId => createProductRequest(productId, '/similar'),
-        transformResponse: getItems<ProductSummary>,
+        transformResponse: getPageItems<ProductSummary>,
         extraOptions,
       }),
       getPromotedProducts: build.query<ProductSummary[], void>({
         query: () => createPublicRequest('/promoted-products'),
-        transformResponse: getItems<ProductSummary>,
+        transformResponse: getPageItems<ProductSummary>,
         extraOptions,
       }),
       getCategories: build.query<Category[], void>({
         query: () => createPublicRequest('/categories'),
-        transformResponse: getItems<Category>,
+        transformResponse: getPageItems<Category>,
         extraOptions,
       }),
       getStores: build.query<Store[], void>({
         query: () => createPublicRequest('/stores'),
-        transformResponse: getItems<Store>,
+        transformResponse: getPageItems<Store>,
         extraOptions,
       }),
       getDeliveryZones: build.query<DeliveryZone[], void>({
         query: () => createPublicRequest('/delivery-zones'),
-        transformResponse: getItems<DeliveryZone>,
+        transformResponse: getPageItems<DeliveryZone>,
         extraOptions,
       }),
     }),

@@ -4,9 +4,10 @@ import {
   type ServerEvent,
 } from '@avdar/domain';
 
+import { calculateBackoffMs } from '@app/utils/backoff';
+
 const CONNECT_TIMEOUT_MS = 10_000;
 const HEARTBEAT_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
-const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 interface EventSocketOptions {
@@ -66,12 +67,10 @@ export class EventSocket {
 
   private handleClose(code?: number): void {
     this.disconnect();
-    const maxDelayMs = Math.min(
-      MAX_RETRY_DELAY_MS,
-      MIN_RETRY_DELAY_MS * 2 ** this.failureCount++,
+    this.setTimer(
+      () => this.connect(),
+      calculateBackoffMs(this.failureCount++, MAX_RETRY_DELAY_MS),
     );
-    // Jitter spreads the reconnections after a server restart.
-    this.setTimer(() => this.connect(), (maxDelayMs * (1 + Math.random())) / 2);
     this.options.onClose(code);
   }
 

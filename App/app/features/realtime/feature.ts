@@ -54,7 +54,7 @@ export const realtimeFeature: AppFeature = {
       },
     });
 
-    function onChange<Value>(
+    function subscribeToSelector<Value>(
       select: (state: RootState) => Value,
       effect: (value: Value, previousValue: Value) => void,
     ): void {
@@ -65,14 +65,17 @@ export const realtimeFeature: AppFeature = {
           effect(select(getState()), select(getOriginalState())),
       });
     }
-    onChange(selectWatchedProductIds, sendWatchedProducts);
+    subscribeToSelector(selectWatchedProductIds, sendWatchedProducts);
     // A new connection discards the previous owner's events that are still in flight.
-    onChange(selectToken, (_token, previousToken) =>
+    subscribeToSelector(selectToken, (_token, previousToken) =>
       previousToken ? socket.connect() : sendToken(),
     );
-    onChange(selectIsOnline, isOnline => isOnline && socket.connect());
+    subscribeToSelector(
+      selectIsOnline,
+      isOnline => isOnline && socket.connect(),
+    );
     // A socket on the previous network interface would stay silent until the heartbeat timeout.
-    onChange(
+    subscribeToSelector(
       state => selectConnection(state).type,
       (type, previousType) =>
         type !== 'none' &&

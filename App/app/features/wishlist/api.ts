@@ -1,6 +1,6 @@
-import type { Page, WishlistItem } from '@avdar/domain';
+import type { WishlistItem } from '@avdar/domain';
 
-import { api } from '@app/api';
+import { api, getPageItems } from '@app/api';
 
 export const wishlistApi = api
   .enhanceEndpoints({ addTagTypes: ['Wishlist'] })
@@ -8,7 +8,7 @@ export const wishlistApi = api
     endpoints: build => ({
       getWishlist: build.query<WishlistItem[], void>({
         query: () => ({ url: '/wishlist', access: 'customer' }),
-        transformResponse: (page: Page<WishlistItem>) => page.items,
+        transformResponse: getPageItems<WishlistItem>,
         providesTags: (items = []) => [
           'Wishlist',
           ...items.map(({ productId }) => ({

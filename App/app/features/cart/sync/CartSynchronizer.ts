@@ -3,6 +3,7 @@ import type { Cart } from '@avdar/domain';
 import { type ApiError, createApiError } from '@app/api';
 import { selectToken } from '@app/features/session/slice';
 import type { AppStore, RootState } from '@app/redux';
+import { calculateBackoffMs } from '@app/utils/backoff';
 
 import {
   cartRestored,
@@ -15,8 +16,7 @@ import type { CartStorage, Owner } from './CartStorage';
 import type { PendingOperation } from './schemas';
 import { sendBatch } from './sendBatch';
 
-export const BATCH_SIZE = 100;
-const MIN_RETRY_DELAY_MS = 500;
+export const OPERATIONS_PER_REQUEST = 100;
 const MAX_RETRY_DELAY_MS = 10_000;
 const EMPTY_CART: Cart = { ownerKey: '', version: 0, lines: [], subtotal: 0 };
 
@@ -164,7 +164,7 @@ export class CartSynchronizer {
     clearTimeout(this.retryTimer);
     this.isSyncRequested = false;
     this.notifiedVersion = 0;
-    const batch = this.state.pendingOperations.slice(0, BATCH_SIZE);
+    const batch = this.state.pendingOperations.slice(0, OPERATIONS_PER_REQUEST);
     if (batch.length === 0 && !this.hasToken) return;
     await this.storage.waitForWrites();
     if (this.isStopped) return;
@@ -181,12 +181,8 @@ export class CartSynchronizer {
   private scheduleRetry({ details }: ApiError): void {
     // A sync requested during the failed request, such as on reconnection, restarts the backoff.
     if (this.isSyncRequested) this.failureCount = 0;
-    const backoffMs = Math.min(
-      MAX_RETRY_DELAY_MS,
-      MIN_RETRY_DELAY_MS * 2 ** this.failureCount++,
-    );
     const delayMs = Math.max(
-      (backoffMs * (1 + Math.random())) / 2,
+      calculateBackoffMs(this.failureCount++, MAX_RETRY_DELAY_MS),
       Number(details.retryAfterSeconds ?? 0) * 1000,
     );
     this.retryTimer = setTimeout(() => this.syncCart(), delayMs);

@@ -1,6 +1,5 @@
-import { useToast } from '@app/components/OverlayProvider';
 import { useCurrentUser } from '@app/features/session';
-import { useErrorMessage } from '@app/i18n';
+import { useErrorToast } from '@app/hooks/useErrorToast';
 
 import { useGetWishlistQuery, useSetWishlistItemMutation } from '../api';
 
@@ -13,8 +12,7 @@ interface WishlistItemState {
 
 export function useWishlistItem(productId: string): WishlistItemState {
   const user = useCurrentUser();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const {
     currentData,
     fulfilledTimeStamp = 0,
@@ -37,11 +35,7 @@ export function useWishlistItem(productId: string): WishlistItemState {
     isSaving: mutation.isLoading,
     async setIsSaved(isSaved) {
       const { error } = await setWishlistItem({ productId, isSaved });
-      if (error)
-        showToast({
-          message: getErrorMessage(error),
-          icon: 'alert-circle-outline',
-        });
+      if (error) showError(error);
       return !error;
     },
   };
