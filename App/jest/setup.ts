@@ -7,3 +7,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The bottom sheet passes dependency arrays on every platform, and the test renderer has no native handles.
+const SHEET_WARNING_PATTERN =
+  /Dependencies should only be used on the web|scrollable node handle/;
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!SHEET_WARNING_PATTERN.test(values[0])) printWarning(...values);
+};

@@ -1,15 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@app/navigation';
+import { preloadScreens } from '@app/navigation/screens';
 
 import { renderApp } from '../../../jest/renderApp';
-
-// Jest's transformer does not compile these libraries' worklets; browser tests run the real ones.
-jest.mock('react-native-reanimated-carousel', () => ({ Carousel: () => null }));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 
 const SAMSUNG = { mn: 'Samsung', en: 'Samsung' };
 const PRODUCT = {
@@ -55,6 +49,8 @@ const routes = {
   [`${FILTERED_ROUTE}&limit=36`]: PAGE,
 };
 
+beforeAll(preloadScreens);
+
 test('a shopper searches, filters in the sheet and opens a product', async () => {
   await renderApp({ routes });
   const input = await screen.findByLabelText('Search products');
@@ -77,6 +73,7 @@ test('a shopper searches, filters in the sheet and opens a product', async () =>
   fireEvent.press(
     await screen.findByRole('button', { name: 'Increase quantity' }),
   );
+  expect(screen.getByTestId('photo-0')).toBeOnTheScreen();
   // On a phone, pressing the button does not blur the input.
   fireEvent.changeText(screen.getByLabelText('Quantity'), '12');
   fireEvent.press(screen.getByRole('button', { name: 'Add to cart' }));
