@@ -10,6 +10,18 @@ import { getProductCards, readProductCards } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { setNetworkMode } from './support/network';
 
+// The first page is about 6,000 px high.
+const SECOND_PAGE_OFFSET = 9000;
+
+/** Resolves to the offset reached, once the list has received the scroll event. */
+function scrollResults(page, offset) {
+  return page.getByTestId('results').evaluate(async (list, offset) => {
+    list.scrollTop = offset;
+    await new Promise(requestAnimationFrame);
+    return list.scrollTop;
+  }, offset);
+}
+
 async function openNewProduct(page, shop, overrides) {
   const productId = await insertProduct(shop.database, overrides);
   await expect
@@ -24,13 +36,9 @@ test('a list pages as it scrolls and keeps its position after Back', async ({
 }) => {
   await page.goto('/categories');
   await page.getByRole('link', { name: /^Televisions/ }).click();
-  const list = page.getByTestId('results');
-  // The first page is about 6,000 px high.
   await expect
-    .poll(() =>
-      list.evaluate(element => ((element.scrollTop = 9000), element.scrollTop)),
-    )
-    .toBe(9000);
+    .poll(() => scrollResults(page, SECOND_PAGE_OFFSET))
+    .toBe(SECOND_PAGE_OFFSET);
   const findCardInView = async () =>
     (await readProductCards(page)).find(({ top }) => top > 110 && top < 500);
   await expect.poll(findCardInView).toBeDefined();
@@ -43,6 +51,44 @@ test('a list pages as it scrolls and keeps its position after Back', async ({
   ).toBeVisible();
   await page.goBack();
   await expect.poll(findCardInView).toEqual(card);
+});
+
+test('a list whose end is reached during a refetch loads its next page afterwards', async ({
+  page,
+  context,
+  shop,
+}) => {
+  const { items } = (
+    await shop.api.get('/products?category=televisions&limit=37')
+  ).body;
+  const [lastCard, nextPageCard] = items
+    .slice(-2)
+    .map(({ id }) =>
+      page.getByTestId('results').locator(`[href="/products/${id}"]`),
+    );
+  await page.goto('/categories/televisions');
+  await expect(getProductCards(page).first()).toBeVisible();
+  await setNetworkMode(page, 'Offline');
+  await expect(
+    page.getByRole('status').getByText('You are offline'),
+  ).toBeVisible();
+
+  const pendingRoutes = [];
+  await context.route(/category=televisions&limit=36$/, route =>
+    pendingRoutes.push(route),
+  );
+  await setNetworkMode(page, 'Wi-Fi');
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await expect
+    .poll(async () => {
+      await scrollResults(page, SECOND_PAGE_OFFSET);
+      return lastCard.isVisible();
+    })
+    .toBe(true);
+  await expect(nextPageCard).toBeHidden();
+
+  await pendingRoutes[0].continue();
+  await expect(nextPageCard).toBeVisible();
 });
 
 test('a product opens with what the list knows, before its details arrive', async ({

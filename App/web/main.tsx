@@ -1,3 +1,4 @@
+import './loadStyles';
 import './configureZod';
 
 import App from '@app/App';

@@ -1,5 +1,3 @@
-import './styles.css';
-
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';

@@ -1,3 +1,4 @@
+import '../../../App/web/loadStyles';
 import '../../../App/web/configureZod';
 
 import { renderWebsite } from '../../../App/web/renderWebsite';

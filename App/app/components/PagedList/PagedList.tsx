@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useEffect, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -22,7 +22,7 @@ export interface PagedQuery {
   isFetching: boolean;
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
-  refetch: () => unknown;
+  refetch: (options?: { refetchCachedPages: boolean }) => unknown;
 }
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -47,7 +47,10 @@ export default function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation('common');
   const { gutter } = useContentFrame(maxWidth);
-  const refreshProps = usePullToRefresh(query.refetch);
+  // A pull starts at the top, and each further cached page would cost a round trip.
+  const refreshProps = usePullToRefresh(() =>
+    query.refetch({ refetchCachedPages: false }),
+  );
   const hasFailed = Boolean(query.error) && !query.isFetching;
   const pendingState = hasFailed ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
@@ -56,13 +59,14 @@ export default function PagedList<Item>({
   );
 
   // FlashList reports its end once, so a report during a refetch must wait for that to finish.
-  const [isPageRequested, setIsPageRequested] = useState(false);
-  const loadNextPage = (): void => setIsPageRequested(query.hasNextPage);
+  const isPageDeferredRef = useRef(false);
+  const loadNextPage = (): void => {
+    isPageDeferredRef.current = query.isFetching;
+    if (!query.isFetching && query.hasNextPage) query.fetchNextPage();
+  };
   useEffect(() => {
-    if (!isPageRequested || query.isFetching) return;
-    setIsPageRequested(false);
-    if (query.hasNextPage) query.fetchNextPage();
-  }, [isPageRequested, query]);
+    if (isPageDeferredRef.current) loadNextPage();
+  });
 
   return (
     <FocusActivity>

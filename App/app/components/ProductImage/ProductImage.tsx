@@ -1,7 +1,8 @@
-import { memo, type ReactElement, useReducer, useState } from 'react';
+import { type ReactElement, useReducer, useState } from 'react';
 import {
   Image,
   PixelRatio,
+  Platform,
   type StyleProp,
   StyleSheet,
   View,
@@ -27,6 +28,15 @@ interface ProductImageProps {
   size: number;
 
   style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * A native image view shows its previous photo until the next one loads, so a recycled cell needs a new view.
+ * A browser clears it at once, and mounting an image there forces a layout.
+ */
+function getLayerKey(uri: string, isPreview: boolean): string {
+  if (Platform.OS !== 'web') return uri;
+  return isPreview ? 'preview' : 'full';
 }
 
 export default function ProductImage({
@@ -58,13 +68,16 @@ export default function ProductImage({
       aria-hidden
       style={[styles.tile, { width: size, height: size }, style]}
     >
-      {/* The key also stops a recycled list cell from showing the previous product's photo. */}
       {layerUris.map(layerUri => (
-        <ImageLayer
-          key={layerUri}
-          uri={layerUri}
-          onLoad={layerUri === previewUri ? undefined : setLoadedUri}
-          onError={addFailedUri}
+        <Image
+          key={getLayerKey(layerUri, layerUri === previewUri)}
+          source={{ uri: layerUri }}
+          resizeMode="contain"
+          onLoad={
+            layerUri === previewUri ? undefined : () => setLoadedUri(layerUri)
+          }
+          onError={() => addFailedUri(layerUri)}
+          style={StyleSheet.absoluteFill}
         />
       ))}
       {layerUris.length === 0 && (
@@ -84,29 +97,6 @@ export default function ProductImage({
     </View>
   );
 }
-
-interface ImageLayerProps {
-  uri: string;
-  onLoad?: (uri: string) => void;
-  onError: (uri: string) => void;
-}
-
-// Memoized, because react-native-web restarts the load whenever a handler's identity changes.
-const ImageLayer = memo(function ImageLayer({
-  uri,
-  onLoad,
-  onError,
-}: ImageLayerProps) {
-  return (
-    <Image
-      source={{ uri }}
-      resizeMode="contain"
-      onLoad={() => onLoad?.(uri)}
-      onError={() => onError(uri)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-});
 
 const useStyles = createThemedStyles(colors => ({
   tile: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Availability } from '@avdar/domain';
@@ -11,7 +11,7 @@ const APPEARANCES = {
   sold_out: { tone: 'neutral' },
 } as const;
 
-export default function StockBadge({
+function StockBadge({
   availability,
 }: {
   availability: Availability;
@@ -24,3 +24,5 @@ export default function StockBadge({
     />
   );
 }
+
+export default memo(StockBadge);

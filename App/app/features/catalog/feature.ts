@@ -6,7 +6,11 @@ import { catalogSlice } from './slice';
 
 export const catalogFeature: AppFeature = {
   slices: [persistSlice(catalogSlice, { version: 1, fields: ['region'] })],
-  start({ startListening }) {
+  start({ store, startListening }) {
+    // Home's own requests would start only after the whole navigator has rendered.
+    store.dispatch(catalogApi.util.prefetch('getCategories', undefined));
+    store.dispatch(catalogApi.util.prefetch('getPromotedProducts', undefined));
+
     startListening({
       actionCreator: serverEventReceived,
       effect({ payload: event }, { dispatch }) {

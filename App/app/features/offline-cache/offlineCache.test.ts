@@ -71,6 +71,27 @@ test('browsed results are readable after a restart without a network', async () 
   ]);
 });
 
+test('pages after the fifth cause no write to storage', async () => {
+  const setItem = jest.spyOn(services.cacheStorage, 'setItem');
+  const getWrittenPageCounts = () =>
+    setItem.mock.calls.map(([, json]) => JSON.parse(json).pages?.length);
+  await store.dispatch(listItems.initiate());
+  while (getData(listItems).pages.length < 5)
+    await store.dispatch(
+      listItems.initiate(undefined, { direction: 'forward' }),
+    );
+  await waitFor(() => expect(getWrittenPageCounts()).toContain(5));
+
+  setItem.mockClear();
+  await store.dispatch(listItems.initiate(undefined, { direction: 'forward' }));
+  expect(getData(listItems).pages).toHaveLength(6);
+  // Writes run in order, so this one follows any write of the list.
+  await store.dispatch(getItem.initiate());
+  await waitFor(() =>
+    expect(setItem.mock.calls).toEqual([[expect.any(String), '{"price":1}']]),
+  );
+});
+
 test('the stored result shows while a slow request runs, and the response replaces it', async () => {
   let respond;
   services.server.routes['GET /item'] = () =>

@@ -15,6 +15,10 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown, unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
+function countPages(data: unknown): number {
+  return isInfiniteData(data) ? data.pages.length : 0;
+}
+
 function limitPages(data: unknown): unknown {
   return isInfiniteData(data)
     ? {
@@ -53,6 +57,7 @@ export function startQueryPersistence({
         getErrorCode(getEntry()?.error) === 'NOT_FOUND';
       const isSettled = (): boolean => getEntry()?.status !== 'pending';
 
+      const previousPageCount = countPages(getEntry()?.data);
       if (getEntry()?.data === undefined) {
         const data = await cache.read(key);
         const entry = getEntry();
@@ -69,7 +74,11 @@ export function startQueryPersistence({
       if (!isSettled()) await condition(isSettled);
       activeRequestIds.delete(requestId);
       if (getEntry()?.status === 'fulfilled') {
-        await cache.write(key, limitPages(getEntry()?.data));
+        const data = getEntry()?.data;
+        const isUnstoredPage =
+          previousPageCount >= MAX_PERSISTED_PAGES &&
+          countPages(data) > previousPageCount;
+        if (!isUnstoredPage) await cache.write(key, limitPages(data));
       } else if (isDeleted()) {
         await cache.removeWhere(candidate => candidate === key);
       }

@@ -1,4 +1,9 @@
-import type { ProductPage, Suggestion, SuggestionQuery } from '@avdar/domain';
+import type {
+  Facets,
+  ProductPage,
+  Suggestion,
+  SuggestionQuery,
+} from '@avdar/domain';
 
 import { api, type ApiRequest, cursorPageOptions } from '@app/api';
 
@@ -10,6 +15,9 @@ import {
 
 /** Fills whole rows of two, three or four columns. */
 const PAGE_SIZE = 36;
+
+/** Only a list's first page keeps its facets, which can be larger than its items. */
+export type ResultPage = Omit<ProductPage, 'facets'> & { facets?: Facets };
 
 function createListRequest(
   params: ListingParams,
@@ -29,16 +37,16 @@ function createListRequest(
 
 const searchApi = api.injectEndpoints({
   endpoints: build => ({
-    listProducts: build.infiniteQuery<
-      ProductPage,
-      ListingParams,
-      string | null
-    >({
-      infiniteQueryOptions: cursorPageOptions,
-      query: ({ queryArg, pageParam }) =>
-        createListRequest(queryArg, PAGE_SIZE, pageParam),
-      extraOptions: { persist: true },
-    }),
+    listProducts: build.infiniteQuery<ResultPage, ListingParams, string | null>(
+      {
+        infiniteQueryOptions: cursorPageOptions,
+        query: ({ queryArg, pageParam }) =>
+          createListRequest(queryArg, PAGE_SIZE, pageParam),
+        transformResponse: (page: ProductPage, _meta, { pageParam }) =>
+          pageParam ? { ...page, facets: undefined } : page,
+        extraOptions: { persist: true },
+      },
+    ),
     getFacets: build.query<ProductPage, ListingParams>({
       query: params => createListRequest(params, 1),
     }),

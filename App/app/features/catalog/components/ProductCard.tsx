@@ -52,7 +52,7 @@ function ProductCard({ product, width }: ProductCardProps): ReactElement {
         ]}
       />
       <View style={styles.details}>
-        <Text variant="callout" numberOfLines={3} style={styles.name}>
+        <Text variant="callout" numberOfLines={5} style={styles.name}>
           {localize(product.name)}
         </Text>
         {product.ratingCount > 0 && (

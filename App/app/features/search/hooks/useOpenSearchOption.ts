@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StackActions } from '@react-navigation/native';
 
 import { productOpened } from '@app/features/catalog';
@@ -33,19 +34,24 @@ export function useOpenSearchOption(): (option: SearchOption) => void {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
 
-  return option => {
-    if (option.type === 'product') {
-      dispatch(productOpened(option.product));
-      return pushScreen('Product', { productId: option.product.id });
-    }
-    dispatch(searchSubmitted(option.text));
-    if (option.type === 'category')
-      return pushScreen('Category', { categoryId: option.categoryId });
+  return useCallback(
+    option => {
+      if (option.type === 'product') {
+        dispatch(productOpened(option.product));
+        return pushScreen('Product', { productId: option.product.id });
+      }
+      dispatch(searchSubmitted(option.text));
+      if (option.type === 'category')
+        return pushScreen('Category', { categoryId: option.categoryId });
 
-    const params =
-      option.type === 'brand' ? { brand: option.brandId } : { q: option.text };
-    if (BROWSING_SCREENS.includes(navigationRef.getCurrentRoute()?.name))
-      pushScreen('Search', params);
-    else openTab('Search', params);
-  };
+      const params =
+        option.type === 'brand'
+          ? { brand: option.brandId }
+          : { q: option.text };
+      if (BROWSING_SCREENS.includes(navigationRef.getCurrentRoute()?.name))
+        pushScreen('Search', params);
+      else openTab('Search', params);
+    },
+    [dispatch, openTab],
+  );
 }

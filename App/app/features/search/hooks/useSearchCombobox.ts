@@ -1,4 +1,4 @@
-import { useId, useRef, useState } from 'react';
+import { useCallback, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputKeyPressEvent } from 'react-native';
 
@@ -52,22 +52,25 @@ export function useSearchCombobox(submittedText: string): SearchCombobox {
     setIsOpen(true);
   };
 
-  const hideOptions = (): void => {
+  const hideOptions = useCallback((): void => {
     setIsOpen(false);
     setActiveIndex(NO_OPTION);
-  };
+  }, []);
 
-  const reset = (): void => {
+  const reset = useCallback((): void => {
     hideOptions();
     setDraft(null);
     inputRef.current?.blur();
-  };
+  }, [hideOptions]);
 
-  const selectOption = (option: SearchOption): void => {
-    if (!option.text) return;
-    reset();
-    openOption(option);
-  };
+  const selectOption = useCallback(
+    (option: SearchOption): void => {
+      if (!option.text) return;
+      reset();
+      openOption(option);
+    },
+    [reset, openOption],
+  );
 
   const handleKeyPress = (event: TextInputKeyPressEvent): void => {
     const { key } = event.nativeEvent;

@@ -20,7 +20,7 @@ export function useSearchOptions(
   // Each text has its own cache entry, so a late response to an older keystroke is never shown.
   const { data, isError } = useGetSuggestionsQuery(
     { q: text, language },
-    { skip },
+    { skip, selectFromResult: ({ data, isError }) => ({ data, isError }) },
   );
 
   if (!text)

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ProductPage } from '@avdar/domain';
-
 import Notice from '@app/components/Notice';
+
+import type { ResultPage } from '../../api';
 
 export default function QueryNotices({
   page,
 }: {
-  page: ProductPage;
+  page: ResultPage;
 }): ReactElement | null {
   const { t } = useTranslation('search');
   if (page.totalCount === 0) return null;

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatInteger, type ProductPage } from '@avdar/domain';
+import { formatInteger } from '@avdar/domain';
 
 import Skeleton from '@app/components/Skeleton';
 import Text from '@app/components/Text';
 import { useFormatItemCount } from '@app/features/catalog/hooks/useFormatItemCount';
 
+import type { ResultPage } from '../../api';
+
 export default function ResultCount({
   page,
 }: {
-  page: ProductPage | undefined;
+  page: ResultPage | undefined;
 }): ReactElement {
   const { t } = useTranslation('search');
   const formatItemCount = useFormatItemCount();

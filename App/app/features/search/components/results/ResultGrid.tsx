@@ -8,13 +8,12 @@ import {
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 
-import type { ProductPage } from '@avdar/domain';
-
 import PagedList, { type PagedQuery } from '@app/components/PagedList';
 import GridSkeleton from '@app/features/catalog/components/GridSkeleton';
 import ProductGridRow from '@app/features/catalog/components/ProductGridRow';
 import { calculateProductGrid } from '@app/features/catalog/utils/grid';
 
+import type { ResultPage } from '../../api';
 import {
   buildResultRows,
   PARTIAL_MATCH_DIVIDER,
@@ -24,7 +23,7 @@ import PartialMatchDivider from './PartialMatchDivider';
 
 interface ResultGridProps {
   query: PagedQuery;
-  pages: ProductPage[] | undefined;
+  pages: ResultPage[] | undefined;
   isStale: boolean;
   /** The list scrolls to its top when this changes. */
   resetKey: string;

@@ -17,7 +17,7 @@ export default function HighlightedText({
   variant,
 }: HighlightedTextProps): ReactElement {
   return (
-    <Text variant={variant} numberOfLines={2}>
+    <Text variant={variant} numberOfLines={3}>
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(ranges[index - 1]?.end ?? 0, start)}

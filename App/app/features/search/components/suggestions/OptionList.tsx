@@ -66,7 +66,7 @@ export default function OptionList({
             id={`${id}-${index}`}
             option={option}
             isActive={index === activeIndex}
-            onPress={() => onSelect(option)}
+            onSelect={onSelect}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,14 +25,14 @@ interface OptionRowProps {
   id: string;
   option: SearchOption;
   isActive: boolean;
-  onPress: () => void;
+  onSelect: (option: SearchOption) => void;
 }
 
-export default function OptionRow({
+function OptionRow({
   id,
   option,
   isActive,
-  onPress,
+  onSelect,
 }: OptionRowProps): ReactElement {
   const { t } = useTranslation('search');
   const styles = useStyles();
@@ -45,7 +45,7 @@ export default function OptionRow({
       aria-selected={isActive}
       tabIndex={-1}
       activeColor="fill"
-      onPress={onPress}
+      onPress={() => onSelect(option)}
       style={[styles.row, isActive && styles.activeRow]}
     >
       <View style={styles.leading}>
@@ -78,13 +78,16 @@ export default function OptionRow({
             color="secondaryText"
           >{`${t(`suggestions.${option.type}`)} · ${formatItemCount(option.productCount)}`}</Text>
         )}
+        {option.type === 'product' && (
+          <Price amount={option.product.price} variant="callout" />
+        )}
       </View>
-      {option.type === 'product' && (
-        <Price amount={option.product.price} variant="callout" />
-      )}
     </Touchable>
   );
 }
+
+// A keystroke keeps the previous suggestions, and its request starts only after the render.
+export default memo(OptionRow);
 
 const useStyles = createThemedStyles(colors => ({
   row: {
