@@ -2,9 +2,9 @@ import { LRUCache } from 'lru-cache';
 
 import { copyMatches, type MatchList } from './matchList';
 
-const MAX_BYTES = 48 * 2 ** 20;
+const MAX_BYTES = 32 * 2 ** 20;
 /** An estimate of an entry's objects, apart from its posting list. */
-const ENTRY_OVERHEAD_BYTES = 2048;
+const ENTRY_OVERHEAD_BYTES = 1024;
 
 /** Keeps what is derived from the posting lists of single words, prefixes and synonym groups; never a query's result. */
 export class PostingCache {

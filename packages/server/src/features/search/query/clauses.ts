@@ -171,11 +171,11 @@ function matchSpans(
     clause.documentCount,
     ...spanLists.map(countMatches),
   );
-  if (lists.length === 1) return;
+  // Prefixes, model codes and split words seldom recur, and the rarest word of a query narrows them cheaply.
+  if (lists.length === 1 || clause.expansion.prefixKey !== undefined) return;
 
   let cacheKey = clause.expansion.cacheKey;
   for (const { type, target, quality } of clause.spans) {
-    // Model codes and split words seldom recur, and the rarest word of a query narrows them cheaply.
     if (type !== 'synonyms') return;
     cacheKey += ` ${target.id}:${Math.round(quality * 100)}`;
   }

@@ -16,6 +16,9 @@ import {
 } from './tokenMatching';
 import { QUALITY, type TermMatches } from './wordMatching';
 
+/** Prefixes and numbers are too many to keep a long merged list for each. */
+const MAX_MERGED_MATCHES = 1000;
+
 export interface TermExpansion {
   /** The terms, and the synonym groups that list one of them as a whole phrase. */
   alternatives: Alternative[];
@@ -29,7 +32,7 @@ export interface TokenExpansion extends TermExpansion {
   terms: TermMatches;
   /** The token's folded key, if `terms` includes completions and loose matches. */
   prefixKey: string | undefined;
-  /** The products of all alternatives: one nonempty list, or none. */
+  /** Nonempty lists whose union is the products of all alternatives. */
   matchLists: MatchList[];
   /** The labels of each alternative that has any. */
   labelLists: MatchList[];
@@ -98,8 +101,11 @@ export function expandToken(
       : matchToken(vocabulary, token);
     const { alternatives, phraseStarts } = expandTerms(index, terms);
     const lists = matchAlternatives(postings, vocabulary, alternatives);
-    const union =
-      lists.length > 1 ? copyMatches(uniteMatches(lists)) : undefined;
+    const isWholeWord = !looseContext && !token.isNumber && !token.isCodePart;
+    const matchCount = lists.reduce((sum, list) => sum + countMatches(list), 0);
+    const shouldMerge =
+      lists.length > 1 && (isWholeWord || matchCount <= MAX_MERGED_MATCHES);
+    const union = shouldMerge ? copyMatches(uniteMatches(lists)) : undefined;
     const expansion: TokenExpansion = {
       cacheKey,
       terms,
