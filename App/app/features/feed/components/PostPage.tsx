@@ -36,9 +36,13 @@ export default function PostPage({
   const likePost = (): void => setIsLiked(true);
 
   function getVisibility(url: string, itemState: PageState): Visibility {
-    if (state === 'offScreen' || itemState === 'offScreen')
-      return adjacentUrls.includes(url) ? 'adjacent' : 'distant';
-    return state === 'visible' ? itemState : state;
+    const states = [state, itemState];
+    const isAdjacent = adjacentUrls.includes(url);
+    if (states.includes('offScreen'))
+      return isAdjacent ? 'adjacent' : 'distant';
+    // A video that was not preloaded would be a fourth player, so it waits for the release.
+    if (states.includes('entering')) return isAdjacent ? 'entering' : 'distant';
+    return states.includes('leaving') ? 'leaving' : 'visible';
   }
 
   function renderItem(media: PostMedia, itemState: PageState): ReactElement {

@@ -111,10 +111,14 @@ export function usePager(options: PagerOptions): PagerController {
       );
       offset.set(bounded + (dragged - bounded) * OVERSCROLL_RESISTANCE);
 
-      // Only the release withdraws a step, so a hesitant drag does not toggle it.
-      if (step !== 0 && step !== reportedStep.get() && dragged === bounded) {
-        reportedStep.set(step);
-        scheduleOnRN(setPendingStep, step);
+      // A step stays pending while its page is on the screen, so a change of velocity does not toggle it.
+      const revealedStep = Math.sign(bounded - targetSlot.get());
+      const isPending =
+        revealedStep === step || revealedStep === reportedStep.get();
+      const nextStep = isPending ? revealedStep : 0;
+      if (nextStep !== reportedStep.get()) {
+        reportedStep.set(nextStep);
+        scheduleOnRN(setPendingStep, nextStep);
       }
     },
     onDeactivate: event => {

@@ -18,6 +18,7 @@ import PlayButton from './PlayButton';
 import SeekBar from './SeekBar';
 import { usePlayback } from './usePlayback';
 import { usePlayerState } from './usePlayerState';
+import { useUnmuteCount } from './useUnmuteCount';
 import VideoPlayer from './VideoPlayer';
 
 // Looping and seeking stall for a moment, which should not flash the spinner.
@@ -48,7 +49,9 @@ export default function VideoItem({
 
   const isShown = isCurrentVideo(visibility) || visibility === 'entering';
   const isOnScreen = useDebounce(isShown, SETTLE_DURATION_MS) || isShown;
-  const playerKey = player === 'released' ? null : `${url}:${retryCount}`;
+  const unmuteCount = useUnmuteCount(player === 'playing');
+  const playerKey =
+    player === 'released' ? null : `${url}:${retryCount}:${unmuteCount}`;
   const state = usePlayerState(playerKey, isOnScreen);
   const isPlaying = player === 'playing' && !state.hasFailed;
   const hasPicture = state.hasFrame && !state.hasFailed;

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -146,6 +146,20 @@ test('muted playback takes no audio focus, and unplugging headphones mutes', asy
   );
   act(() => listVideoProps()[0].onAudioBecomingNoisy());
   expect(listVideoProps()[0].muted).toBe(true);
+});
+
+test('turning sound on replaces only the Android player that started without audio focus, at its position', async () => {
+  await renderFeed();
+  await expectPlayers({ a: 'playing', b: 'paused' });
+  const [playing, preloaded] = listVideoProps();
+  act(() => playing.onProgress({ currentTime: 5 }));
+  await pressButton('Turn sound on');
+
+  await expectPlayers({ a: 'playing', b: 'paused' });
+  expect(listVideoProps()[0].source.startPosition).toBe(
+    Platform.select({ android: 5000 }),
+  );
+  expect(listVideoProps()[1].source).toBe(preloaded.source);
 });
 
 test('the poster covers the player until its first frame', async () => {
