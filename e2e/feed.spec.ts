@@ -131,6 +131,9 @@ test('on a desktop, the wheel, the keys and the buttons move one post', async ({
   await page.keyboard.press('ArrowUp');
   await expectCaption(page, 'Video 1');
   await expectPlayback(page);
+  // The M key of the Mongolian layout.
+  await page.dispatchEvent('body', 'keydown', { key: 'т', code: 'KeyM' });
+  await expectPlayback(page, { muted: false });
 
   const { violations } = await new AxeBuilder({ page })
     .include('section')
@@ -170,7 +173,7 @@ test('a shared link opens its post until staff hide it after a report', async ({
   await expectCaption(page, 'Video 0');
 });
 
-test('an author deletes a post, and the next one takes its place', async ({
+test('an author deletes a post, and the next one is shown', async ({
   page,
   shop,
 }) => {
@@ -194,6 +197,12 @@ test('offline, loaded posts stay readable after a restart, and a like is reverte
   await expectCaption(page, 'Saved');
   await setNetworkMode(page, 'Offline');
   await expect(page.getByText('You are offline')).toBeVisible();
+  // The cache is written asynchronously.
+  await expect
+    .poll(async () =>
+      JSON.stringify(await page.context().storageState({ indexedDB: true })),
+    )
+    .toContain('Saved');
   await page.reload();
   await expectCaption(page, 'Saved');
 

@@ -39,7 +39,7 @@ test('20 video posts on cellular request no video, and a tap plays one small ren
   const videoRequests = recordVideoRequests(page);
   await page.goto('/cart');
   await setNetworkMode(page, 'Cellular');
-  await page.goto('/feed');
+  await page.getByRole('tab', { name: 'Feed' }).click();
   for (let index = 0; index < 20; index++) {
     await expect(getVisiblePost(page)).toContainText(`Video ${index}`);
     await swipeByTouch(page, { y: -300 });
@@ -94,30 +94,6 @@ test('a tap pauses, the bar seeks, and the pause outlasts a loss of Wi-Fi', asyn
   await setNetworkMode(page, 'Wi-Fi');
   await expect.poll(() => getVideoState(page)).toMatchObject(pausedState);
   await getButton(page, 'Play video').click();
-  await expectPlayback(page);
-});
-
-test('fast swipes, a modal and a tab change leave at most one video playing', async ({
-  page,
-  shop,
-}) => {
-  await copyNewestVideoPost(shop, 8);
-  await page.goto('/feed');
-  await expectCaption(page, 'Video 0');
-  for (let index = 0; index < 6; index++)
-    await page.keyboard.press('ArrowDown');
-  await expectCaption(page, 'Video 6');
-  await expectPlayback(page);
-  await expect(page.locator('video')).toHaveCount(3);
-
-  await getButton(page, 'New post').click();
-  await expect(page.locator('video')).toHaveCount(0);
-  await getButton(page, 'Close').click();
-  await expectPlayback(page);
-  await page.getByRole('tab', { name: 'Cart' }).click();
-  await expect(page.locator('video')).toHaveCount(0);
-  await page.getByRole('tab', { name: 'Feed' }).click();
-  await expectCaption(page, 'Video 6');
   await expectPlayback(page);
 });
 
@@ -178,25 +154,6 @@ test('the sound setting covers all posts and persists, and refused sound plays m
   await expectPlayback(page, { muted: false });
 });
 
-test('the next video starts during the drag, and a cancelled drag returns to the first', async ({
-  page,
-  shop,
-}) => {
-  await copyNewestVideoPost(shop, 2);
-  await page.goto('/feed');
-  await expectPlayback(page);
-  await page.mouse.move(120, 500);
-  await page.mouse.down();
-  await page.mouse.move(120, 200, { steps: 5 });
-  await expect(page.locator('video').first()).toHaveJSProperty('paused', true);
-  await expect(page.locator('video').last()).toHaveJSProperty('paused', false);
-
-  await page.mouse.move(120, 420, { steps: 5 });
-  await page.mouse.up();
-  await expectCaption(page, 'Video 0');
-  await expectPlayback(page);
-});
-
 test('a failed video offers a retry', async ({ page }) => {
   await page.route('**/*.mp4', route => route.abort());
   await page.goto('/feed');
@@ -204,4 +161,60 @@ test('a failed video offers a retry', async ({ page }) => {
   await page.unrouteAll();
   await getButton(page, 'Try again').click();
   await expectPlayback(page);
+});
+
+test.describe('with animations', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('fast swipes, a modal and a tab change leave at most one video playing', async ({
+    page,
+    shop,
+  }) => {
+    await copyNewestVideoPost(shop, 8);
+    await page.goto('/feed');
+    await expectCaption(page, 'Video 0');
+    for (let index = 0; index < 6; index++)
+      await page.keyboard.press('ArrowDown');
+    await expectCaption(page, 'Video 6');
+    await expectPlayback(page);
+    await expect(page.locator('video')).toHaveCount(3);
+
+    await getButton(page, 'New post').click();
+    await expect(page.locator('video')).toHaveCount(0);
+    await getButton(page, 'Close').click();
+    await expectPlayback(page);
+    await page.getByRole('tab', { name: 'Cart' }).click();
+    await expect(page.locator('video')).toHaveCount(0);
+    await page.getByRole('tab', { name: 'Feed' }).click();
+    await expectCaption(page, 'Video 6');
+    await expectPlayback(page);
+  });
+
+  test('the next video plays only while a drag shows it, and a cancelled drag returns to the first', async ({
+    page,
+    shop,
+  }) => {
+    const dragTo = async (y: number, playingIndex: number) => {
+      await page.mouse.move(120, y, { steps: 3 });
+      for (const index of [0, 1])
+        await expect(page.locator('video').nth(index)).toHaveJSProperty(
+          'paused',
+          index !== playingIndex,
+        );
+    };
+    await copyNewestVideoPost(shop, 2);
+    await page.goto('/feed');
+    await expectPlayback(page);
+    await page.mouse.move(120, 500);
+    await page.mouse.down();
+    await page.mouse.move(120, 480);
+    await dragTo(200, 1);
+    await dragTo(520, 0);
+    await dragTo(200, 1);
+
+    await page.mouse.move(120, 440, { steps: 5 });
+    await page.mouse.up();
+    await expectCaption(page, 'Video 0');
+    await expectPlayback(page);
+  });
 });

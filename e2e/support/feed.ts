@@ -1,9 +1,40 @@
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
+
+import { MEDIA_FILE_NAMES } from '@avdar/domain';
+import { createDirectoryStorage } from '@avdar/server';
 
 import { expect, test as baseTest } from './fixtures';
 
-/** Removes the posts that a test added, since the worker's shop is shared. */
-export const test = baseTest.extend<{ restoreFeed: void }>({
+// Without a GPU, decoding and animation frames take most of a feed test's CPU time.
+export const test = baseTest.extend<{
+  shrinkDemoVideos: void;
+  restoreFeed: void;
+}>({
+  contextOptions: { reducedMotion: 'reduce' },
+
+  /** Serves the 360p file under the URLs of both renditions. */
+  shrinkDemoVideos: [
+    async ({ shop }, use) => {
+      const storage = createDirectoryStorage(shop.mediaDirectory);
+      const videos = await shop.query(
+        "SELECT id FROM media WHERE type = 'video' AND status = 'ready'",
+      );
+      for (const { id } of videos) {
+        const directory = storage.getOutputDirectory(id);
+        await copyFile(
+          path.join(directory, MEDIA_FILE_NAMES.smallVideo),
+          path.join(directory, MEDIA_FILE_NAMES.video),
+        );
+      }
+      await use();
+    },
+    { auto: true },
+  ],
+
+  /** Removes the posts that a test added, since the worker's shop is shared. */
   restoreFeed: [
     async ({ shop }, use) => {
       const posts = await shop.query('SELECT id FROM posts');
@@ -47,18 +78,16 @@ export const getVideoState = (page: Page) =>
 
 /** Asserts that the visible video advances, and that no other plays. */
 export async function expectPlayback(page: Page, { muted = true } = {}) {
-  await expect
-    .poll(() => getVideoState(page))
-    .toMatchObject({ paused: false, muted });
   let previousTime = Infinity;
+  const getProgress = async () => {
+    const { currentTime, ...state } = await getVideoState(page);
+    const hasAdvanced = currentTime > previousTime;
+    previousTime = state.paused ? Infinity : currentTime;
+    return { ...state, hasAdvanced };
+  };
   await expect
-    .poll(async () => {
-      const { currentTime } = await getVideoState(page);
-      const hasAdvanced = currentTime > previousTime;
-      previousTime = currentTime;
-      return hasAdvanced;
-    })
-    .toBe(true);
+    .poll(getProgress, { intervals: [100] })
+    .toEqual({ paused: false, muted, hasAdvanced: true });
   const pausedStates = await page
     .locator('video')
     .evaluateAll((videos: HTMLVideoElement[]) =>
