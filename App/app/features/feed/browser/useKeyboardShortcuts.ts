@@ -3,14 +3,14 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { IS_BROWSER } from './isBrowser';
 
-/** Handlers by `KeyboardEvent.key`. */
+/** Handlers by `KeyboardEvent.key`, or by `code` for a letter, which a Cyrillic layout changes. */
 type Shortcuts = Record<string, () => void>;
 
 const KEY_CONSUMER_SELECTOR = 'input, textarea, [aria-modal]';
 const SPACE_CONSUMER_SELECTOR = `${KEY_CONSUMER_SELECTOR}, [role="button"]`;
 
 function runShortcut(shortcuts: Shortcuts, event: KeyboardEvent): void {
-  const handler = shortcuts[event.key];
+  const handler = shortcuts[event.key] ?? shortcuts[event.code];
   if (!handler || event.defaultPrevented) return;
   if (event.altKey || event.ctrlKey || event.metaKey) return;
   const consumerSelector =

@@ -28,7 +28,7 @@ export default function FeedHeader({
   const isMuted = useAppSelector(selectIsMuted);
   const openComposer = useOpenComposer();
   const toggleSound = (): void => void dispatch(soundToggled());
-  useKeyboardShortcuts({ m: toggleSound });
+  useKeyboardShortcuts({ KeyM: toggleSound });
 
   return (
     <View style={[styles.header, { top }]}>

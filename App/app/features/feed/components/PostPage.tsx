@@ -5,7 +5,7 @@ import { getPreviewUrl, type Post, type PostMedia } from '@avdar/domain';
 
 import { useLike } from '../hooks/useLike';
 import type { PageState } from '../pager/Pager';
-import type { Visibility } from '../playback/playbackPolicy';
+import { getVisibility } from '../playback/getVisibility';
 import VideoItem from '../playback/VideoItem';
 import { getMediaFit, type Stage } from '../utils/layout';
 import ImageItem from './ImageItem';
@@ -35,16 +35,6 @@ export default function PostPage({
   const { setIsLiked } = useLike(post);
   const likePost = (): void => setIsLiked(true);
 
-  function getVisibility(url: string, itemState: PageState): Visibility {
-    const states = [state, itemState];
-    const isAdjacent = adjacentUrls.includes(url);
-    if (states.includes('offScreen'))
-      return isAdjacent ? 'adjacent' : 'distant';
-    // A video that was not preloaded would be a fourth player, so it waits for the release.
-    if (states.includes('entering')) return isAdjacent ? 'entering' : 'distant';
-    return states.includes('leaving') ? 'leaving' : 'visible';
-  }
-
   function renderItem(media: PostMedia, itemState: PageState): ReactElement {
     const itemProps = { fit: getMediaFit(media, stage), onDoubleTap: likePost };
     if (post.status !== 'ready') {
@@ -59,7 +49,10 @@ export default function PostPage({
     }
     if (media.type === 'image')
       return <ImageItem url={media.url} {...itemProps} />;
-    const visibility = getVisibility(media.url, itemState);
+    const visibility = getVisibility(
+      [state, itemState],
+      adjacentUrls.includes(media.url),
+    );
     return <VideoItem media={media} visibility={visibility} {...itemProps} />;
   }
 

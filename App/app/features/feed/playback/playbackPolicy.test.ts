@@ -1,3 +1,4 @@
+import { getVisibility } from './getVisibility';
 import { decidePlayback } from './playbackPolicy';
 import { selectAdjacentUrls } from './selectAdjacentUrls';
 
@@ -84,3 +85,17 @@ test('at most two videos are adjacent, the forward ones first', () => {
   expect(selectAdjacentUrls(posts, 1, { b: 2 })).toEqual(['c0', 'b1']);
   expect(selectAdjacentUrls(posts, 2, { b: 2 })).toEqual(['b2']);
 });
+
+test.each([
+  ['visible', 'visible', false, 'visible'],
+  ['visible', 'leaving', false, 'leaving'],
+  ['leaving', 'offScreen', true, 'adjacent'],
+  ['entering', 'visible', true, 'entering'],
+  ['entering', 'visible', false, 'distant'],
+  ['entering', 'offScreen', false, 'distant'],
+])(
+  'post %s, item %s and isAdjacent %s give %s',
+  (postState, itemState, isAdjacent, expected) => {
+    expect(getVisibility([postState, itemState], isAdjacent)).toBe(expected);
+  },
+);

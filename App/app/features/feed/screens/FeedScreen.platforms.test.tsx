@@ -90,7 +90,7 @@ const setAppState = state =>
       if (event === 'change') listener(state);
   });
 
-test('on Wi-Fi one video plays and its neighbours wait, until the feed is out of sight', async () => {
+test('on Wi-Fi one video plays and its neighbours are paused, until the feed loses focus', async () => {
   await renderFeed();
   await expectPlayers({ a: 'playing', b: 'paused' });
   await swipeBy(-600);
