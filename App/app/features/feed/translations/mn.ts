@@ -5,7 +5,7 @@ export default {
   previousItem: 'Өмнөх зураг, бичлэг',
   nextItem: 'Дараагийн зураг, бичлэг',
   itemPosition: '{{position}}, нийт {{total}}',
-  unnamedAuthor: 'Авдарын хэрэглэгч',
+  unnamedAuthor: 'Авдарын үйлчлүүлэгч',
   age: {
     now: 'сая',
     minute: '{{value}} мин',

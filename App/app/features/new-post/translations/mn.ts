@@ -27,7 +27,7 @@ export default {
     remove: '{{name}}: хасах',
     pickAgain: 'Энэ файл хадгалагдаагүй байна. Хасаад дахин сонгоно уу.',
   },
-  caption: { label: 'Тайлбар', placeholder: 'Сэтгэгдлээ бичээрэй' },
+  caption: { label: 'Тайлбар', placeholder: 'Тайлбар бичээрэй' },
   text: { label: 'Нийтлэлийн бичвэр', placeholder: 'Юу бодож байна?' },
   tooLong: 'Хэт урт байна: {{length}} / {{maxLength}} тэмдэгт',
   background: {
