@@ -9,6 +9,9 @@ import { ApiError } from '../../http/errors';
 // A shared cache would keep serving a hidden post; the viewer's own cache makes swiping back free.
 const CACHE_CONTROL = 'private, max-age=3600';
 
+// @fastify/send marks its ETags weak, and Chromium caches a Range response only with a strong validator.
+const WEAK_ETAG_PREFIX = 'W/';
+
 const fileParamsSchema = z.object({
   mediaId: uuidSchema,
   fileName: z.enum(MEDIA_FILE_NAMES),
@@ -32,6 +35,9 @@ export function registerMediaFileRoute({
 
   root.get(`${POST_MEDIA_PATH}/:mediaId/:fileName`, async (request, reply) => {
     const params = fileParamsSchema.safeParse(request.params).data;
+    const ifRange = request.raw.headers['if-range'];
+    if (typeof ifRange === 'string' && ifRange.startsWith('"'))
+      request.raw.headers['if-range'] = WEAK_ETAG_PREFIX + ifRange;
     const file =
       params &&
       (await isMediaVisible(params.mediaId)) &&
@@ -45,6 +51,7 @@ export function registerMediaFileRoute({
     return reply
       .status(file.statusCode)
       .headers(file.headers)
+      .header('etag', file.headers.ETag?.replace(WEAK_ETAG_PREFIX, ''))
       .header('cache-control', CACHE_CONTROL)
       .send(file.stream);
   });

@@ -166,6 +166,17 @@ test('files answer Range requests, are cached privately, and exclude the origina
   const getStatus = async (target: string, headers = {}) =>
     (await fetch(new URL(target, url), { headers })).status;
   expect(await getStatus(url, { range: 'bytes=999999-' })).toBe(416);
+  const etag = response.headers.get('etag');
+  expect(etag).toMatch(/^"[^"]+"$/);
+  expect(
+    await getStatus(url, {
+      'if-none-match': etag,
+      'cache-control': 'max-age=0',
+    }),
+  ).toBe(304);
+  const range = 'bytes=20-';
+  expect(await getStatus(url, { range, 'if-range': etag })).toBe(206);
+  expect(await getStatus(url, { range, 'if-range': '"other"' })).toBe(200);
   for (const target of ['original', 'video.mp4', '../unknown/image.jpg'])
     expect(await getStatus(target)).toBe(404);
 });

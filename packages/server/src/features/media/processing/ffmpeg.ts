@@ -18,7 +18,7 @@ const INTERRUPTING_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGKILL'];
 const STORAGE_FAILURE_PATTERN =
   /No space left on device|Disk quota exceeded|Permission denied|Read-only file system|Not a directory/;
 
-export interface RunOptions {
+interface RunOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
 }

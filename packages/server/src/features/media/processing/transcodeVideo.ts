@@ -23,7 +23,7 @@ const RENDITIONS = {
 } as const;
 type RenditionName = keyof typeof RENDITIONS;
 
-export interface RenditionSizes {
+interface RenditionSizes {
   byteCount: number;
   smallByteCount: number;
 }
