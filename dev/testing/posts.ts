@@ -7,7 +7,7 @@ import { createDirectoryStorage } from '@avdar/server';
 import type { TestServer } from './testServer';
 
 /**
- * Tops the feed with `count` copies of its newest video, captioned "Video 0" onwards. Each has
+ * Prepends to the feed `count` copies of its newest video, captioned "Video 0" onwards. Each has
  * its own URLs, so no browser cache connects them. Returns the directory of their shared files.
  */
 export async function copyNewestVideoPost(

@@ -9,9 +9,9 @@ import ListSection from '@app/components/ListSection';
 import { useToast } from '@app/components/OverlayProvider';
 import Sheet from '@app/components/Sheet';
 import { useRequireSignIn } from '@app/features/session';
+import { useErrorToast } from '@app/hooks/useErrorToast';
 
 import { useReportPostMutation } from '../api';
-import { useErrorToast } from '../hooks/useErrorToast';
 
 export default function ReportButton({
   postId,

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@app/api';
 import { useConfirm, useToast } from '@app/components/OverlayProvider';
+import { useErrorToast } from '@app/hooks/useErrorToast';
 import { useAppDispatch } from '@app/redux';
 
 import { updateFeedPost, useDeletePostMutation } from '../api';
-import { useErrorToast } from './useErrorToast';
 
 export function useDeletePost(postId: string): () => Promise<void> {
   const { t } = useTranslation(['feed', 'common']);

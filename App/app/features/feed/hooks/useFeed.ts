@@ -2,12 +2,12 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { Post } from '@avdar/domain';
 
+import { useErrorToast } from '@app/hooks/useErrorToast';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { useAppDispatch } from '@app/redux';
 
 import { useGetFeedInfiniteQuery } from '../api';
 import { feedRefreshed } from '../slice';
-import { useErrorToast } from './useErrorToast';
 
 const PREFETCH_DISTANCE = 8;
 

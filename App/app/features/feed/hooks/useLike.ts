@@ -1,11 +1,11 @@
 import type { LikeState, Post } from '@avdar/domain';
 
 import { useRequireSignIn } from '@app/features/session';
+import { useErrorToast } from '@app/hooks/useErrorToast';
 import { useAppDispatch, useAppSelector } from '@app/redux';
 import { useServices } from '@app/services';
 
 import { selectIsLiked, setLike } from '../likes';
-import { useErrorToast } from './useErrorToast';
 
 interface Like extends LikeState {
   setIsLiked: (isLiked: boolean) => void;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getPostLink } from '@avdar/domain';
 
 import { useToast } from '@app/components/OverlayProvider';
+import { useErrorToast } from '@app/hooks/useErrorToast';
 import { useServices } from '@app/services';
-
-import { useErrorToast } from './useErrorToast';
 
 export function useSharePost(postId: string): () => Promise<void> {
   const { t } = useTranslation('feed');

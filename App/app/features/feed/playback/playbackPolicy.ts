@@ -18,7 +18,7 @@ export interface PlaybackIntent {
   isRequestedByUser: boolean;
 }
 
-export interface PlaybackInput extends PlaybackIntent {
+interface PlaybackInput extends PlaybackIntent {
   connection: Connection;
   visibility: Visibility;
   isAppActive: boolean;

@@ -27,7 +27,7 @@ export default function Composer(): ReactElement {
       items.length > 0 && listUploadedMedia(items).length === items.length,
   );
   const { control, formState, handleSubmit } = useDraftForm(mode);
-  const { publish, error } = usePublish();
+  const { publishPost, error } = usePublish();
   const canPublish =
     formState.isValid && isOnline && (mode === 'text' || isMediaUploaded);
   const Editor = mode === 'text' ? TextEditor : MediaEditor;
@@ -45,7 +45,7 @@ export default function Composer(): ReactElement {
             label={t('publish')}
             disabled={!canPublish}
             isLoading={formState.isSubmitting}
-            onPress={handleSubmit(publish)}
+            onPress={handleSubmit(publishPost)}
           />
         </>
       }

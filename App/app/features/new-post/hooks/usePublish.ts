@@ -10,7 +10,7 @@ import { useServices } from '@app/services';
 import { publishDraft } from '../publishDraft';
 
 interface Publishing {
-  publish: () => Promise<void>;
+  publishPost: () => Promise<void>;
   error: ApiError | undefined;
 }
 
@@ -23,7 +23,7 @@ export function usePublish(): Publishing {
   const { hapticService } = useServices();
   const [error, setError] = useState<ApiError>();
 
-  async function publish(): Promise<void> {
+  async function publishPost(): Promise<void> {
     setError(undefined);
     const result = await dispatch(publishDraft());
     hapticService.trigger(result.error ? 'error' : 'success');
@@ -36,5 +36,5 @@ export function usePublish(): Publishing {
       showToast({ message: t('published'), icon: 'check-circle-outline' });
     if (navigation.isFocused()) openTab('Feed');
   }
-  return { publish, error };
+  return { publishPost, error };
 }

@@ -1,5 +1,4 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import * as z from 'zod';
 
 import type { Database, DB } from '@avdar/database';
 import {
@@ -9,17 +8,12 @@ import {
   uuidSchema,
 } from '@avdar/domain';
 
-import { createPage, decodeCursor } from '../../http/cursor';
+import { createPage } from '../../http/cursor';
 import { ApiError } from '../../http/errors';
+import { isBeforeCursor } from '../../http/timeCursor';
 import { createMediaItem } from '../media';
 
 type PostRow = Omit<Post, 'media'>;
-
-const MAX_CURSOR_TIME = Date.UTC(9999, 0);
-const sortKeySchema = z.tuple([
-  z.int().min(0).max(MAX_CURSOR_TIME),
-  uuidSchema,
-]);
 
 /** `viewerId` is null for a guest. */
 function selectVisiblePosts(
@@ -72,17 +66,13 @@ export async function listPosts(
   viewerId: string | null,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Post>> {
-  let query = selectVisiblePosts(database, viewerId)
+  const rows = await selectVisiblePosts(database, viewerId)
+    .where(isBeforeCursor(sql`(created_at, id)`, uuidSchema, cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    const [time, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(
-      sql<SqlBool>`(created_at, id) < (${new Date(time)}, ${id})`,
-    );
-  }
-  const page = createPage(await query.execute(), limit, post => [
+    .limit(limit + 1)
+    .execute();
+  const page = createPage(rows, limit, post => [
     Date.parse(post.createdAt),
     post.id,
   ]);
