@@ -14,7 +14,7 @@ import {
 } from '@avdar/domain';
 
 import type { Feature } from '../../context';
-import { ApiError } from '../../http/errors';
+import { createProductNotFoundError } from '../../http/errors';
 import { listCategories } from './categoryList';
 import { listDeliveryZones, listStockLevels, listStores } from './locations';
 import { renderProductHead } from './productPageHead';
@@ -31,7 +31,7 @@ function createSinglePage<Item>(items: Item[]): Page<Item> {
 }
 
 function rejectUnknownProduct(productId: string): never {
-  throw new ApiError('NOT_FOUND', `product ${productId} does not exist`);
+  throw createProductNotFoundError(productId);
 }
 
 export const registerCatalogFeature: Feature = (

@@ -1,5 +1,3 @@
-import type { FastifyReply } from 'fastify';
-
 import {
   createPageSchema,
   productPageSchema,
@@ -9,15 +7,12 @@ import {
 } from '@avdar/domain';
 
 import type { Feature } from '../../context';
+import { sendSerializedJson } from '../../http/serializedJson';
 import { parseProductQuery } from './queryParams';
 import { searchProducts } from './results/searchProducts';
 import { listSuggestions } from './suggestions/listSuggestions';
 
-/** Fastify sends a buffer as it is, so the tests check these responses against their schemas. */
-function sendJson(reply: FastifyReply, body: Buffer): void {
-  reply.type('application/json; charset=utf-8').send(body);
-}
-
+/** The handlers return nothing, since Fastify would await a returned reply at a cost to every request. */
 export const registerSearchFeature: Feature = (api, { catalog }) => {
   api.get(
     '/products',
@@ -31,11 +26,12 @@ export const registerSearchFeature: Feature = (api, { catalog }) => {
         response: { 200: productPageSchema },
       },
     },
-    (request, reply) =>
-      sendJson(
+    (request, reply) => {
+      sendSerializedJson(
         reply,
         searchProducts(catalog.getIndex(), parseProductQuery(request.query)),
-      ),
+      );
+    },
   );
 
   api.get(
@@ -48,7 +44,11 @@ export const registerSearchFeature: Feature = (api, { catalog }) => {
         response: { 200: createPageSchema(suggestionSchema) },
       },
     },
-    (request, reply) =>
-      sendJson(reply, listSuggestions(catalog.getIndex(), request.query)),
+    (request, reply) => {
+      sendSerializedJson(
+        reply,
+        listSuggestions(catalog.getIndex(), request.query),
+      );
+    },
   );
 };

@@ -172,6 +172,18 @@ test('colloquial, Russian and English words find a type in any spelling or layou
   ).toEqual([]);
 });
 
+test('a typo in a longer name is corrected, although it spells another word or a model code', async () => {
+  expect(
+    await findFailures({
+      'Ironing board': 'ironing bord',
+      'Hair dryer': 'hari dryer',
+      'Laptop bag': 'laptop bg',
+      'Printer ink': 'хэвлэгчийн хр, hevlegchiin hr',
+      Keyboard: 'компьютерын ггр',
+    }),
+  ).toEqual([]);
+});
+
 test('a typo in a Latin spelling is corrected', async () => {
   expect(
     await findFailures({

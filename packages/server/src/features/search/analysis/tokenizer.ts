@@ -110,3 +110,11 @@ export function tokenizeText(text: string): Token[] {
   }
   return contentTokens.length > 0 ? contentTokens : tokens;
 }
+
+export function replaceToken(
+  text: string,
+  token: Token,
+  replacement: string,
+): string {
+  return text.slice(0, token.start) + replacement + text.slice(token.end);
+}

@@ -2,12 +2,12 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import type { CategoryNode } from '../../catalog/categoryTree';
 import type { Definitions } from '../../catalog/Definitions';
-import { listLatinSpellings } from '../analysis/folding';
 import { tokenizeText } from '../analysis/tokenizer';
 import { isAccessoryCategory } from './accessories';
 import { splitCategoryName } from './categoryNames';
 import { BASE_WEIGHT } from './fields';
 import { InvertedIndex } from './InvertedIndex';
+import { addSpellings, type SpellingTree } from './spellingTree';
 import type { Term, Vocabulary } from './Vocabulary';
 
 const MAX_LABEL_WORDS = 30;
@@ -26,8 +26,10 @@ export class LabelIndex {
   readonly postings = new InvertedIndex();
   readonly labels: Label[] = [];
   readonly accessoryCategoryIds = new Set<string>();
-  /** The labels' words, as written and in Latin letters. Most typos are of these few. */
-  readonly spellingTree = new SearchableMap<Set<Term>>();
+  /** The labels' words. Most typos are of these few. */
+  readonly spellingTree: SpellingTree = new SearchableMap();
+  /** For each word, the words next to it in any label. */
+  readonly companionTrees = new Map<Term, SpellingTree>();
 
   constructor(vocabulary: Vocabulary, definitions: Definitions) {
     for (const category of definitions.categories.values()) {
@@ -41,6 +43,18 @@ export class LabelIndex {
     for (const [id, name] of definitions.brandNames) {
       this.addLabel(vocabulary, id, name);
     }
+  }
+
+  private addWords(words: Term[]): void {
+    words.forEach((word, index) => {
+      addSpellings(this.spellingTree, word);
+      for (const companion of [words[index - 1], words[index + 1]]) {
+        if (!companion) continue;
+        if (!this.companionTrees.has(word))
+          this.companionTrees.set(word, new SearchableMap());
+        addSpellings(this.companionTrees.get(word)!, companion);
+      }
+    });
   }
 
   private addLabel(
@@ -58,11 +72,6 @@ export class LabelIndex {
       );
     });
     for (const [term, positions] of positionsByTerm) {
-      for (const spelling of term.kind === 'word'
-        ? [term.text, ...listLatinSpellings(term.text)]
-        : []) {
-        this.spellingTree.fetch(spelling, () => new Set()).add(term);
-      }
       this.postings.addPosting(
         term,
         this.labels.length,
@@ -70,6 +79,9 @@ export class LabelIndex {
         BASE_WEIGHT,
       );
     }
+    this.addWords(
+      [...positionsByTerm.keys()].filter(term => term.kind === 'word'),
+    );
     const headIndex = tokens.findLastIndex(token => !token.followsPreposition);
     this.labels.push({
       subject,

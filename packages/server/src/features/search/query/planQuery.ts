@@ -7,6 +7,7 @@ import {
   isComplete,
   type QueryOptions,
 } from './Interpreter';
+import { correctLabelTypo } from './labelCorrection';
 import { matchLabels } from './labelMatching';
 import {
   correctLayout,
@@ -35,6 +36,8 @@ export function planQuery(
   resetMatchArena();
   const interpreter = new Interpreter(index, options);
   let current = interpreter.interpretText(text);
+  if (current.clauses.length > 1)
+    current = correctLabelTypo(interpreter, current) ?? current;
   if (
     isComplete(current) &&
     current.clauses.every(clause => clause.isStrictMatch)

@@ -4,6 +4,10 @@ import { foldWord } from '../analysis/folding';
 import { isCyrillic } from '../analysis/letters';
 import { isStopWord } from '../analysis/stopWords';
 import type { SearchIndex } from '../indexing/SearchIndex';
+import {
+  findCloseSpellings,
+  listTranspositions,
+} from '../indexing/spellingTree';
 import type { Term } from '../indexing/Vocabulary';
 import { findCompletions, sortByImportance } from './completions';
 import { matchWord, QUALITY } from './wordMatching';
@@ -27,17 +31,6 @@ export function isKnownWord(
     if (quality >= minQuality && index.isInUse(term)) return true;
   }
   return false;
-}
-
-function listTranspositions(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, index) =>
-      word.slice(0, index) +
-      word[index + 1] +
-      word[index] +
-      word.slice(index + 2),
-  );
 }
 
 /** Finds the ways to read `word` as several known words, longest first word first. */
@@ -127,13 +120,7 @@ export function* generateCorrections(
           isCyrillic(word + term.text) && term.shape.foldedKey[0] === key[0],
       );
 
-  const { spellingTree } = index.labelIndex;
-  yield* rankTerms(
-    [...spellingTree.fuzzyGet(word, 1).keys(), ...transpositions].flatMap(
-      text => [...(spellingTree.get(text) ?? [])],
-    ),
-  );
-
+  yield* rankTerms(findCloseSpellings(index.labelIndex.spellingTree, word));
   const isLongUnknownWord =
     word.length >= MIN_FOLDED_EDIT_LENGTH && !isKnownWord(index, word);
   if (isUnfinished && isLongUnknownWord)

@@ -1,4 +1,4 @@
-import type { Token } from '../analysis/tokenizer';
+import { replaceToken, type Token } from '../analysis/tokenizer';
 import { hasMatches } from '../indexing/matchList';
 import { type Clause, isMatched } from './clauses';
 import {
@@ -24,10 +24,6 @@ const MIN_FREQUENCY_RATIO = 10;
 
 const isPlainWord = ({ token }: Clause): boolean =>
   !token.isNumber && !token.isCodePart;
-
-function replaceToken(text: string, token: Token, replacement: string): string {
-  return text.slice(0, token.start) + replacement + text.slice(token.end);
-}
 
 /** Yields the readings of the query with `token` replaced by each of its likeliest corrections. */
 function* generateRespellings(

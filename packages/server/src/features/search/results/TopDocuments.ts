@@ -1,13 +1,13 @@
 import type { DocumentTable } from '../indexing/DocumentTable';
 
 /** A position in the result order: descending `sortKey`, descending `tieBreak`, ascending `productId`. */
-export interface SortPosition {
+interface SortPosition {
   sortKey: number;
   tieBreak: number;
   productId: string;
 }
 
-export interface RankedDocument extends Omit<SortPosition, 'productId'> {
+interface RankedDocument extends Omit<SortPosition, 'productId'> {
   document: number;
 }
 

@@ -14,7 +14,7 @@ import type { ScoredMatches } from './ResultCollector';
 const MIN_SUFFICIENT_MATCHES = 10;
 
 /** The products that the query text selects, before filters. */
-export interface Candidates {
+interface Candidates {
   /** Disjoint lists. */
   fullMatches: ScoredMatches[];
   partialMatches?: ScoredMatches;

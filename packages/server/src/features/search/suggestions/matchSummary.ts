@@ -16,7 +16,7 @@ export interface MatchGroup {
   bestScore: number;
 }
 
-export interface MatchSummary {
+interface MatchSummary {
   topDocuments: number[];
   groups: MatchGroup[];
 }

@@ -10,7 +10,7 @@ import type { MatchGroup } from './matchSummary';
 export const MAX_TERM_SUGGESTIONS = 3;
 
 /** Lowercases a capitalized word, but not an abbreviation such as TV. */
-function decapitalize(text: string): string {
+function lowercaseFirstLetter(text: string): string {
   const beginning = text.slice(0, 2).toLowerCase();
   return beginning[1] === text[1] ? beginning + text.slice(2) : text;
 }
@@ -36,7 +36,7 @@ export function suggestBrandTypes(
     .slice(0, MAX_TERM_SUGGESTIONS)
     .map(
       ({ brand, category }) =>
-        `${brand.label.mn} ${decapitalize(localizeText(category.label, language))}`,
+        `${brand.label.mn} ${lowercaseFirstLetter(localizeText(category.label, language))}`,
     );
 }
 

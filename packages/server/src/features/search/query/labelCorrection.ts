@@ -1,0 +1,70 @@
+import { replaceToken } from '../analysis/tokenizer';
+import type { SearchIndex } from '../indexing/SearchIndex';
+import { findCloseSpellings } from '../indexing/spellingTree';
+import type { Term } from '../indexing/Vocabulary';
+import { type Clause, isMatched } from './clauses';
+import {
+  type Interpretation,
+  type Interpreter,
+  isComplete,
+} from './Interpreter';
+import { isKnownWord } from './spelling';
+
+/** Finds a word that is one edit from `word` and is next to the best match of `neighbour` in a label. */
+function findCompanion(
+  { labelIndex }: SearchIndex,
+  word: string,
+  neighbour: Clause | undefined,
+): Term | undefined {
+  let bestCompanion: Term | undefined;
+  let bestQuality = 0;
+  neighbour?.expansion.terms.forEach((quality, term) => {
+    const tree = labelIndex.companionTrees.get(term);
+    const [companion] =
+      tree && quality > bestQuality ? findCloseSpellings(tree, word) : [];
+    if (companion) [bestCompanion, bestQuality] = [companion, quality];
+  });
+  return bestCompanion;
+}
+
+/**
+ * Corrects a typo in a category's or brand's name of several words, if that gives results. This takes precedence
+ * over whatever the typo happens to match: in "ironing bord", bord is not the dative of бор (brown).
+ */
+export function correctLabelTypo(
+  interpreter: Interpreter,
+  { text, clauses }: Interpretation,
+): Interpretation | undefined {
+  const { index } = interpreter;
+  for (const [clauseIndex, clause] of clauses.entries()) {
+    const { token } = clause;
+
+    if (
+      token.isNumber ||
+      token.isCodePart ||
+      index.vocabulary.wordsByText.has(token.text)
+    )
+      continue;
+    const mayBeModelCode = clause.spans.some(({ type }) => type === 'phrase');
+    if (
+      isMatched(clause) &&
+      (mayBeModelCode || interpreter.isUnfinished(text, token))
+    )
+      continue;
+
+    const companion =
+      findCompanion(index, token.text, clauses[clauseIndex - 1]) ??
+      findCompanion(index, token.text, clauses[clauseIndex + 1]);
+    if (
+      !companion ||
+      isKnownWord(index, token.text) ||
+      !interpreter.hasBudget()
+    )
+      continue;
+    if (clause.isStrictMatch && clause.expansion.terms.has(companion)) continue;
+    const candidate = interpreter.interpretText(
+      replaceToken(text, token, companion.text),
+    );
+    if (isComplete(candidate)) return candidate;
+  }
+}
