@@ -14,6 +14,7 @@ import {
 } from '@avdar/dev/testing/index';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { setNetworkMode } from './support/network';
 import { openAs, signIn } from './support/session';
 
@@ -21,8 +22,7 @@ const getLine = (page, productId) =>
   page.getByRole('group', { name: `Product ${productId}`, exact: true });
 const getQuantityField = (page, productId) =>
   getLine(page, productId).getByRole('textbox', { name: 'Quantity' });
-const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
+
 const getCartTab = page => page.getByRole('tab', { name: 'Cart' });
 const increaseQuantity = (page, productId) =>
   getButton(getLine(page, productId), 'Increase quantity').click();

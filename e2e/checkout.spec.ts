@@ -16,11 +16,11 @@ import {
   fillGuestContact,
   getAmountRow,
   getConfirmation,
-  getVisibleText,
   payInFakeBank,
   submitOrder,
 } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
 import { completeSignIn, openAs } from './support/session';
 

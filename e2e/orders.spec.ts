@@ -3,8 +3,8 @@ import { generatePhone, insertProduct } from '@avdar/dev/testing/index';
 import { insertOrder } from '@avdar/dev/testing/orders';
 import { formatOrderNumber, formatPhone } from '@avdar/domain';
 
-import { getVisibleText } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
 import { openAs } from './support/session';
 

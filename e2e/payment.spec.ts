@@ -9,11 +9,11 @@ import { advanceOrderClock } from '@avdar/dev/testing/orders';
 import {
   fillGuestContact,
   getConfirmation,
-  getVisibleText,
   payInFakeBank,
   submitOrder,
 } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
 import { openAs } from './support/session';
 

@@ -7,6 +7,7 @@ import { generatePhone, insertProduct } from '@avdar/dev/testing/index';
 import { insertOrder } from '@avdar/dev/testing/orders';
 
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
 import { openAs } from './support/session';
 
@@ -23,7 +24,7 @@ function insertStoreProduct(shop, nameEn, price, warrantyMonths = 12) {
 }
 
 function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 async function addAtTerminal(terminal, query) {
@@ -74,8 +75,6 @@ test('one cart goes from the website through an offline phone to a store sale', 
   });
   const website = await desktop.newPage();
   const terminal = await desktop.newPage();
-  const getVisibleText = (page, text) =>
-    page.getByText(text).filter({ visible: true });
 
   await test.step('adds the television on the website', async () => {
     await openAs(website, customer, `/products/${televisionId}`);

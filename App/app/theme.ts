@@ -97,7 +97,7 @@ export const FONT_FAMILY = Platform.select({
   web: '"Inter Variable", system-ui, sans-serif',
 });
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
 }

@@ -5,7 +5,7 @@ import {
   type PushService,
 } from '@app/services';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   deliverMessage(message: PushMessage): void;
 }
 

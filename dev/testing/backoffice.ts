@@ -14,7 +14,7 @@ interface CommandResult {
   stderr: string;
 }
 
-export interface TestBackoffice extends TestDatabase {
+interface TestBackoffice extends TestDatabase {
   directory: string;
   /** Runs a command line in this process, as the `backoffice` role. */
   runCommand(...commandArguments: string[]): Promise<CommandResult>;

@@ -1,10 +1,5 @@
 import { expect } from '@playwright/test';
 
-/** Screens beneath the current one stay in the DOM, and may hold the same text. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
-
 /** `name` is subtotal, delivery-fee, points-used or total. */
 export function getAmountRow(page, name) {
   return page.getByTestId(name).filter({ visible: true });

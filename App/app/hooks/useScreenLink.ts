@@ -3,7 +3,7 @@ import { StackActions, useLinkProps } from '@react-navigation/native';
 import type { ScreenName, ScreenParamList } from '@app/navigation';
 import { formatPath } from '@app/navigation/linking';
 
-export type ScreenLink = ReturnType<typeof useLinkProps>;
+type ScreenLink = ReturnType<typeof useLinkProps>;
 
 /** Returns the props that make a `Touchable` push a screen. On the website it becomes an anchor. */
 export function useScreenLink<Name extends ScreenName>(

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
+import { createTabAction } from './createTabAction';
 import type { AppNavigation, TabRootName, TabStackParamList } from './types';
 
 export function useAppNavigation(): AppNavigation {
@@ -14,14 +15,7 @@ export function useOpenTab(): <Name extends TabRootName>(
 ) => void {
   const navigation = useAppNavigation();
   return useCallback(
-    (name, params) =>
-      navigation.dispatch(
-        CommonActions.navigate(
-          'Tabs',
-          { screen: `${name}Tab`, params: { screen: name, params, pop: true } },
-          { pop: true },
-        ),
-      ),
+    (name, params) => navigation.dispatch(createTabAction(name, name, params)),
     [navigation],
   );
 }

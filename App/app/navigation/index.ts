@@ -1,3 +1,4 @@
+export * from './createTabAction';
 export * from './hooks';
 export * from './navigationRef';
 export type * from './types';

@@ -8,7 +8,7 @@ import type { Services } from '@app/services';
 import { appStarted } from './actions';
 import type { AppFeature, AppStartListening, AppStore } from './types';
 
-export interface RunningStore {
+interface RunningStore {
   store: AppStore;
   /** Stops every feature and writes pending state to storage. */
   stop(): Promise<void>;

@@ -1,6 +1,6 @@
 import type { Subscribe } from './types';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   emit: (value: Value) => void;
   subscribe: Subscribe<Value>;
 }

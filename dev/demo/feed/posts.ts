@@ -1,6 +1,6 @@
 import type { POST_BACKGROUND_COLORS } from '@avdar/domain';
 
-export interface DemoPost {
+interface DemoPost {
   caption: string;
   /** Names in the media manifest. */
   media?: string[];

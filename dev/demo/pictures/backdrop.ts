@@ -16,7 +16,7 @@ import {
   transformMarkup,
 } from './primitives';
 
-export interface BackdropOptions {
+interface BackdropOptions {
   width: number;
   height: number;
   /** The canvas y where the wall meets the floor or the counter. */

@@ -20,14 +20,14 @@ export interface Camera {
 }
 
 /** A canvas area; `x` and `y` are its centre. */
-export interface Frame {
+interface Frame {
   x: number;
   y: number;
   width: number;
   height: number;
 }
 
-export interface ProjectedShapes {
+interface ProjectedShapes {
   markup: Markup;
   /** The canvas y of the farthest point of the floor under the shapes. */
   floorTop: number;

@@ -1,4 +1,4 @@
-export interface Bank {
+interface Bank {
   scheme: string;
   name: string;
   description: string;

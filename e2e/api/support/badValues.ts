@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import type * as z from 'zod';
 
-export type JsonSchema = z.core.JSONSchema.JSONSchema;
+type JsonSchema = z.core.JSONSchema.JSONSchema;
 export type FieldPath = (string | number)[];
 
 const SEED = 20270107;
 const NESTING_DEPTH = 20_000;
 const PLACEHOLDER = '<bad value>';
 
-export const BAD_STRINGS = [
+const BAD_STRINGS = [
   '',
   ' ',
   'a\0b',

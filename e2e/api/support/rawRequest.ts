@@ -14,7 +14,7 @@ export interface RawRequest {
   body?: string | Buffer;
 }
 
-export interface RawResponse {
+interface RawResponse {
   status: number;
   headers: IncomingHttpHeaders;
   body: string;

@@ -5,7 +5,7 @@ import { AUTH_ERROR_STATUSES } from './auth/errors';
 import { FEED_ERROR_STATUSES } from './feed/errors';
 import { ORDER_ERROR_STATUSES } from './orders/errors';
 
-export const COMMON_ERROR_STATUSES = {
+const COMMON_ERROR_STATUSES = {
   INVALID_REQUEST: 400,
   UNAUTHENTICATED: 401,
   SIGN_IN_REQUIRED: 403,

@@ -3,5 +3,5 @@ export {
   useGetProductQuery,
   useGetStoresQuery,
 } from './api';
-export { productOpened, regionSelected, selectRegion } from './slice';
+export { productOpened, selectRegion } from './slice';
 export { sortStores } from './utils/storeStock';

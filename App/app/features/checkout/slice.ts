@@ -6,7 +6,7 @@ import { ownerChanged } from '@app/features/session';
 
 export const NEW_ADDRESS_ID = 'new';
 
-export interface CheckoutSelection {
+interface CheckoutSelection {
   fulfilment: Fulfilment;
   storeId: string | null;
   /** A saved address or `NEW_ADDRESS_ID`; null selects the default address. */

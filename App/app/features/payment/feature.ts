@@ -1,4 +1,4 @@
-import { navigationRef } from '@app/navigation';
+import { createTabAction, navigationRef } from '@app/navigation';
 import { type AppFeature, navigationReady, persistSlice } from '@app/redux';
 
 import { paymentSlice } from './slice';
@@ -21,14 +21,8 @@ export const paymentFeature: AppFeature = {
           return;
         // A link to another screen takes precedence.
         if (navigationRef.getCurrentRoute()?.name !== 'Home') return;
-        navigationRef.navigate('Tabs', {
-          screen: 'CartTab',
-          params: {
-            screen: 'Payment',
-            params: { orderId: openPayment.orderId },
-            initial: false,
-          },
-        });
+        const { orderId } = openPayment;
+        navigationRef.dispatch(createTabAction('Cart', 'Payment', { orderId }));
       },
     }),
 };

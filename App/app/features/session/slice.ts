@@ -12,7 +12,7 @@ export interface Session {
   user: User | null;
 }
 
-export interface OwnerChange {
+interface OwnerChange {
   /** Null for a guest. Both ids are null when an expired guest token is dropped. */
   previousUserId: string | null;
   userId: string | null;

@@ -15,7 +15,7 @@ export interface Canvas {
 }
 
 export const PORTRAIT: Canvas = { width: 990, height: 1760 };
-export const LANDSCAPE: Canvas = { width: 1760, height: 990 };
+const LANDSCAPE: Canvas = { width: 1760, height: 990 };
 export const SQUARE: Canvas = { width: 990, height: 990 };
 
 type Placement = [

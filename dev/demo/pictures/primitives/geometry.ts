@@ -40,7 +40,7 @@ export function getScale(project: Projection): number {
   return Math.hypot(...projectDirection(project, [1, 0, 0]));
 }
 
-export function rotatePoint([x, y]: Point, degrees: number): Point {
+function rotatePoint([x, y]: Point, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
   return [
     x * Math.cos(radians) - y * Math.sin(radians),

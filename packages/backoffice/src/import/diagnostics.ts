@@ -1,6 +1,6 @@
-export const MAX_ISSUE_COUNT = 200;
+const MAX_ISSUE_COUNT = 200;
 
-export interface RowIssue {
+interface RowIssue {
   /** As a spreadsheet shows it, counted from 1. */
   rowNumber: number;
   column?: string;

@@ -6,7 +6,6 @@ export const MAX_CART_LINES = 250;
 export const MAX_LINE_QTY = 999;
 
 export const cartChannelSchema = z.enum(['app', 'web', 'store']);
-export type CartChannel = z.infer<typeof cartChannelSchema>;
 
 export const cartLineSchema = z.object({
   productId: z.string(),

@@ -22,7 +22,7 @@ export const POST_BACKGROUND_COLORS = {
   charcoal: '#27272A',
 } as const;
 
-export function getMaxCaptionLength(hasMedia: boolean): number {
+function getMaxCaptionLength(hasMedia: boolean): number {
   return hasMedia ? MAX_CAPTION_LENGTH : MAX_TEXT_POST_LENGTH;
 }
 

@@ -20,4 +20,3 @@ export const invoiceSchema = z.object({
   bankLinks: z.array(bankLinkSchema),
   expiresAt: timestampSchema,
 });
-export type Invoice = z.infer<typeof invoiceSchema>;

@@ -1,12 +1,12 @@
 import type { LocalizedText } from '../common';
 import divisions from './divisions.json' with { type: 'json' };
 
-export interface District extends LocalizedText {
+interface District extends LocalizedText {
   /** Present in Ulaanbaatar, whose khoroos are numbered from 1. */
   khorooCount?: number;
 }
 
-export interface Province {
+interface Province {
   /** ISO 3166-2 code; the value of every stored `province` field. */
   code: string;
   name: LocalizedText;

@@ -9,7 +9,7 @@ const RENEWAL_INTERVAL_MS = 2000;
 
 type LeasedJob = Pick<PgBoss.Job, 'id' | 'name'>;
 
-export interface JobLeases {
+interface JobLeases {
   runWithLease(job: LeasedJob, runJob: () => Promise<unknown>): Promise<void>;
   stop(): void;
 }

@@ -5,7 +5,7 @@ import { type Cell, HEADER_SEARCH_ROW_COUNT, type Sheet } from './sheet';
 
 const SPEC_TITLE_PATTERN = /^specs?\s?[:._\s]\s?(.+)$/is;
 
-export type HeaderColumn =
+type HeaderColumn =
   | { kind: 'value' | 'spec'; title: string; name: string }
   | { kind: 'unknown'; title: string };
 

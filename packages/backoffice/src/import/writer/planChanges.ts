@@ -9,7 +9,7 @@ import {
   type TargetTable,
 } from './statements';
 
-export interface ChangePlan {
+interface ChangePlan {
   insertions: TableRecord[];
   /** Each has the key and the columns that differ. */
   updates: TableRecord[];

@@ -17,7 +17,7 @@ import { getCheckoutState } from './checkoutState';
 import { getDestination } from './destination';
 import { confirmQuote } from './quote';
 
-export type InsertionResult =
+type InsertionResult =
   | { type: 'inserted'; orderId: string; attempt?: InvoiceAttempt }
   | { type: 'repeated'; orderId: string }
   /** The cart's pending order has an invoice, which must be cancelled outside the transaction. */

@@ -16,7 +16,7 @@ import {
 // An overdue order expires after this long, whatever the gateway answers.
 const LAST_CHECK_TIMEOUT_MS = 20_000;
 
-export interface OverdueOrder {
+interface OverdueOrder {
   id: string;
   invoice: IssuedInvoice | null;
 }
