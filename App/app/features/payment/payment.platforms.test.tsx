@@ -15,6 +15,7 @@ const PENDING_ORDER = {
   deliveryFee: 0,
   pointsUsed: 0,
   total: 5000,
+  lines: [],
   refunds: [],
   expiresInMs: 600_000,
   invoice: {
