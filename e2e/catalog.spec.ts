@@ -6,7 +6,11 @@ import {
 } from '@avdar/dev/testing/index';
 import { swipeByTouch } from '@avdar/dev/testing/touch';
 
-import { getProductCards, readProductCards } from './support/catalog';
+import {
+  getProductCards,
+  readProductCards,
+  waitUntilIndexed,
+} from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { setNetworkMode } from './support/network';
 
@@ -24,9 +28,7 @@ function scrollResults(page, offset) {
 
 async function openNewProduct(page, shop, overrides) {
   const productId = await insertProduct(shop.database, overrides);
-  await expect
-    .poll(async () => (await shop.api.get(`/products/${productId}`)).status)
-    .toBe(200);
+  await waitUntilIndexed(shop, productId);
   await page.goto(`/products/${productId}`);
   return productId;
 }

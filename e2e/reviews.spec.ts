@@ -1,6 +1,7 @@
 import { insertProduct } from '@avdar/dev/testing/index';
 import { insertOrder } from '@avdar/dev/testing/orders';
 
+import { waitUntilIndexed } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { openAs } from './support/session';
 
@@ -12,9 +13,7 @@ async function openOrderedProduct(page, shop, status) {
     lines: [{ productId }],
     status,
   });
-  await expect
-    .poll(async () => (await shop.api.get(`/products/${productId}`)).status)
-    .toBe(200);
+  await waitUntilIndexed(shop, productId);
   await Promise.all([
     page.waitForResponse('**/reviews/eligibility'),
     openAs(page, customer, `/products/${productId}`),

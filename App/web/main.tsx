@@ -1,4 +1,4 @@
-import './loadStyles';
+import './loadFonts';
 import './configureZod';
 
 import App from '@app/App';

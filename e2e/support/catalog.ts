@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export function getSearchInput(page) {
   return page.getByRole('combobox').filter({ visible: true });
 }
@@ -22,4 +24,10 @@ export function readProductCards(page) {
       }))
       .sort((first, second) => first.top - second.top),
   );
+}
+
+export async function waitUntilIndexed(shop, productId) {
+  await expect
+    .poll(async () => (await shop.api.get(`/products/${productId}`)).status)
+    .toBe(200);
 }

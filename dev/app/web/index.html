@@ -9,6 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Avdar</title>
     <link rel="icon" href="/logo.svg" type="image/svg+xml" />
+    <link rel="stylesheet" href="/styles.css" />
     <!--head-->
   </head>
   <body>

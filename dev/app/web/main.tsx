@@ -1,4 +1,4 @@
-import '../../../App/web/loadStyles';
+import '../../../App/web/loadFonts';
 import '../../../App/web/configureZod';
 
 import { renderWebsite } from '../../../App/web/renderWebsite';

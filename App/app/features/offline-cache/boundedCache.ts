@@ -38,7 +38,7 @@ function parseRow(storageKey: string): Row {
 export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
   let queue: Promise<unknown> = Promise.resolve();
 
-  function enqueue<Result>(
+  function enqueueOperation<Result>(
     operation: (rowsNewestFirst: Row[]) => Promise<Result>,
   ): Promise<Result | undefined> {
     const result = queue
@@ -58,7 +58,7 @@ export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
 
   return {
     read: key =>
-      enqueue(async rows => {
+      enqueueOperation(async rows => {
         const row = rows.find(candidate => candidate.key === key);
         const json = row && (await storage.getItem(row.storageKey));
         return json && json.length === row.length
@@ -67,7 +67,7 @@ export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
       }),
 
     write: (key, value) =>
-      enqueue(async rows => {
+      enqueueOperation(async rows => {
         const json = JSON.stringify(value);
         const isStorable = json.length <= MAX_ROW_LENGTH;
         let totalLength = isStorable ? json.length : 0;
@@ -92,7 +92,7 @@ export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
       }),
 
     removeWhere: matchesKey =>
-      enqueue(rows =>
+      enqueueOperation(rows =>
         removeRows(rows.filter(row => row.key === null || matchesKey(row.key))),
       ),
   };

@@ -31,9 +31,9 @@ export default function SearchableScreen({
   const styles = useStyles();
   const { isWide } = useBreakpoint();
   const { gutter } = useContentFrame('wide');
-  const { isOpen, reset, inputProps, listProps } =
+  const { isOpen, resetInput, inputProps, listProps } =
     useSearchCombobox(submittedText);
-  useDismissal(isOpen, reset);
+  useDismissal(isOpen, resetInput);
 
   return (
     <Screen
@@ -46,7 +46,7 @@ export default function SearchableScreen({
               <IconButton
                 icon="arrow-left"
                 label={t('actions.cancel')}
-                onPress={reset}
+                onPress={resetInput}
               />
             ) : (
               leading

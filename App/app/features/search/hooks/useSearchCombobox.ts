@@ -23,7 +23,7 @@ interface SearchCombobox {
   isOpen: boolean;
   hideOptions: () => void;
   /** Also discards the typed text and dismisses the keyboard. */
-  reset: () => void;
+  resetInput: () => void;
   inputProps: SearchInputProps;
   listProps: OptionListProps;
 }
@@ -57,7 +57,7 @@ export function useSearchCombobox(submittedText: string): SearchCombobox {
     setActiveIndex(NO_OPTION);
   }, []);
 
-  const reset = useCallback((): void => {
+  const resetInput = useCallback((): void => {
     hideOptions();
     setDraft(null);
     inputRef.current?.blur();
@@ -66,10 +66,10 @@ export function useSearchCombobox(submittedText: string): SearchCombobox {
   const selectOption = useCallback(
     (option: SearchOption): void => {
       if (!option.text) return;
-      reset();
+      resetInput();
       openOption(option);
     },
-    [reset, openOption],
+    [resetInput, openOption],
   );
 
   const handleKeyPress = (event: TextInputKeyPressEvent): void => {
@@ -87,7 +87,7 @@ export function useSearchCombobox(submittedText: string): SearchCombobox {
   return {
     isOpen,
     hideOptions,
-    reset,
+    resetInput,
     inputProps: {
       ref: inputRef,
       role: 'combobox',

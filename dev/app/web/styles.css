@@ -1,0 +1,1 @@
+@import '../../../App/web/styles.css';
