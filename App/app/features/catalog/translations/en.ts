@@ -2,7 +2,6 @@ import type mn from './mn';
 
 export default {
   home: {
-    title: 'Home',
     headline: 'Everything your home needs, in one chest',
     tagline: 'Electronics, appliances and furniture',
     browse: 'Browse products',
