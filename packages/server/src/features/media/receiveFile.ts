@@ -25,6 +25,8 @@ function checkByteCount(type: MediaType, byteCount: number): void {
 
 async function* readFileField(request: FastifyRequest): AsyncIterable<Buffer> {
   try {
+    // request.file() never settles if the connection closed before the call.
+    if (request.raw.readableAborted) throw new Error('the request was aborted');
     const part = await request.file();
     if (part?.fieldname !== 'file') throw new Error('the field is missing');
     yield* part.file;
