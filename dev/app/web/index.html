@@ -9,11 +9,16 @@
     <meta name="color-scheme" content="light dark" />
     <title>Avdar</title>
     <link rel="icon" href="/logo.svg" type="image/svg+xml" />
-    <link rel="stylesheet" href="/styles.css" />
     <!--head-->
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p style="margin: 45vh auto; text-align: center; font-family: sans-serif">
+        Compiling the website…
+      </p>
+    </div>
+    <!-- In the head, it would block the message until Vite has compiled it. -->
+    <link rel="stylesheet" href="/styles.css" />
     <script type="module" src="/main.tsx"></script>
   </body>
 </html>
