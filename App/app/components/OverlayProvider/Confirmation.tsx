@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Alert, Platform, StyleSheet, View } from 'react-native';
+import { Alert, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import Button from '@app/components/Button';
 import Card from '@app/components/Card';
@@ -63,30 +63,32 @@ export default function Confirmation(props: ConfirmationProps): ReactElement {
 
   return (
     <Dialog label={title} maxWidth={400} onClose={() => onAnswer(false)}>
-      <Card style={styles.content}>
-        <Text variant="heading" headingLevel={2}>
-          {title}
-        </Text>
-        {!!message && (
-          <Text variant="callout" color="secondaryText">
-            {message}
+      <ScrollView>
+        <Card style={styles.content}>
+          <Text variant="heading" headingLevel={2}>
+            {title}
           </Text>
-        )}
-        <View style={styles.buttons}>
-          <Button
-            variant="neutral"
-            label={cancelLabel}
-            onPress={() => onAnswer(false)}
-            style={styles.button}
-          />
-          <Button
-            variant={isDestructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            onPress={() => onAnswer(true)}
-            style={styles.button}
-          />
-        </View>
-      </Card>
+          {!!message && (
+            <Text variant="callout" color="secondaryText">
+              {message}
+            </Text>
+          )}
+          <View style={styles.buttons}>
+            <Button
+              variant="neutral"
+              label={cancelLabel}
+              onPress={() => onAnswer(false)}
+              style={styles.button}
+            />
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+              style={styles.button}
+            />
+          </View>
+        </Card>
+      </ScrollView>
     </Dialog>
   );
 }

@@ -3,7 +3,7 @@ import type mn from './mn';
 export default {
   balance: 'Your points',
   rules:
-    'Every purchase earns 1% in points. One point is worth 1₮, and points can pay for up to half of your items.',
+    'Every purchase earns 1% in points. One point is worth 1₮, and points can pay for up to half of the subtotal.',
   reasons: {
     earn: 'Earned',
     spend: 'Spent',
