@@ -123,15 +123,12 @@ export class CatalogStore {
   /** Queues every product that was added, changed or deleted, for `reloadStaleProducts`. */
   async markStaleProducts(): Promise<void> {
     const storedIds = new Set<string>();
-    await visitInSlices(
-      await selectFingerprints(this.database),
-      this.signal,
-      ({ id, fingerprint }) => {
-        storedIds.add(id);
-        if (this.products.get(id)?.fingerprint !== fingerprint)
-          this.staleIds.add(id);
-      },
-    );
+    const { ids, fingerprints } = await selectFingerprints(this.database);
+    await visitInSlices(ids.entries(), this.signal, ([idIndex, id]) => {
+      storedIds.add(id);
+      if (this.products.get(id)?.fingerprint !== fingerprints[idIndex])
+        this.staleIds.add(id);
+    });
     await visitInSlices(this.products.keys(), this.signal, id => {
       if (!storedIds.has(id)) this.staleIds.add(id);
     });

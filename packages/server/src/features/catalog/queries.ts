@@ -41,18 +41,27 @@ export async function selectProductIds(database: Database): Promise<string[]> {
   return rows[0]!.ids ?? [];
 }
 
+interface Fingerprints {
+  ids: string[];
+  /** Parallel to `ids`. Two arrays parse many times faster than a row per product. */
+  fingerprints: number[];
+}
+
 /** Returns every product's fingerprint, in the order in which to index them. */
 export async function selectFingerprints(
   database: Database,
-): Promise<Pick<ProductRecord, 'id' | 'fingerprint'>[]> {
-  const { rows } = await sql<Pick<ProductRecord, 'id' | 'fingerprint'>>`
-    SELECT id, ${FINGERPRINT}
-    FROM products LEFT JOIN (
-      SELECT product_id, ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 GROUP BY product_id
-    ) AS product_stock ON product_id = id
-    ORDER BY ${INDEX_ORDER}
+): Promise<Fingerprints> {
+  const { rows } = await sql<Fingerprints>`
+    SELECT coalesce(json_agg(id), '[]') AS ids, coalesce(json_agg(fingerprint), '[]') AS fingerprints
+    FROM (
+      SELECT id, ${FINGERPRINT}
+      FROM products LEFT JOIN (
+        SELECT product_id, ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 GROUP BY product_id
+      ) AS product_stock ON product_id = id
+      ORDER BY ${INDEX_ORDER}
+    ) AS product
   `.execute(database.withoutPlugins());
-  return rows;
+  return rows[0]!;
 }
 
 /** Reads the rows as one JSON value, which parses faster than columns do and into more compact objects. */
