@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Spinner from '@app/components/Spinner';
+import { useHasElapsed } from '@app/hooks/useHasElapsed';
 import { SPACING } from '@app/theme';
 
 /** A faster load shows no flash of the spinner. */
@@ -9,11 +10,7 @@ const SPINNER_DELAY_MS = 300;
 
 /** Stands in for a screen whose code is loading. */
 export default function LoadingScreen(): ReactElement {
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <View style={[styles.screen, !isSlow && styles.transparent]}>

@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasElapsed } from '@app/hooks/useHasElapsed';
 import { useAppSelector } from '@app/redux';
 
 import IconLabel from './IconLabel';
@@ -11,12 +12,7 @@ const SLOW_SYNC_MS = 1500;
 export default function PendingLabel(): ReactElement | null {
   const { t } = useTranslation('cart');
   const hasFailed = useAppSelector(state => state.cart.syncError !== null);
-  const [isSlow, setIsSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SLOW_SYNC_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useHasElapsed(SLOW_SYNC_MS);
 
   return hasFailed || isSlow ? (
     <IconLabel icon="cloud-upload-outline" label={t('line.pending')} />
