@@ -1,5 +1,5 @@
-import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { createInstance } from 'i18next';
 
 import { type Language, languageSchema } from '@avdar/domain';
 
