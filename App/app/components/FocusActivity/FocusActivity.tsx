@@ -1,6 +1,18 @@
-import { Activity, type ReactElement, type ReactNode } from 'react';
+import {
+  Activity,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 import { Platform } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
+
+interface FocusActivityProps {
+  children: ReactNode;
+  /** Called on the website after the children's effects have started or resumed. */
+  onShow: () => void;
+}
 
 /**
  * Pauses its children's effects while the website hides their screen with `display: none`.
@@ -8,9 +20,12 @@ import { useIsFocused } from '@react-navigation/native';
  */
 export default function FocusActivity({
   children,
-}: {
-  children: ReactNode;
-}): ReactElement {
+  onShow,
+}: FocusActivityProps): ReactElement {
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const handleShow = useEffectEvent(onShow);
+  useEffect(() => {
+    if (!isHidden && Platform.OS === 'web') handleShow();
+  }, [isHidden]);
   return <Activity mode={isHidden ? 'hidden' : 'visible'}>{children}</Activity>;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useEffect, useRef } from 'react';
+import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -32,7 +32,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   emptyState: ReactElement;
   skeleton?: ReactElement;
   maxWidth?: ContentWidth;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A virtualised list that loads pages as it scrolls. Its `Screen` needs `isScrollable={false}`. */
@@ -43,6 +43,7 @@ export default function PagedList<Item>({
   skeleton = <ListSkeleton />,
   maxWidth = 'narrow',
   contentContainerStyle,
+  ref,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation('common');
@@ -68,9 +69,16 @@ export default function PagedList<Item>({
     if (isPageDeferredRef.current) loadNextPage();
   });
 
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
+  // A scroll that ends while the screen is hidden reports offset 0, and the browser restores the real one without an event.
+  const reportScrollOffset = (): void =>
+    listRef.current?.getScrollableNode()?.dispatchEvent(new Event('scroll'));
+
   return (
-    <FocusActivity>
+    <FocusActivity onShow={reportScrollOffset}>
       <FlashList
+        ref={listRef}
         data={items}
         contentInsetAdjustmentBehavior="automatic"
         keyboardShouldPersistTaps="handled"
