@@ -2,6 +2,8 @@ import { type KeyboardEvent, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
+import { isScrollable } from '@app/utils/isScrollable';
+
 const SCROLL_KEYS = [
   'ArrowDown',
   'ArrowUp',
@@ -17,11 +19,7 @@ const INPUT_SELECTOR = 'input, textarea';
 function focusScrollView({ key, target, currentTarget }: KeyboardEvent): void {
   if (target !== currentTarget || !SCROLL_KEYS.includes(key)) return;
   const [scrollView] = [...currentTarget.querySelectorAll('div')]
-    .filter(
-      element =>
-        element.scrollHeight > element.clientHeight &&
-        getComputedStyle(element).overflowY === 'auto',
-    )
+    .filter(isScrollable)
     .sort((first, second) => second.clientWidth - first.clientWidth);
   if (!scrollView) return;
   scrollView.tabIndex = -1;

@@ -5,6 +5,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useDebounce } from '@app/hooks/useDebounce';
 
+import { useFlingSuppression } from '../browser/useFlingSuppression';
 import { type PagerController, SETTLE_DURATION_MS } from './usePager';
 
 /** During a drag that is about to turn the page, one page is `leaving` and another `entering`. */
@@ -58,6 +59,7 @@ export default function Pager<Item>({
   renderItem,
 }: PagerProps<Item>): ReactElement {
   const { index, slot, pendingStep } = pager;
+  const viewportRef = useFlingSuppression();
   // The mounted range follows once the page has settled, so that mounting does not interrupt the animation.
   const centerStep = clamp(
     useDebounce(slot, SETTLE_DURATION_MS) - slot,
@@ -76,7 +78,7 @@ export default function Pager<Item>({
 
   return (
     <GestureDetector gesture={pager.gesture}>
-      <View style={styles.viewport}>
+      <View ref={viewportRef} style={styles.viewport}>
         {[centerStep - 1, centerStep, centerStep + 1].map(renderPage)}
       </View>
     </GestureDetector>
