@@ -7,23 +7,35 @@ import type { ProductRecord } from './queries';
 const MAX_PROMOTED_PRODUCTS = 48;
 const DEFAULT_PRODUCT_COUNT = 12;
 
-/** Returns the products that staff promote, or the best rated ones in stock if there are none. */
-export function listPromotedProducts(index: SearchIndex): ProductRecord[] {
+function listTopProducts(
+  index: SearchIndex,
+  { isPromoted, limit }: { isPromoted: boolean; limit: number },
+): ProductRecord[] {
   const { documents } = index;
-  const top = new TopDocuments(documents, MAX_PROMOTED_PRODUCTS);
+  const top = new TopDocuments(documents, limit);
   const { data, start, end } = index.getAllMatches();
   for (let offset = start; offset < end; offset += MATCH_SIZE) {
     const document = data[offset]!;
+    if (documents.isPromoted(document) !== isPromoted) continue;
     top.addDocument(
       document,
-      Number(documents.isPromoted(document)),
+      0,
       documents.tieBreaks[document]! & BROWSE_TIE_BREAK_MASK,
     );
   }
-  const products = top.entries.map(entry =>
-    documents.getProduct(entry.document),
-  );
-  return products[0]?.promoted
-    ? products.filter(product => product.promoted)
-    : products.slice(0, DEFAULT_PRODUCT_COUNT);
+  return top.entries.map(entry => documents.getProduct(entry.document));
+}
+
+/** Returns the products that staff promote, or the best rated ones in stock if there are none. */
+export function listPromotedProducts(index: SearchIndex): ProductRecord[] {
+  const products = listTopProducts(index, {
+    isPromoted: true,
+    limit: MAX_PROMOTED_PRODUCTS,
+  });
+  return products.length > 0
+    ? products
+    : listTopProducts(index, {
+        isPromoted: false,
+        limit: DEFAULT_PRODUCT_COUNT,
+      });
 }
