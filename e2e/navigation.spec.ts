@@ -82,3 +82,21 @@ test("a link to another shopper's order offers the lookup form", async ({
   await page.getByRole('button', { name: 'Find order' }).click();
   await expect(page).toHaveURL('/order-lookup');
 });
+
+test('a screen follows a theme change that coincides with opening it', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Cart' })).toBeVisible();
+  for (const [colorScheme, path, text, expectedColor] of [
+    ['dark', '/cart', 'Your cart is empty', /^rgb\(2\d\d,/],
+    ['light', '/account', 'Welcome to Avdar', /^rgb\(\d\d?,/],
+  ] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(url => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+    await expect(page.getByText(text)).toHaveCSS('color', expectedColor);
+  }
+});

@@ -9,7 +9,7 @@ import RootNavigator from '@app/navigation/RootNavigator';
 import type { AppStore } from '@app/redux';
 import { startStore } from '@app/redux/startStore';
 import { type Services, ServicesContext } from '@app/services';
-import { ThemeProvider } from '@app/theme';
+import { SystemThemeProvider } from '@app/theme';
 
 export default function App({ services }: { services: Services }): ReactNode {
   const [store, setStore] = useState<AppStore>();
@@ -26,7 +26,7 @@ export default function App({ services }: { services: Services }): ReactNode {
       <Provider store={store}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <ThemeProvider>
+            <SystemThemeProvider>
               <OverlayProvider>
                 <RootNavigator />
                 {FEATURES.map(
@@ -34,7 +34,7 @@ export default function App({ services }: { services: Services }): ReactNode {
                     RootComponent && <RootComponent key={index} />,
                 )}
               </OverlayProvider>
-            </ThemeProvider>
+            </SystemThemeProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </Provider>

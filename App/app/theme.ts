@@ -130,7 +130,7 @@ const PAPER_LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_THEME);
 const PAPER_DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_THEME);
 
 interface ThemeProviderProps {
-  /** Overrides the system's scheme for a subtree, such as the feed. */
+  /** Overrides the inherited scheme for a subtree, such as the feed. */
   scheme?: 'light' | 'dark';
   children: ReactNode;
 }
@@ -139,10 +139,20 @@ export function ThemeProvider({
   scheme,
   children,
 }: ThemeProviderProps): ReactElement {
-  const systemScheme = useColorScheme();
-  const theme =
-    (scheme ?? systemScheme) === 'dark' ? PAPER_DARK_THEME : PAPER_LIGHT_THEME;
+  const inheritedTheme = usePaperTheme();
+  const isDark = scheme ? scheme === 'dark' : inheritedTheme.dark;
+  const theme = isDark ? PAPER_DARK_THEME : PAPER_LIGHT_THEME;
   return createElement(PaperThemeProvider, { theme, children });
+}
+
+/** The only reader of the system's scheme: in Chromium, a second one can consume its change event. */
+export function SystemThemeProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return createElement(ThemeProvider, { scheme, children });
 }
 
 export function useTheme(): Theme {
