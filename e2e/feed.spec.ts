@@ -10,11 +10,11 @@ import type { Post } from '@avdar/domain';
 import {
   expectCaption,
   expectPlayback,
-  getButton,
   getVisiblePost,
   test,
 } from './support/feed';
 import { expect } from './support/fixtures';
+import { getButton } from './support/locators';
 import { setNetworkMode } from './support/network';
 import { completeSignIn, openAs } from './support/session';
 

@@ -5,13 +5,13 @@ import {
   expectCaption,
   expectPlayback,
   expectPlayButton,
-  getButton,
   getVideoState,
   getVisiblePost,
   recordVideoRequests,
   test,
 } from './support/feed';
 import { expect } from './support/fixtures';
+import { getButton } from './support/locators';
 import { setNetworkMode } from './support/network';
 
 test.use({ hasTouch: true });

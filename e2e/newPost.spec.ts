@@ -6,8 +6,9 @@ import {
   SHOULD_SKIP_FFMPEG_TESTS,
 } from '@avdar/dev/testing/media';
 
-import { expectCaption, expectPlayback, getButton, test } from './support/feed';
+import { expectCaption, expectPlayback, test } from './support/feed';
 import { expect } from './support/fixtures';
+import { getButton } from './support/locators';
 import { setNetworkMode } from './support/network';
 import { openAs } from './support/session';
 

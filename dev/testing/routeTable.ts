@@ -3,7 +3,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type * as z from 'zod';
 
-import type { AccessRule } from '@avdar/server/http/access';
+import type { AccessRule } from '@avdar/domain';
 
 import { PICTURE_URL_PREFIX } from '../demo/pictures/pictureName';
 import {

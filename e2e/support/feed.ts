@@ -7,6 +7,7 @@ import { MEDIA_FILE_NAMES } from '@avdar/domain';
 import { createDirectoryStorage } from '@avdar/server';
 
 import { expect, test as baseTest } from './fixtures';
+import { getButton } from './locators';
 
 // Without a GPU, decoding and animation frames take most of a feed test's CPU time.
 export const test = baseTest.extend<{
@@ -46,9 +47,6 @@ export const test = baseTest.extend<{
     { auto: true },
   ],
 });
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Off-screen posts are hidden from the accessibility tree. */
 export const getVisiblePost = (page: Page) => page.getByRole('article');

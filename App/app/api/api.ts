@@ -1,12 +1,12 @@
 import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
-import type { Page } from '@avdar/domain';
+import type { AccessRule, Page } from '@avdar/domain';
 
 import type { AppDispatch } from '@app/redux';
 
 import { sendRequest } from './sendRequest';
-import type { Access, ApiError, ApiRequest } from './types';
+import type { ApiError, ApiRequest } from './types';
 
 interface EndpointOptions {
   /** Keeps the result on the device, and shows it while the next request is pending or failing. */
@@ -19,7 +19,11 @@ const REFETCH_AFTER_SECONDS = 30;
 export const queryRequested = createAction(
   'offlineCache/queryRequested',
   prepareAutoBatched<
-    EndpointOptions & { endpointName: string; cacheKey: string; access: Access }
+    EndpointOptions & {
+      endpointName: string;
+      cacheKey: string;
+      access: AccessRule;
+    }
   >(),
 );
 

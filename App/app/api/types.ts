@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { ErrorCode } from '@avdar/domain';
+import type { AccessRule, ErrorCode } from '@avdar/domain';
 
 /** `CANCELLED`: the caller aborted, or the owner changed while the request was in flight. */
 export type ClientErrorCode = 'NETWORK_ERROR' | 'TIMEOUT' | 'CANCELLED';
@@ -26,12 +26,7 @@ export interface HttpRequest extends Pick<
   timeoutMs?: number;
 }
 
-/**
- * The server route's access rule. `public` sends no token, `optional` the existing one,
- * `shopper` obtains a guest token if necessary, and `customer` requires sign-in.
- */
-export type Access = 'public' | 'optional' | 'shopper' | 'customer';
-
 export interface ApiRequest extends HttpRequest {
-  access: Access;
+  /** The server route's rule. `shopper` obtains a guest token if necessary. */
+  access: AccessRule;
 }

@@ -1,6 +1,6 @@
 import { createRemoveOperation } from '@avdar/dev/testing/cart';
 import type { RouteRequest } from '@avdar/dev/testing/validRequests';
-import type { AccessRule } from '@avdar/server/http/access';
+import type { AccessRule } from '@avdar/domain';
 
 import type { Owner, Owners } from './owners';
 

@@ -1,4 +1,6 @@
-import { type Access, api, queryRequested } from '@app/api';
+import type { AccessRule } from '@avdar/domain';
+
+import { api, queryRequested } from '@app/api';
 import { ownerChanged } from '@app/features/session';
 import type { FeatureContext } from '@app/redux';
 
@@ -9,7 +11,7 @@ import { type QueryEntry, refetchEntry, restoreEntries } from './queryEntries';
  * at once, so the screen beneath the sign-in modal keeps its content and scroll position.
  */
 export function startOwnerIsolation({ startListening }: FeatureContext): void {
-  const accessByEndpoint = new Map<string | undefined, Access>();
+  const accessByEndpoint = new Map<string | undefined, AccessRule>();
 
   startListening({
     actionCreator: queryRequested,
@@ -20,7 +22,7 @@ export function startOwnerIsolation({ startListening }: FeatureContext): void {
   startListening({
     actionCreator: ownerChanged,
     effect({ payload }, { dispatch, getState }) {
-      const findEntries = (access: Access): QueryEntry[] =>
+      const findEntries = (access: AccessRule): QueryEntry[] =>
         Object.values(getState().api.queries).filter(
           (entry): entry is QueryEntry =>
             entry?.data !== undefined &&

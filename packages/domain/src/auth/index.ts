@@ -1,3 +1,4 @@
+export type * from './accessRule';
 export * from './errors';
 export * from './signIn';
 export * from './user';

@@ -1,16 +1,10 @@
 import type { FastifyRequest } from 'fastify';
 
+import type { AccessRule } from '@avdar/domain';
+
 import type { Api } from '../context';
 import type { SessionStore, Shopper } from '../features/auth';
 import { ApiError } from './errors';
-
-/**
- * - `public`: the token is not read.
- * - `optional`: `request.shopper` is set if the token is valid.
- * - `shopper`: a guest or a signed-in customer.
- * - `customer`: a signed-in customer.
- */
-export type AccessRule = 'public' | 'optional' | 'shopper' | 'customer';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

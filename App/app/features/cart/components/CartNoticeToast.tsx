@@ -2,15 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@app/components/OverlayProvider';
-import { navigationRef } from '@app/navigation';
+import { createTabAction, navigationRef } from '@app/navigation';
 import { useAppSelector } from '@app/redux';
 
 function openCart(): void {
-  navigationRef.navigate(
-    'Tabs',
-    { screen: 'CartTab', params: { screen: 'Cart', pop: true } },
-    { pop: true },
-  );
+  navigationRef.dispatch(createTabAction('Cart', 'Cart'));
 }
 
 /** Reports a new rejection or merge adjustment, whose notice at the top of the cart may be off screen. */
