@@ -33,8 +33,9 @@ function selectVisiblePosts(
       sql<string>`(SELECT display_name FROM users WHERE id = posts.author_id)`.as(
         'authorName',
       ),
-      sql<boolean>`EXISTS (
-        SELECT FROM post_likes WHERE post_id = posts.id AND user_id = ${viewerId}
+      // With EXISTS, the planner may hash all of the viewer's likes instead of probing once per post.
+      sql<boolean>`(
+        SELECT count(*) > 0 FROM post_likes WHERE post_id = posts.id AND user_id = ${viewerId}
       )`.as('isLiked'),
     ])
     .where(
