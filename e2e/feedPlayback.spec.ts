@@ -78,6 +78,28 @@ test('the poster and a spinner cover a slow load, and leaving Wi-Fi aborts the d
   await expect.poll(() => pendingUrls.size).toBe(0);
 });
 
+test('a poster is drawn, and frees its pixels when its post unmounts', async ({
+  page,
+  shop,
+}) => {
+  await copyNewestVideoPost(shop, 3);
+  await page.goto('/feed');
+  const canvas = await getVisiblePost(page)
+    .locator('canvas')
+    .evaluateHandle((element: HTMLCanvasElement) => element);
+  const getAlpha = () =>
+    canvas.evaluate(
+      element => element.getContext('2d')!.getImageData(0, 0, 1, 1).data[3],
+    );
+  await expect.poll(getAlpha).toBe(255);
+
+  for (const caption of ['Video 1', 'Video 2']) {
+    await swipeByTouch(page, { y: -300 });
+    await expectCaption(page, caption);
+  }
+  await expect.poll(() => canvas.evaluate(({ width }) => width)).toBe(0);
+});
+
 test('a tap pauses, the bar seeks, and the pause outlasts a loss of Wi-Fi', async ({
   page,
 }) => {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { VideoMedia } from '@avdar/domain';
 
@@ -15,6 +15,7 @@ import { SETTLE_DURATION_MS } from '../pager/usePager';
 import type { MediaFit } from '../utils/layout';
 import { isCurrentVideo, type Visibility } from './playbackPolicy';
 import PlayButton from './PlayButton';
+import Poster from './Poster';
 import SeekBar from './SeekBar';
 import { usePlayback } from './usePlayback';
 import { usePlayerState } from './usePlayerState';
@@ -69,13 +70,10 @@ export default function VideoItem({
   return (
     <>
       <View style={styles.picture}>
-        <Image
-          aria-hidden
-          testID="video-poster"
-          source={{ uri: resolveMediaUrl(media.posterUrl) }}
-          resizeMode={fit}
-          fadeDuration={0}
-          style={[StyleSheet.absoluteFill, !hasPicture && styles.abovePlayer]}
+        <Poster
+          uri={resolveMediaUrl(media.posterUrl)}
+          fit={fit}
+          isAbovePlayer={!hasPicture}
         />
         {playerKey && (
           <VideoPlayer
@@ -129,6 +127,4 @@ export default function VideoItem({
 
 const styles = StyleSheet.create({
   picture: { position: 'absolute', inset: 0, zIndex: 0, pointerEvents: 'none' },
-  // Until its first frame, Android's player is an opaque black surface.
-  abovePlayer: { zIndex: 1 },
 });
