@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import { type ColorName, createThemedStyles,FONT_FAMILY } from '@app/theme';
+import { type ColorName, createThemedStyles, FONT_FAMILY } from '@app/theme';
 
 export type TextVariant = keyof typeof variantStyles;
 

@@ -28,7 +28,8 @@ export function createDirectoryStorage(directory: string): MediaStorage {
   return {
     getOutputDirectory,
     getWorkDirectory,
-    getOriginalPath: mediaId => path.join(getWorkDirectory(mediaId), 'original'),
+    getOriginalPath: mediaId =>
+      path.join(getWorkDirectory(mediaId), 'original'),
     async createDirectories(mediaId) {
       await mkdir(getWorkDirectory(mediaId), { recursive: true });
       await mkdir(getOutputDirectory(mediaId), { recursive: true });

@@ -46,7 +46,12 @@ export async function inspectVideo(
     return JSON.parse(
       await runFfmpegTool(
         ffprobePath,
-        [options, '-show_entries', entries, getInputArguments(inputPath)].flat(),
+        [
+          options,
+          '-show_entries',
+          entries,
+          getInputArguments(inputPath),
+        ].flat(),
       ),
     );
   }
