@@ -31,10 +31,11 @@ export default function DialogFrame({
     role: 'dialog' as const,
     'aria-modal': true,
     'aria-label': title,
-    // React also bubbles events from a sheet's portal, which handles Escape itself.
-    onKeyUp: ({ key, target, currentTarget }: KeyboardEvent) => {
-      if (key === 'Escape' && currentTarget.contains(target as Node))
-        navigation.goBack();
+    // A sheet above this dialog handles Escape itself, even before it has taken the focus.
+    onKeyUp: ({ key, currentTarget }: KeyboardEvent) => {
+      if (key !== 'Escape') return;
+      const topModal = [...document.querySelectorAll('[aria-modal]')].at(-1);
+      if (topModal === currentTarget) navigation.goBack();
     },
   };
 
