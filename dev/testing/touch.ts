@@ -1,14 +1,18 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 
 const START_POINT = { x: 120, y: 420 };
 const MOVE_COUNT = 6;
 
-/** Drags one finger by the given distance, with real touch events. Requires `hasTouch`. */
-export async function swipeByTouch(
-  page: Page,
-  { x = 0, y = 0 }: { x?: number; y?: number },
+interface SwipeDistance {
+  x?: number;
+  y?: number;
+}
+
+/** Drags one finger by the given distance, with real touch events. Requires touch emulation. */
+export async function dispatchSwipe(
+  session: Pick<CDPSession, 'send'>,
+  { x = 0, y = 0 }: SwipeDistance,
 ): Promise<void> {
-  const session = await page.context().newCDPSession(page);
   for (let index = 0; index <= MOVE_COUNT; index++) {
     const fraction = index / MOVE_COUNT;
     await session.send('Input.dispatchTouchEvent', {
@@ -26,5 +30,13 @@ export async function swipeByTouch(
     type: 'touchEnd',
     touchPoints: [],
   });
+}
+
+export async function swipeByTouch(
+  page: Page,
+  distance: SwipeDistance,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await dispatchSwipe(session, distance);
   await session.detach();
 }
