@@ -7,6 +7,7 @@ import {
 } from '@avdar/domain';
 
 import type { Feature } from '../../context';
+import { batchResponseWrites } from '../../http/responseBatching';
 import { sendSerializedJson } from '../../http/serializedJson';
 import { parseProductQuery } from './queryParams';
 import { searchProducts } from './results/searchProducts';
@@ -14,6 +15,8 @@ import { listSuggestions } from './suggestions/listSuggestions';
 
 /** The handlers return nothing, since Fastify would await a returned reply at a cost to every request. */
 export const registerSearchFeature: Feature = (api, { catalog }) => {
+  batchResponseWrites(api);
+
   api.get(
     '/products',
     {
