@@ -68,7 +68,7 @@ export async function createServer({
 
   const changes = await startChangeListener(connections, logger);
   const jobs = createJobQueue(connections, logger);
-  const catalog = await startCatalog({ database, pool, changes, logger });
+  const catalog = await startCatalog({ database, changes, logger });
 
   const root = Fastify({
     loggerInstance: logger,

@@ -52,6 +52,18 @@ test('a bulk reload reads only the products whose row or stock changed', async (
   expect(store.products.get('p5')).toBe(unchangedProduct);
 });
 
+test('the revision increases only when a stock change alters availability', async () => {
+  const increments = [];
+  for (const qty of [5, 4, 0]) {
+    const { revision } = store;
+    await setStock(testDatabase.database, 'p2', { warehouse: qty });
+    await store.reloadProducts(['p2']);
+    increments.push(store.revision - revision);
+  }
+
+  expect(increments).toEqual([1, 0, 1]);
+});
+
 test('changes between compaction steps are searchable at once, and after the swap', async () => {
   for (const name of ['pulsar', 'nebula'])
     await applyBulkChange(`UPDATE products SET name_mn = '${name}'`);

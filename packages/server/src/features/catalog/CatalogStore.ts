@@ -55,6 +55,8 @@ export class CatalogStore {
   /** Includes inactive products, which the index omits. */
   readonly products = new Map<string, ProductRecord>();
   index: SearchIndex;
+  /** Increases with every change to the products or their definitions. */
+  revision = 0;
   /** Products known to differ from the database, in the order in which to reload them. */
   private readonly staleIds = new Set<string>();
   private compaction: Compaction | undefined;
@@ -100,6 +102,7 @@ export class CatalogStore {
     if (changedTables.includes('inactiveStores'))
       await this.markStaleProducts();
     this.definitionRows = rows;
+    this.revision++;
   }
 
   async reloadProducts(ids: string[]): Promise<void> {
@@ -123,10 +126,10 @@ export class CatalogStore {
   /** Queues every product that was added, changed or deleted, for `reloadStaleProducts`. */
   async markStaleProducts(): Promise<void> {
     const storedIds = new Set<string>();
-    const { ids, fingerprints } = await selectFingerprints(this.database);
-    await visitInSlices(ids.entries(), this.signal, ([idIndex, id]) => {
+    const fingerprints = await selectFingerprints(this.database);
+    await visitInSlices(fingerprints, this.signal, ([id, fingerprint]) => {
       storedIds.add(id);
-      if (this.products.get(id)?.fingerprint !== fingerprints[idIndex])
+      if (this.products.get(id)?.fingerprint !== fingerprint)
         this.staleIds.add(id);
     });
     await visitInSlices(this.products.keys(), this.signal, id => {
@@ -166,19 +169,25 @@ export class CatalogStore {
 
   private setProduct(product: ProductRecord): void {
     const previous = this.products.get(product.id);
+    // Most stock changes leave the product in stock at the same locations.
+    if (previous?.fingerprint === product.fingerprint) {
+      this.staleIds.delete(product.id);
+      return;
+    }
     if (previous) shareUnchangedFields(product, previous);
     this.products.set(product.id, product);
     this.index.setProduct(product);
-    this.markReloaded(product.id);
+    this.recordChange(product.id);
   }
 
   private deleteProduct(id: string): void {
     this.products.delete(id);
     this.index.removeProduct(id);
-    this.markReloaded(id);
+    this.recordChange(id);
   }
 
-  private markReloaded(id: string): void {
+  private recordChange(id: string): void {
+    this.revision++;
     this.staleIds.delete(id);
     this.compaction?.pendingIds.add(id);
   }

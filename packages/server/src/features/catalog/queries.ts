@@ -32,6 +32,7 @@ const STOCK_AGGREGATES = sql`array_agg(location_id) AS location_ids, sum(hashtex
 const FINGERPRINT = sql`products.xmin::text::bigint + coalesce(location_hash, 0) AS fingerprint`;
 /** A query's matches mostly share a category or a brand, so this order keeps them close in memory. */
 const INDEX_ORDER = sql`category_id, brand_id`;
+const FINGERPRINT_CHUNK_SIZE = 1000;
 
 /** Returns every product's id, in the order in which to index them. */
 export async function selectProductIds(database: Database): Promise<string[]> {
@@ -41,27 +42,30 @@ export async function selectProductIds(database: Database): Promise<string[]> {
   return rows[0]!.ids ?? [];
 }
 
-interface Fingerprints {
-  ids: string[];
-  /** Parallel to `ids`. Two arrays parse many times faster than a row per product. */
-  fingerprints: number[];
-}
+type ProductFingerprint = [id: string, fingerprint: number];
 
-/** Returns every product's fingerprint, in the order in which to index them. */
+/**
+ * Returns every product's fingerprint, in the order in which to index them.
+ * Iteration parses one chunk at a time, since parsing a large catalog's at once would block requests.
+ */
 export async function selectFingerprints(
   database: Database,
-): Promise<Fingerprints> {
-  const { rows } = await sql<Fingerprints>`
-    SELECT coalesce(json_agg(id), '[]') AS ids, coalesce(json_agg(fingerprint), '[]') AS fingerprints
+): Promise<Iterable<ProductFingerprint>> {
+  const { rows } = await sql<{ json: string }>`
+    SELECT json_agg(json_build_array(id, fingerprint) ORDER BY row_number)::text AS json
     FROM (
-      SELECT id, ${FINGERPRINT}
+      SELECT id, ${FINGERPRINT}, row_number() OVER (ORDER BY ${INDEX_ORDER})
       FROM products LEFT JOIN (
         SELECT product_id, ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 GROUP BY product_id
       ) AS product_stock ON product_id = id
-      ORDER BY ${INDEX_ORDER}
-    ) AS product
+    ) AS product, LATERAL (SELECT row_number / ${FINGERPRINT_CHUNK_SIZE} AS chunk_index) AS chunk
+    GROUP BY chunk_index ORDER BY chunk_index
   `.execute(database.withoutPlugins());
-  return rows[0]!;
+  return {
+    *[Symbol.iterator]() {
+      for (const { json } of rows) yield* JSON.parse(json);
+    },
+  };
 }
 
 /** Reads the rows as one JSON value, which parses faster than columns do and into more compact objects. */

@@ -15,6 +15,7 @@ import {
 
 import type { Feature } from '../../context';
 import { createProductNotFoundError } from '../../http/errors';
+import { sendSerializedJson } from '../../http/serializedJson';
 import { listCategories } from './categoryList';
 import { listDeliveryZones, listStockLevels, listStores } from './locations';
 import { renderProductHead } from './productPageHead';
@@ -28,6 +29,10 @@ const params = z.object({ productId: keySchema });
 
 function createSinglePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
+}
+
+function serializePage(page: Page<unknown>): Buffer {
+  return Buffer.from(JSON.stringify(page));
 }
 
 function rejectUnknownProduct(productId: string): never {
@@ -47,6 +52,14 @@ export const registerCatalogFeature: Feature = (
       products.map(product => createProductSummary(product, definitions)),
     );
   }
+
+  // Both scan every product, and every visit to the home screen requests them.
+  const getPromotedProductsJson = catalog.memoizeUntilChange(index =>
+    serializePage(createSummaryPage(listPromotedProducts(index))),
+  );
+  const getCategoriesJson = catalog.memoizeUntilChange(index =>
+    serializePage(createSinglePage(listCategories(index))),
+  );
 
   pages.setHeadRenderer('Product', async ({ productId = '' }) => {
     const product = catalog.getProduct(productId);
@@ -112,7 +125,8 @@ export const registerCatalogFeature: Feature = (
         response: { 200: createPageSchema(productSummarySchema) },
       },
     },
-    async () => createSummaryPage(listPromotedProducts(catalog.getIndex())),
+    async (_request, reply) =>
+      sendSerializedJson(reply, getPromotedProductsJson()),
   );
 
   api.get(
@@ -124,7 +138,7 @@ export const registerCatalogFeature: Feature = (
         response: { 200: createPageSchema(categorySchema) },
       },
     },
-    async () => createSinglePage(listCategories(catalog.getIndex())),
+    async (_request, reply) => sendSerializedJson(reply, getCategoriesJson()),
   );
 
   api.get(

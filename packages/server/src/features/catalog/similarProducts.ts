@@ -26,21 +26,33 @@ function computeSimilarProducts(
   const [, , ...specs] = attributes.resolveProduct(product);
   const specsByFacet = new Map(specs.map(spec => [spec.facet, spec]));
 
+  // Few distinct values recur in many products, so each is compared once.
+  const attributeScores = new Float64Array(attributes.list.length).fill(-1);
+
+  function scoreAttribute(attributeId: number): number {
+    const attribute = attributes.list[attributeId]!;
+    const spec = specsByFacet.get(attribute.facet);
+    return spec?.quantity && attribute.quantity
+      ? measureCloseness(spec.quantity.amount, attribute.quantity.amount) ** 4
+      : Number(spec === attribute);
+  }
+
   function scoreDocument(document: number): number {
+    const { attributeIds, attributeOffsets, prices } = documents;
+    const endOffset = attributeOffsets[document + 1]!;
     let specScore = 0;
-    for (const attributeId of documents.getAttributeIds(document)) {
-      const attribute = attributes.list[attributeId]!;
-      const spec = specsByFacet.get(attribute.facet);
-      specScore +=
-        spec?.quantity && attribute.quantity
-          ? measureCloseness(spec.quantity.amount, attribute.quantity.amount) **
-            4
-          : Number(spec === attribute);
+    for (
+      let offset = attributeOffsets[document]!;
+      offset < endOffset;
+      offset++
+    ) {
+      const id = attributeIds[offset]!;
+      if (attributeScores[id]! < 0) attributeScores[id] = scoreAttribute(id);
+      specScore += attributeScores[id]!;
     }
     return (
       (SPECS_WEIGHT * specScore) / Math.max(specs.length, 1) +
-      PRICE_WEIGHT *
-        measureCloseness(product.price, documents.prices[document]!) ** 2 +
+      PRICE_WEIGHT * measureCloseness(product.price, prices[document]!) ** 2 +
       IN_STOCK_WEIGHT * Number(documents.isInStock(document))
     );
   }

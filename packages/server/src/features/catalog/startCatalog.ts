@@ -18,6 +18,10 @@ export interface Catalog {
   getProduct(productId: string): ProductRecord | undefined;
   /** Returns inactive products too, as sold out. */
   getSummary(productId: string): ProductSummary | undefined;
+  /** Returns a function that calls `computeValue` again only after the catalog has changed. */
+  memoizeUntilChange<Value>(
+    computeValue: (index: SearchIndex) => Value,
+  ): () => Value;
   /** Calls `listener` once a change is searchable. Null means that any product may have changed. */
   onChange(listener: (productIds: string[] | null) => void): void;
   stop(): Promise<void>;
@@ -35,10 +39,7 @@ export async function startCatalog({
   database,
   changes,
   logger,
-}: Pick<
-  ServerContext,
-  'database' | 'pool' | 'changes' | 'logger'
->): Promise<Catalog> {
+}: Pick<ServerContext, 'database' | 'changes' | 'logger'>): Promise<Catalog> {
   const emitter = new EventEmitter();
   const controller = new AbortController();
   const { signal } = controller;
@@ -110,6 +111,19 @@ export async function startCatalog({
     getSummary(productId) {
       const product = store.products.get(productId);
       return product && createProductSummary(product, store.index.definitions);
+    },
+    memoizeUntilChange(computeValue) {
+      let cached:
+        | { revision: number; value: ReturnType<typeof computeValue> }
+        | undefined;
+      return () => {
+        if (cached?.revision !== store.revision)
+          cached = {
+            revision: store.revision,
+            value: computeValue(store.index),
+          };
+        return cached.value;
+      };
     },
     onChange: listener => emitter.on('change', listener),
     async stop() {

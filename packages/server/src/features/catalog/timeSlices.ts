@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-const SLICE_DURATION_MS = 5;
+const SLICE_DURATION_MS = 1;
 
 /** Calls `visitItem` for each item, and lets pending requests run between slices. */
 export async function visitInSlices<Item>(
