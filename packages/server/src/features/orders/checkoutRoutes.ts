@@ -7,6 +7,7 @@ import {
 
 import type { Api, ServerContext } from '../../context';
 import { getShopper } from '../../http/access';
+import { sendSerializedJson } from '../../http/serializedJson';
 import { getCheckoutState } from './checkoutState';
 import { getDestination } from './destination';
 import { getOrder } from './orderQueries';
@@ -29,7 +30,7 @@ export function registerCheckoutRoutes(api: Api, context: ServerContext): void {
     async request => {
       const shopper = getShopper(request);
       const [state, destination] = await Promise.all([
-        getCheckoutState(database, shopper),
+        getCheckoutState(database, shopper, request.body),
         getDestination(database, request.body, shopper.userId),
       ]);
       return calculateQuote(state, destination, request.body);
@@ -46,10 +47,14 @@ export function registerCheckoutRoutes(api: Api, context: ServerContext): void {
         response: { 200: orderSchema },
       },
     },
-    async request =>
-      getOrder(
-        database,
-        await placeOrder(context, getShopper(request), request.body),
-      ),
+    async (request, reply) => {
+      const orderId = await placeOrder(
+        context,
+        getShopper(request),
+        request.body,
+      );
+      const { json } = await getOrder(database, orderId);
+      return sendSerializedJson(reply, json);
+    },
   );
 }

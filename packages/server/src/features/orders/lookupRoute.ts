@@ -2,6 +2,7 @@ import { orderLookupSchema, orderSchema } from '@avdar/domain';
 
 import type { Api, ServerContext } from '../../context';
 import { getClientKey, scaleClientLimit } from '../../http/clientRateLimit';
+import { sendSerializedJson } from '../../http/serializedJson';
 import { getGuestOrder } from './orderQueries';
 
 export const WINDOW_SECONDS = 15 * 60;
@@ -40,7 +41,7 @@ export function registerLookupRoute(
         response: { 200: orderSchema },
       },
     },
-    async request => {
+    async (request, reply) => {
       const clientKey = getClientKey(request);
       // Counting before the query holds the limit under parallel guesses.
       await clientLimiter.consume(clientKey);
@@ -50,7 +51,7 @@ export function registerLookupRoute(
         clientLimiter.refund(clientKey),
         phoneLimiter.refund(request.body.phone),
       ]);
-      return order;
+      return sendSerializedJson(reply, order.json);
     },
   );
 }

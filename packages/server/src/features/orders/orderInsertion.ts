@@ -74,7 +74,7 @@ export async function insertOrder(
 
   const guestContact = userId ? null : getGuestContact(request);
   const destination = await getDestination(transaction, request, userId);
-  const state = await getCheckoutState(transaction, shopper);
+  const state = await getCheckoutState(transaction, shopper, request);
   const quote = confirmQuote(state, destination, request);
   const requestHash = hash('sha256', JSON.stringify(requestContent));
 
@@ -108,7 +108,12 @@ export async function insertOrder(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await sql`SELECT insert_order_lines(${orderId}, ${JSON.stringify(quote.lines)})`.execute(
+  const linesJson = JSON.stringify(quote.lines, [
+    'productId',
+    'qty',
+    'unitPrice',
+  ]);
+  await sql`SELECT insert_order_lines(${orderId}, ${linesJson})`.execute(
     transaction,
   );
   return {

@@ -1,18 +1,20 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '@avdar/database';
-import {
-  type Order,
-  type OrderLookup,
-  type PageQuery,
-  uuidSchema,
-} from '@avdar/domain';
+import { type OrderLookup, type PageQuery, uuidSchema } from '@avdar/domain';
 
 import { createPage } from '../../http/cursor';
 import { ApiError } from '../../http/errors';
 import { isBeforeCursor } from '../../http/timeCursor';
 
-const ORDER_WITH_INVOICE = sql<Order>`serialize_order(orders)::jsonb || jsonb_build_object(
+export interface SerializedOrder {
+  id: string;
+  status: string;
+  /** The JSON text of an `Order`. */
+  json: string;
+}
+
+const ORDER_WITH_INVOICE = sql`serialize_order(orders)::jsonb || jsonb_build_object(
   'invoice', (
     SELECT payment_options || jsonb_build_object('id', gateway_id, 'expiresAt', format_timestamp(orders.expires_at))
     FROM invoices WHERE order_id = orders.id AND status = 'open'
@@ -25,20 +27,26 @@ const ORDER_WITH_INVOICE = sql<Order>`serialize_order(orders)::jsonb || jsonb_bu
 const createNotFoundError = (): ApiError =>
   new ApiError('NOT_FOUND', 'order not found');
 
-async function getOrderWhere(
+function getOrderWhere(
   database: Database,
   condition: RawBuilder<boolean>,
-): Promise<Order> {
-  const { order } = await database
+): Promise<SerializedOrder> {
+  return database
     .selectFrom('orders')
-    .select(ORDER_WITH_INVOICE.as('order'))
+    .select([
+      'id',
+      'status',
+      sql<string>`(${ORDER_WITH_INVOICE})::text`.as('json'),
+    ])
     .where(condition)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return order;
 }
 
 /** For an order that the caller has already authorized. */
-export function getOrder(database: Database, orderId: string): Promise<Order> {
+export function getOrder(
+  database: Database,
+  orderId: string,
+): Promise<SerializedOrder> {
   return getOrderWhere(database, sql`id = ${orderId}`);
 }
 
@@ -47,7 +55,7 @@ export function getOwnedOrder(
   database: Database,
   ownerKey: string,
   orderId: string,
-): Promise<Order> {
+): Promise<SerializedOrder> {
   return getOrderWhere(
     database,
     sql`id = ${orderId} AND ${ownerKey} IN (owner_key, cart_key)`,
@@ -57,7 +65,7 @@ export function getOwnedOrder(
 export function getGuestOrder(
   database: Database,
   { number, phone }: OrderLookup,
-): Promise<Order> {
+): Promise<SerializedOrder> {
   return getOrderWhere(
     database,
     sql`number = ${number} AND guest_phone = ${phone}`,

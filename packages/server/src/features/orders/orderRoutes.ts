@@ -3,7 +3,6 @@ import * as z from 'zod';
 
 import {
   createPageSchema,
-  type Order,
   orderSchema,
   orderSummarySchema,
   pageQuerySchema,
@@ -18,7 +17,12 @@ import {
   checkPaymentWhilePolled,
   ensureInvoice,
 } from '../payments';
-import { getOrder, getOrderPageJson, getOwnedOrder } from './orderQueries';
+import {
+  getOrder,
+  getOrderPageJson,
+  getOwnedOrder,
+  type SerializedOrder,
+} from './orderQueries';
 
 const config = { access: 'shopper' } as const;
 const singleOrderSchemas = {
@@ -31,7 +35,7 @@ export function registerOrderRoutes(api: Api, context: ServerContext): void {
 
   const getRequestedOrder = (
     request: FastifyRequest & { params: { id: string } },
-  ): Promise<Order> =>
+  ): Promise<SerializedOrder> =>
     getOwnedOrder(database, getShopper(request).ownerKey, request.params.id);
 
   api.get(
@@ -54,10 +58,11 @@ export function registerOrderRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/orders/:id',
     { config, schema: { summary: 'Get an order', ...singleOrderSchemas } },
-    async request => {
+    async (request, reply) => {
       const order = await getRequestedOrder(request);
-      if (order.invoice) await checkPaymentWhilePolled(context, order.id);
-      return order;
+      if (order.status === 'pending_payment')
+        await checkPaymentWhilePolled(context, order.id);
+      return sendSerializedJson(reply, order.json);
     },
   );
 
@@ -70,10 +75,10 @@ export function registerOrderRoutes(api: Api, context: ServerContext): void {
         ...singleOrderSchemas,
       },
     },
-    async request => {
+    async (request, reply) => {
       const { id } = await getRequestedOrder(request);
       await ensureInvoice(context, id);
-      return getOrder(database, id);
+      return sendSerializedJson(reply, (await getOrder(database, id)).json);
     },
   );
 
@@ -86,10 +91,10 @@ export function registerOrderRoutes(api: Api, context: ServerContext): void {
         ...singleOrderSchemas,
       },
     },
-    async request => {
+    async (request, reply) => {
       const { id } = await getRequestedOrder(request);
       await checkPaymentOnRequest(context, id);
-      return getOrder(database, id);
+      return sendSerializedJson(reply, (await getOrder(database, id)).json);
     },
   );
 }

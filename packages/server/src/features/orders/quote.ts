@@ -2,11 +2,9 @@ import {
   calculateCartSubtotal,
   calculateDeliveryFee,
   calculateMaxPoints,
-  getAvailableQty,
   type OrderRequest,
   type Quote,
   type QuoteRequest,
-  WAREHOUSE_ID,
 } from '@avdar/domain';
 
 import { ApiError } from '../../http/errors';
@@ -14,33 +12,33 @@ import type { CheckoutState } from './checkoutState';
 import type { Destination } from './destination';
 
 export function calculateQuote(
-  { cart, pendingOrder, availablePoints }: CheckoutState,
-  { storeId, zone }: Destination,
+  {
+    cartVersion,
+    lines: cartLines,
+    pendingOrder,
+    availablePoints,
+  }: CheckoutState,
+  { zone }: Destination,
   request: QuoteRequest,
 ): Quote {
   const selectedIds = request.productIds && new Set(request.productIds);
-  const lines = cart.lines.filter(
+  const lines = cartLines.filter(
     line => selectedIds?.has(line.productId) ?? true,
   );
   if (lines.length === 0)
     throw new ApiError('CART_EMPTY', 'the cart has no lines to order');
 
-  const subtotal = calculateCartSubtotal(lines);
+  const subtotal = calculateCartSubtotal(
+    lines.map(({ qty, unitPrice }) => ({ qty, price: unitPrice })),
+  );
   const deliveryFee = zone ? calculateDeliveryFee(zone, subtotal) : 0;
   const pointsUsed = Math.min(
     request.pointsUsed,
     calculateMaxPoints(subtotal, availablePoints),
   );
   return {
-    cartVersion: cart.version,
-    lines: lines.map(line => ({
-      productId: line.productId,
-      name: line.name,
-      imageUrl: line.imageUrl,
-      qty: line.qty,
-      unitPrice: line.price,
-      availableQty: getAvailableQty(line, storeId ?? WAREHOUSE_ID),
-    })),
+    cartVersion,
+    lines,
     subtotal,
     deliveryFee,
     pointsUsed,
@@ -57,7 +55,7 @@ export function confirmQuote(
   destination: Destination,
   request: OrderRequest,
 ): Quote {
-  const cartVersion = state.cart.version;
+  const { cartVersion } = state;
   if (cartVersion !== request.cartVersion) {
     throw new ApiError(
       'CART_CHANGED',
