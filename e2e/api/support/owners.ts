@@ -48,12 +48,18 @@ export interface Owners {
 async function createOwner(
   client: ApiClient,
   productId: string,
+  orderedProductId: string,
 ): Promise<Owner> {
   const operation = createAddOperation(productId);
-  await sendCartOperations(client, operation);
+  await sendCartOperations(
+    client,
+    operation,
+    createAddOperation(orderedProductId),
+  );
   const request = await createOrderRequest(client, {
     address: OWNER_ADDRESS,
     guestPhone: OWNER_PHONE,
+    productIds: [orderedProductId],
   });
   return {
     client,
@@ -70,8 +76,14 @@ export async function createOwners(shop: TestServer): Promise<Owners> {
   await creditPoints(shop.database, client.ownerKey, 987_654_321);
   await insertDeliveredOrder({ shop, client, productId });
   await client.put(`/wishlist/${productId}`);
-  const customer = await createOwner(client, productId);
-  const guest = await createOwner(await shop.createGuest(), productId);
+  // A pending order of an inactive product would expire.
+  const orderedProductId = await insertProduct(shop.database);
+  const customer = await createOwner(client, productId, orderedProductId);
+  const guest = await createOwner(
+    await shop.createGuest(),
+    productId,
+    orderedProductId,
+  );
   const address = (await client.post<Address>('/addresses', OWNER_ADDRESS))
     .body;
   const upload = (await uploadMedia(client, await createPhoto())).body;

@@ -57,7 +57,7 @@ export async function createSampleOrders(
       serials: ['U43-0081'],
     },
   ];
-  await sql`SELECT record_store_sale(${STORE_ID}, 'sale-1', ${JSON.stringify(lines)}, ${code})`.execute(
+  await sql`SELECT record_store_sale(${STORE_ID}, 'sale-1', ${JSON.stringify(lines)}, ${code}, override_payment => true)`.execute(
     database,
   );
 

@@ -54,7 +54,7 @@ BEGIN
 END $$;
 
 -- A trigger with a transition table handles one event, so each table needs four triggers.
-CREATE PROCEDURE create_change_triggers(target regclass, topic text, id_column text)
+CREATE PROCEDURE create_change_triggers(table_name regclass, topic text, id_column text)
 LANGUAGE plpgsql AS $$
 DECLARE
   event text;
@@ -63,11 +63,11 @@ BEGIN
     EXECUTE format(
       'CREATE TRIGGER notify_%1$s AFTER %1$s ON %2$s REFERENCING %3$s TABLE AS changed_rows
        EXECUTE FUNCTION notify_changed_rows(%4$L, %5$L)',
-      event, target, CASE event WHEN 'delete' THEN 'OLD' ELSE 'NEW' END, topic, id_column
+      event, table_name, CASE event WHEN 'delete' THEN 'OLD' ELSE 'NEW' END, topic, id_column
     );
   END LOOP;
   EXECUTE format(
-    'CREATE TRIGGER notify_truncate AFTER TRUNCATE ON %s EXECUTE FUNCTION notify_reload(%L)', target, topic
+    'CREATE TRIGGER notify_truncate AFTER TRUNCATE ON %s EXECUTE FUNCTION notify_reload(%L)', table_name, topic
   );
 END $$;
 

@@ -99,8 +99,11 @@ CREATE VIEW order_shortages AS
 SELECT orders.id AS order_id, orders.status, order_lines.product_id, coalesce(available_stock.qty, 0) AS available_qty
 FROM orders
 JOIN order_lines ON order_lines.order_id = orders.id
+JOIN products ON products.id = order_lines.product_id
 LEFT JOIN available_stock
   ON available_stock.product_id = order_lines.product_id AND available_stock.location_id = orders.location_id
+  -- A store may record a sale after its product was deactivated.
+  AND (products.active OR orders.channel = 'store')
 WHERE order_lines.qty > coalesce(available_stock.qty, 0);
 
 CREATE VIEW order_overview AS

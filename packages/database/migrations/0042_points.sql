@@ -23,14 +23,14 @@ BEGIN
 END $$;
 CREATE TRIGGER update_balance AFTER INSERT ON points_entries FOR EACH ROW EXECUTE FUNCTION update_points_balance();
 
-CREATE FUNCTION calculate_earned_points(target orders) RETURNS bigint
-LANGUAGE sql IMMUTABLE RETURN CASE WHEN (target).user_id IS NULL THEN 0 ELSE (target).total / 100 END;
+CREATE FUNCTION calculate_earned_points(order_row orders) RETURNS bigint
+LANGUAGE sql IMMUTABLE RETURN CASE WHEN (order_row).user_id IS NULL THEN 0 ELSE (order_row).total / 100 END;
 
-CREATE FUNCTION insert_points_entry(target orders, delta bigint, reason text) RETURNS void
+CREATE FUNCTION insert_points_entry(order_row orders, delta bigint, reason text) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-  IF delta <> 0 AND target.user_id IS NOT NULL THEN
-    INSERT INTO points_entries (user_id, order_id, delta, reason) VALUES (target.user_id, target.id, delta, reason);
+  IF delta <> 0 AND order_row.user_id IS NOT NULL THEN
+    INSERT INTO points_entries (user_id, order_id, delta, reason) VALUES (order_row.user_id, order_row.id, delta, reason);
   END IF;
 END $$;
 

@@ -13,7 +13,7 @@ CREATE TABLE warranties (
 CREATE INDEX ON warranties (order_id, product_id);
 
 -- Adding months clamps to the end of a shorter month: 31 January plus one month is 28 February.
-CREATE FUNCTION start_warranties(target_id uuid, handed_over_at timestamptz) RETURNS void
+CREATE FUNCTION start_warranties(target_order_id uuid, handed_over_at timestamptz) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   start_date date := get_shop_date(handed_over_at);
@@ -22,7 +22,7 @@ BEGIN
   SELECT order_id, product_id, unit.serial, unit.qty, start_date, start_date + make_interval(months => warranty_months)
   FROM order_lines,
     LATERAL (SELECT unnest(serials), 1 UNION ALL SELECT NULL, qty - cardinality(serials)) AS unit (serial, qty)
-  WHERE order_id = target_id AND unit.qty > 0
+  WHERE order_id = target_order_id AND unit.qty > 0
   ORDER BY line_number, unit.serial;
 END $$;
 

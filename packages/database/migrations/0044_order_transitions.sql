@@ -4,18 +4,18 @@ LANGUAGE sql IMMUTABLE RETURN CASE fulfilment
   ELSE ARRAY['pending_payment', 'paid', 'processing', 'ready_for_pickup', 'picked_up']
 END;
 
-CREATE FUNCTION list_next_statuses(target orders) RETURNS text[]
+CREATE FUNCTION list_next_statuses(order_row orders) RETURNS text[]
 LANGUAGE plpgsql IMMUTABLE AS $$
 DECLARE
-  statuses text[] := list_fulfilment_statuses(target.fulfilment);
+  statuses text[] := list_fulfilment_statuses(order_row.fulfilment);
 BEGIN
   RETURN array_remove(ARRAY[
-    statuses[array_position(statuses, target.status) + 1],
+    statuses[array_position(statuses, order_row.status) + 1],
     CASE
-      WHEN target.status = 'pending_payment' THEN 'expired'
-      WHEN target.status IN ('paid', 'processing') THEN 'cancelled'
+      WHEN order_row.status = 'pending_payment' THEN 'expired'
+      WHEN order_row.status IN ('paid', 'processing') THEN 'cancelled'
       -- A store sale completes in one transaction, so voiding it is the only way to correct it.
-      WHEN target.status = 'picked_up' AND target.channel = 'store' THEN 'cancelled'
+      WHEN order_row.status = 'picked_up' AND order_row.channel = 'store' THEN 'cancelled'
     END
   ], NULL);
 END $$;
@@ -73,15 +73,15 @@ WHEN (OLD.status = 'pending_payment' AND NEW.status = 'paid' AND NOT has_table_p
 EXECUTE FUNCTION refuse_unverified_payment();
 
 -- Moves an order through every status up to final_status.
-CREATE FUNCTION advance_order(target_id uuid, final_status text) RETURNS void
+CREATE FUNCTION advance_order(target_order_id uuid, final_status text) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   statuses text[];
   next_status text;
 BEGIN
   SELECT path[array_position(path, status) + 1 : array_position(path, final_status) - 1] INTO statuses
-  FROM orders, list_fulfilment_statuses(fulfilment) AS path WHERE id = target_id;
+  FROM orders, list_fulfilment_statuses(fulfilment) AS path WHERE id = target_order_id;
   FOREACH next_status IN ARRAY statuses || final_status LOOP
-    UPDATE orders SET status = next_status WHERE id = target_id;
+    UPDATE orders SET status = next_status WHERE id = target_order_id;
   END LOOP;
 END $$;

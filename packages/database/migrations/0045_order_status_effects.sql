@@ -1,17 +1,17 @@
-CREATE FUNCTION notify_order_changed(target orders) RETURNS void
+CREATE FUNCTION notify_order_changed(order_row orders) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   -- PostgreSQL delivers identical notifications of one transaction once.
   PERFORM notify_owner(
     recipient_key,
-    jsonb_build_object('type', 'order_changed', 'orderId', target.id, 'number', target.number, 'status', target.status)
+    jsonb_build_object('type', 'order_changed', 'orderId', order_row.id, 'number', order_row.number, 'status', order_row.status)
   )
-  FROM unnest(ARRAY[target.owner_key, target.cart_key]) AS recipient_key
+  FROM unnest(ARRAY[order_row.owner_key, order_row.cart_key]) AS recipient_key
   WHERE recipient_key IS NOT NULL;
 END $$;
 
 -- Adds each line's quantity, times the given factor, to the physical and the reserved count.
-CREATE FUNCTION adjust_order_stock(target orders, qty_factor integer, reserved_factor integer) RETURNS void
+CREATE FUNCTION adjust_order_stock(order_row orders, qty_factor integer, reserved_factor integer) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE stock SET
@@ -19,74 +19,74 @@ BEGIN
     qty = greatest(stock.qty + qty_factor * order_lines.qty, 0),
     reserved_qty = reserved_qty + reserved_factor * order_lines.qty
   FROM order_lines
-  WHERE order_id = target.id AND stock.product_id = order_lines.product_id AND location_id = target.location_id;
+  WHERE order_id = order_row.id AND stock.product_id = order_lines.product_id AND location_id = order_row.location_id;
 END $$;
 
-CREATE FUNCTION reserve_order_stock(target orders) RETURNS void
+CREATE FUNCTION reserve_order_stock(order_row orders) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   shortages jsonb;
 BEGIN
   SELECT jsonb_agg(jsonb_build_object('productId', product_id, 'availableQty', available_qty)) INTO shortages
-  FROM order_shortages WHERE order_id = target.id;
+  FROM order_shortages WHERE order_id = order_row.id;
   IF shortages IS NOT NULL THEN
     PERFORM raise_error(
       'INSUFFICIENT_STOCK',
-      format('location %s cannot supply %s', target.location_id, shortages),
+      format('location %s cannot supply %s', order_row.location_id, shortages),
       jsonb_build_object('lines', shortages)
     );
   END IF;
-  PERFORM adjust_order_stock(target, qty_factor => 0, reserved_factor => 1);
+  PERFORM adjust_order_stock(order_row, qty_factor => 0, reserved_factor => 1);
 END $$;
 
-CREATE FUNCTION reverse_paid_order(target orders) RETURNS void
+CREATE FUNCTION reverse_paid_order(order_row orders) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   recovered_points bigint;
 BEGIN
-  IF EXISTS (SELECT FROM order_status_history WHERE order_id = target.id AND status = 'picked_up') THEN
-    PERFORM adjust_order_stock(target, qty_factor => 1, reserved_factor => 0);
-    DELETE FROM warranties WHERE order_id = target.id;
+  IF EXISTS (SELECT FROM order_status_history WHERE order_id = order_row.id AND status = 'picked_up') THEN
+    PERFORM adjust_order_stock(order_row, qty_factor => 1, reserved_factor => 0);
+    DELETE FROM warranties WHERE order_id = order_row.id;
   ELSE
-    PERFORM adjust_order_stock(target, qty_factor => 0, reserved_factor => -1);
+    PERFORM adjust_order_stock(order_row, qty_factor => 0, reserved_factor => -1);
   END IF;
 
-  PERFORM insert_points_entry(target, target.points_used, 'refund');
-  recovered_points := least(target.points_earned, (SELECT points_balance FROM users WHERE id = target.user_id));
-  PERFORM insert_points_entry(target, -recovered_points, 'refund');
+  PERFORM insert_points_entry(order_row, order_row.points_used, 'refund');
+  recovered_points := least(order_row.points_earned, (SELECT points_balance FROM users WHERE id = order_row.user_id));
+  PERFORM insert_points_entry(order_row, -recovered_points, 'refund');
 
   -- Earned points that the buyer has already spent are deducted from the money instead.
   INSERT INTO refunds (order_id, amount, reason, payment_id) VALUES (
-    target.id, target.total - (target.points_earned - recovered_points), 'order_cancelled',
-    (SELECT id FROM payments WHERE order_id = target.id AND NOT EXISTS (SELECT FROM refunds WHERE payment_id = payments.id))
+    order_row.id, order_row.total - (order_row.points_earned - recovered_points), 'order_cancelled',
+    (SELECT id FROM payments WHERE order_id = order_row.id AND NOT EXISTS (SELECT FROM refunds WHERE payment_id = payments.id))
   );
 END $$;
 
 -- Everything that follows from an order entering its current status.
-CREATE FUNCTION apply_order_status(target orders) RETURNS void
+CREATE FUNCTION apply_order_status(order_row orders) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO order_status_history (order_id, status) VALUES (target.id, target.status);
+  INSERT INTO order_status_history (order_id, status) VALUES (order_row.id, order_row.status);
 
-  CASE target.status
-    WHEN 'pending_payment' THEN PERFORM insert_points_entry(target, -target.points_used, 'spend');
-    WHEN 'paid' THEN PERFORM reserve_order_stock(target);
-    WHEN 'shipped', 'picked_up' THEN PERFORM adjust_order_stock(target, qty_factor => -1, reserved_factor => -1);
-    WHEN 'expired' THEN PERFORM insert_points_entry(target, target.points_used, 'refund');
-    WHEN 'cancelled' THEN PERFORM reverse_paid_order(target);
+  CASE order_row.status
+    WHEN 'pending_payment' THEN PERFORM insert_points_entry(order_row, -order_row.points_used, 'spend');
+    WHEN 'paid' THEN PERFORM reserve_order_stock(order_row);
+    WHEN 'shipped', 'picked_up' THEN PERFORM adjust_order_stock(order_row, qty_factor => -1, reserved_factor => -1);
+    WHEN 'expired' THEN PERFORM insert_points_entry(order_row, order_row.points_used, 'refund');
+    WHEN 'cancelled' THEN PERFORM reverse_paid_order(order_row);
     ELSE NULL;
   END CASE;
 
-  IF target.status IN ('paid', 'expired') THEN
-    PERFORM close_order_invoices(target.id);
-  ELSIF target.status IN ('delivered', 'picked_up') THEN
-    PERFORM insert_points_entry(target, target.points_earned, 'earn');
-    PERFORM start_warranties(target.id, now());
+  IF order_row.status IN ('paid', 'expired') THEN
+    PERFORM close_order_invoices(order_row.id);
+  ELSIF order_row.status IN ('delivered', 'picked_up') THEN
+    PERFORM insert_points_entry(order_row, order_row.points_earned, 'earn');
+    PERFORM start_warranties(order_row.id, now());
   END IF;
 
   -- The buyer of a store sale never sees its intermediate statuses.
-  IF target.channel = 'online' OR target.status IN ('picked_up', 'cancelled') THEN
-    PERFORM notify_order_changed(target);
+  IF order_row.channel = 'online' OR order_row.status IN ('picked_up', 'cancelled') THEN
+    PERFORM notify_order_changed(order_row);
   END IF;
 END $$;
 

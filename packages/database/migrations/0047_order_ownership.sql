@@ -18,18 +18,18 @@ BEGIN
   UPDATE orders SET expiry_reason = 'replaced', expires_at = now() WHERE id = pending_ids[2] AND status = 'pending_payment';
   UPDATE orders SET cart_key = account.id WHERE id = ANY (pending_ids);
 
-  UPDATE orders SET owner_key = account.id, user_id = account.id
-  WHERE owner_key = guest_key AND guest_phone = account.phone;
+  -- A store sale may have no phone number, and order lookup could not find it once the guest token expires.
+  -- It gets the account's number, like every other purchase that the customer made as a guest.
+  UPDATE orders SET owner_key = account.id, user_id = account.id, guest_phone = account.phone
+  WHERE owner_key = guest_key AND (guest_phone = account.phone OR (channel = 'store' AND guest_phone IS NULL));
 END $$;
 
--- Runs before the user is deleted. Amounts, lines and the province stay for the books.
+-- Runs before the user is deleted. Amounts, lines and the province stay for accounting.
 CREATE FUNCTION anonymize_user_orders(user_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   user_key text := user_id;
 BEGIN
-  PERFORM FROM orders WHERE owner_key = user_key ORDER BY id FOR NO KEY UPDATE;
-  UPDATE orders SET status = 'expired' WHERE status = 'pending_payment' AND user_key IN (owner_key, cart_key);
   UPDATE orders SET
     owner_key = NULL, cart_key = NULL, user_id = NULL, guest_name = NULL, guest_phone = NULL, request_hash = NULL,
     address_snapshot = address_snapshot || '{"district": "", "khoroo": "", "detail": "", "phone": ""}'

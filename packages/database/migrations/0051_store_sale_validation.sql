@@ -2,7 +2,8 @@
 CREATE FUNCTION parse_customer_phone(customer_phone text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE AS $$
 DECLARE
-  compact_phone text := nullif(regexp_replace(customer_phone, '[\s\u00a0().-]', '', 'g'), '');
+  separator_pattern text := '[\s\u00a0\u2000-\u2015\u202a-\u202f\u2066-\u2069().-]';
+  compact_phone text := nullif(regexp_replace(customer_phone, separator_pattern, '', 'g'), '');
   digits text := substring(compact_phone FROM '^(?:\+976|00976|976|0)?([5-9][0-9]{7})$');
 BEGIN
   IF compact_phone IS NOT NULL AND digits IS NULL THEN
@@ -60,7 +61,8 @@ BEGIN
     END IF;
 
     SELECT id, price, active INTO product FROM products WHERE id = line ->> 'productId';
-    IF product.active IS NOT TRUE THEN
+    -- A sale that is sent late, or recorded again after a void, may have a product that has since been deactivated.
+    IF NOT FOUND OR NOT (product.active OR line ? 'unitPrice') THEN
       PERFORM raise_error(
         CASE WHEN FOUND THEN 'PRODUCT_UNAVAILABLE' ELSE 'PRODUCT_NOT_FOUND' END,
         format('lines[%s].productId %L is not an active product', line_index, line ->> 'productId'),

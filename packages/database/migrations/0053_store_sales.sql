@@ -1,12 +1,16 @@
--- Prevents paying twice for a line of the locked cart: refuses the sale, or expires the online order on override.
+CREATE FUNCTION has_common_product(target_order_id uuid, lines jsonb) RETURNS boolean
+LANGUAGE sql STABLE RETURN EXISTS (
+  SELECT FROM order_lines
+  WHERE order_id = target_order_id AND lines @> jsonb_build_array(jsonb_build_object('productId', product_id))
+);
+
+-- Prevents paying twice for a line: refuses the sale, or expires the cart's online order on override.
 CREATE FUNCTION expire_competing_orders(cart_key text, lines jsonb, override_payment boolean) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   order_ids uuid[] := ARRAY(
     SELECT id FROM orders
-    WHERE orders.cart_key = expire_competing_orders.cart_key AND status = 'pending_payment' AND EXISTS (
-      SELECT FROM order_lines WHERE order_id = orders.id AND lines @> jsonb_build_array(jsonb_build_object('productId', product_id))
-    )
+    WHERE orders.cart_key = expire_competing_orders.cart_key AND status = 'pending_payment' AND has_common_product(id, lines)
     ORDER BY id FOR NO KEY UPDATE
   );
 BEGIN
@@ -20,6 +24,25 @@ BEGIN
     );
   END IF;
   UPDATE orders SET status = 'expired', expiry_reason = 'sold_in_store' WHERE id = ANY (order_ids);
+END $$;
+
+-- For a sale without cart_version, which would otherwise miss an online payment confirmed a moment ago.
+CREATE FUNCTION refuse_recently_paid_lines(buyer_key text, lines jsonb) RETURNS void
+LANGUAGE plpgsql STRICT AS $$
+DECLARE
+  order_number text := (
+    SELECT min(number) FROM orders
+    WHERE owner_key = buyer_key AND created_at > now() - interval '30 minutes'
+      AND status IN ('paid', 'processing', 'ready_for_pickup') AND has_common_product(id, lines)
+  );
+BEGIN
+  IF order_number IS NOT NULL THEN
+    PERFORM raise_error(
+      'ORDER_ALREADY_PAID',
+      format('the customer has just paid for these products online in order %s; override to sell further units', order_number),
+      jsonb_build_object('number', order_number)
+    );
+  END IF;
 END $$;
 
 -- Records a sale that is paid and handed over at a store, and returns its receipt. docs/store-integration.md has the rules.
@@ -39,6 +62,7 @@ DECLARE
   cart_key text;
   cart_user_id uuid;
   sale_user_id uuid;
+  buyer_key text;
 BEGIN
   IF (length(idempotency_key) BETWEEN 1 AND 100) IS NOT TRUE THEN
     PERFORM raise_error('INVALID_REQUEST', 'idempotency_key must have 1 to 100 characters');
@@ -67,10 +91,14 @@ BEGIN
       PERFORM raise_error('CART_CHANGED', 'the cart has changed since it was opened; check its lines again');
     END IF;
     cart_user_id := find_cart_user(cart_key);
-    PERFORM expire_competing_orders(cart_key, lines, override_payment);
   END IF;
   PERFORM validate_sale_points(points_used, sale_subtotal, cart_user_id);
   sale_user_id := resolve_sale_user(cart_user_id, phone);
+  buyer_key := coalesce(cart_key, sale_user_id::text);
+  PERFORM expire_competing_orders(buyer_key, lines, override_payment);
+  IF (cart_key IS NULL OR cart_version IS NULL) AND override_payment IS NOT TRUE THEN
+    PERFORM refuse_recently_paid_lines(buyer_key, lines);
+  END IF;
 
   INSERT INTO orders (
     channel, fulfilment, store_id, idempotency_key, request_hash, subtotal, points_used, owner_key, user_id, guest_phone

@@ -12,15 +12,16 @@ BEGIN
   -- These locks keep a checkout or a payment from opening an order after the check.
   PERFORM lock_cart(user_key);
   PERFORM FROM orders WHERE owner_key = user_key ORDER BY id FOR NO KEY UPDATE;
-  -- Staff need the customer's contact details to hand over an order or to pay a refund.
-  IF EXISTS (
+  -- Staff need the customer's contact details to hand over an order or to pay a refund, which a due invoice may yet create.
+  IF EXISTS (SELECT FROM orders WHERE cart_key = user_key AND status = 'pending_payment') OR EXISTS (
     SELECT FROM orders
     WHERE owner_key = user_key AND (
       status IN ('pending_payment', 'paid', 'processing', 'shipped', 'ready_for_pickup')
       OR EXISTS (SELECT FROM refunds WHERE order_id = orders.id AND settled_at IS NULL)
+      OR EXISTS (SELECT FROM invoices WHERE order_id = orders.id AND due_at IS NOT NULL)
     )
   ) THEN
-    PERFORM raise_error('ACCOUNT_HAS_OPEN_ORDERS', 'the user has an open order or an unsettled refund');
+    PERFORM raise_error('ACCOUNT_HAS_OPEN_ORDERS', 'the user has an open order, an unreconciled invoice or an unsettled refund');
   END IF;
 
   PERFORM anonymize_user_orders(user_id);

@@ -121,7 +121,7 @@ export function registerSaleCommands(
     )
     .option(
       '--override-payment',
-      'expire an open online payment for the same products',
+      'sell despite an open or just confirmed online payment for the same products',
     )
     .action(createAction(context, recordSale));
   program

@@ -19,7 +19,7 @@ import { insertProduct, insertStore } from '@avdar/dev/testing/factories';
 import { listInvariantViolations } from '@avdar/dev/testing/invariants';
 import { insertOrder, insertPayment } from '@avdar/dev/testing/orders';
 import { createTestDatabase } from '@avdar/dev/testing/testDatabase';
-import { formatPhone } from '@avdar/domain';
+import { formatPhone, parsePhone } from '@avdar/domain';
 
 import { StoreClient } from './StoreClient';
 
@@ -172,6 +172,29 @@ test("a guest's code sells the guest's cart, and cannot spend the points of a ph
   });
 });
 
+test("a guest's sale without a phone number joins the account at sign-in", async () => {
+  const guestKey = randomUUID();
+  const receipt = await recordSale({
+    cartCode: await issueCartCode(testDatabase, guestKey),
+  });
+  await query('SELECT transfer_guest_orders($1, $2)', [
+    guestKey,
+    customer.userId,
+  ]);
+  expect((await getOrder(receipt)).user_id).toBe(customer.userId);
+});
+
+test.each([
+  '\u202a+976\u00a09761\u20132345\u202c',
+  '(976) 9761.2345',
+  '9761\u20092345',
+])('reads the phone number %j as the API does', async customerPhone => {
+  const order = await getOrder(await recordSale({ customerPhone }));
+  expect([order.guest_phone, parsePhone(customerPhone)]).toEqual(
+    Array(2).fill('+97697612345'),
+  );
+});
+
 test('retries record one sale, also at once and after the code has expired', async () => {
   const request = {
     idempotencyKey: randomUUID(),
@@ -269,6 +292,16 @@ test('refuses a repeated or inactive product, and a closed store', async () => {
   );
 });
 
+test('records a deactivated product at the price that was charged', async () => {
+  await query('UPDATE products SET active = false WHERE id = $1', [
+    televisionId,
+  ]);
+  await recordSale({
+    lines: [{ productId: televisionId, qty: 1, unitPrice: 900_000 }],
+  });
+  expect((await getState()).stock).toBe(2);
+});
+
 describe('with an open online payment', () => {
   let onlineOrder;
   beforeEach(async () => {
@@ -295,6 +328,20 @@ describe('with an open online payment', () => {
       { number: onlineOrder.number, productIds: [televisionId] },
     ]);
   });
+
+  test.each(['cartCode', 'customerPhone'])(
+    'a sale with only %s is refused before and after the payment, until overridden',
+    async field => {
+      const request = {
+        [field]: { cartCode, customerPhone: customer.phone }[field],
+      };
+      await expect(recordSale(request)).rejects.toThrow('PAYMENT_IN_PROGRESS');
+      await insertPayment(database, onlineOrder.id);
+      await expect(recordSale(request)).rejects.toThrow('ORDER_ALREADY_PAID');
+      await recordSale({ ...request, overridePayment: true });
+      expect((await getOrder(onlineOrder)).status).toBe('paid');
+    },
+  );
 
   test('an override frees its points, and a late payment becomes a refund', async () => {
     await recordSale({ cartCode, overridePayment: true, pointsUsed: 30_000 });

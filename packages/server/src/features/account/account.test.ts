@@ -85,6 +85,32 @@ test.each(['pending_payment', 'paid', 'shipped'])(
   },
 );
 
+test("a guest's pending order that followed the cart blocks the deletion", async () => {
+  const customer = await server.signIn();
+  await insertOrder(server.database, {
+    cartKey: customer.ownerKey,
+    lines: [{ productId }],
+    status: 'pending_payment',
+  });
+  expect((await customer.delete('/me')).status).toBe(409);
+});
+
+test('an expired order blocks the deletion until its invoice is reconciled', async () => {
+  const customer = await server.signIn();
+  const { id } = await insertOrder(server.database, {
+    userId: customer.ownerKey,
+    lines: [{ productId }],
+    status: 'expired',
+  });
+  await server.query(
+    `INSERT INTO invoices (order_id, status, due_at) VALUES ($1, 'closing', now() + interval '1 hour')`,
+    [id],
+  );
+  expect((await customer.delete('/me')).status).toBe(409);
+  await server.query('UPDATE invoices SET due_at = NULL');
+  expect((await customer.delete('/me')).status).toBe(200);
+});
+
 test('a refund blocks the deletion until it is settled', async () => {
   const customer = await server.signIn();
   await insertOrder(server.database, {

@@ -70,10 +70,12 @@ export function startPaymentWorker(
     }
   }
 
-  changes.subscribe('stock', productIds => {
-    if (productIds) changedProductIds?.push(...productIds);
-    else changedProductIds = null;
-  });
+  for (const topic of ['stock', 'products'] as const) {
+    changes.subscribe(topic, productIds => {
+      if (productIds) changedProductIds?.push(...productIds);
+      else changedProductIds = null;
+    });
+  }
   // Closing a store takes its stock out of sale.
   changes.subscribe('catalog_definitions', () => (changedProductIds = null));
 

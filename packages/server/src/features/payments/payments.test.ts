@@ -347,6 +347,18 @@ describe('refunds', () => {
       ]);
   });
 
+  it('closes the invoice of a product that staff deactivate', async () => {
+    const order = await createPendingOrder();
+    await shop.queryAsBackoffice(
+      'UPDATE products SET active = false WHERE id = $1',
+      [(await order.fetch()).lines[0].productId],
+    );
+    await expect
+      .poll(order.listGatewayInvoices)
+      .toMatchObject([{ status: 'CANCELED' }]);
+    expect((await order.fetch()).expiryReason).toBe('out_of_stock');
+  });
+
   it('avoids a refund by closing competing invoices when the last unit goes', async () => {
     const [winner, competitor] = await createCompetingOrders();
     await shop.qpay.payInvoice(winner.invoiceId);
