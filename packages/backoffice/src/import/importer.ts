@@ -43,6 +43,8 @@ export interface ChangeSummary {
 export interface Importer<Values = Record<string, unknown>> {
   keyColumns: string[];
   columns: { [Name in keyof Values]: CellParser<Values[Name]> };
+  /** The columns whose numbers people write with thousands separators. */
+  amountColumns?: string[];
   /** Whether `spec:<key>` columns are read. */
   hasSpecColumns?: boolean;
   applyTable(

@@ -15,27 +15,36 @@ interface Province {
 
 export const PROVINCES: Province[] = divisions.provinces;
 export const CAPITAL_PROVINCE_CODE = 'MN-1';
+const CAPITAL_ALIASES = ['УБ', 'UB', 'Ulan Bator'];
 
 const DIVISION_SUFFIX_PATTERN =
-  /\s(хот|аймаг|дүүрэг|сум|city|province|aimag|district|soum)$/;
+  /\s(хот|аймаг|дүүрэг|сум|city|province|aimag|district|soum)\.?$/;
 
-function normalizeName(name: string): string {
+/** Makes the usual spellings equal: `Khövsgöl` and `Huvsgul aimag`, or `Төв` and `Тов аймаг`. */
+function foldDivisionName(name: string): string {
   return name
     .trim()
     .toLowerCase()
     .replace(DIVISION_SUFFIX_PATTERN, '')
-    .replace(/[\s-]/g, '');
+    .replace(/[\s.\u2010-\u2015-]/g, '')
+    .replace(/[өүу]/g, 'о')
+    .replace(/[öüu]/g, 'o')
+    .replaceAll('kh', 'h');
 }
 
-function matchesAnyName(text: string, names: string[]): boolean {
-  const normalizedText = normalizeName(text);
-  return names.some(name => normalizeName(name) === normalizedText);
-}
+const PROVINCE_BY_NAME = new Map(
+  PROVINCES.flatMap(province =>
+    [
+      province.code,
+      province.name.mn,
+      province.name.en,
+      ...(province.code === CAPITAL_PROVINCE_CODE ? CAPITAL_ALIASES : []),
+    ].map(name => [foldDivisionName(name), province] as const),
+  ),
+);
 
 export function findProvince(codeOrName: string): Province | undefined {
-  return PROVINCES.find(({ code, name }) =>
-    matchesAnyName(codeOrName, [code, name.mn, name.en]),
-  );
+  return PROVINCE_BY_NAME.get(foldDivisionName(codeOrName));
 }
 
 /** District names repeat across provinces, so a lookup needs both. */
@@ -43,7 +52,8 @@ export function findDistrict(
   provinceCodeOrName: string,
   districtName: string,
 ): District | undefined {
+  const foldedName = foldDivisionName(districtName);
   return findProvince(provinceCodeOrName)?.districts.find(({ mn, en }) =>
-    matchesAnyName(districtName, [mn, en]),
+    [mn, en].some(name => foldDivisionName(name) === foldedName),
   );
 }

@@ -20,6 +20,18 @@ test('lists 22 regions with 9 duuregs and 330 sums', () => {
   expect(PROVINCES.flatMap(province => province.districts)).toHaveLength(339);
 });
 
+test('spelling variants never make two provinces or districts equal', () => {
+  for (const { name, districts } of PROVINCES) {
+    for (const language of ['mn', 'en']) {
+      expect(
+        districts.map(district =>
+          findDistrict(name[language], district[language]),
+        ),
+      ).toEqual(districts);
+    }
+  }
+});
+
 test('normalizes an address given by names', () => {
   expect(
     deliveryAddressSchema.parse({

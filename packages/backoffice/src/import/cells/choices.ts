@@ -1,4 +1,4 @@
-import { CAPITAL_PROVINCE_CODE, PROVINCES } from '@avdar/domain';
+import { findProvince } from '@avdar/domain';
 
 import { CellError } from './parser';
 import { foldName } from './text';
@@ -14,29 +14,9 @@ export function parseBoolean(text: string): boolean {
   throw new CellError('is not one of yes, no, тийм, үгүй, true, false, 1, 0');
 }
 
-/** Makes the usual spellings equal: `Khövsgöl` and `Huvsgul aimag`, or `Төв` and `Тов аймаг`. */
-function foldProvinceName(name: string): string {
-  return foldName(name)
-    .replace(/ (?:аймаг|хот|aimag|province|city)$|[\s\p{Pd}]/gu, '')
-    .replace(/[өүу]/g, 'о')
-    .replace(/[öüu]/g, 'o')
-    .replaceAll('kh', 'h');
-}
-
-const PROVINCE_CODE_BY_NAME = new Map(
-  PROVINCES.flatMap(({ code, name }) =>
-    [
-      code,
-      name.mn,
-      name.en,
-      ...(code === CAPITAL_PROVINCE_CODE ? ['УБ', 'UB', 'Ulan Bator'] : []),
-    ].map(alias => [foldProvinceName(alias), code] as const),
-  ),
-);
-
 /** Returns the ISO code of a province given by code or by name. */
 export function parseProvince(text: string): string {
-  const code = PROVINCE_CODE_BY_NAME.get(foldProvinceName(text));
+  const code = findProvince(text)?.code;
   if (code) return code;
   throw new CellError(
     'is not a province; expected a name or ISO code such as Орхон, Orkhon or MN-035',

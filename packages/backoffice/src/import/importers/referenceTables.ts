@@ -23,11 +23,13 @@ const MAX_SORT_ORDER = 1_000_000;
 /** For a file whose columns are those of its table. */
 function createTableImporter({
   columns,
+  amountColumns,
   ...table
-}: TargetTable & Pick<Importer, 'columns'>): Importer {
+}: TargetTable & Pick<Importer, 'columns' | 'amountColumns'>): Importer {
   return {
     keyColumns: table.keyColumns,
     columns,
+    amountColumns,
     applyTable: ({ rows }, context) => upsertRows(table, rows, context),
   };
 }
@@ -64,6 +66,7 @@ export const deliveryZoneImporter = createTableImporter({
   name: 'delivery_zones',
   keyColumns: ['province'],
   requiredColumns: ['fee', 'eta_days'],
+  amountColumns: ['fee', 'free_over'],
   columns: {
     province: requireValue(parseProvince),
     fee: requireValue(createIntegerParser(0, MAX_AMOUNT)),

@@ -52,6 +52,16 @@ test('names unknown products and locations, bad counts and duplicates', async ()
   expect(await listQuantities('0042')).toEqual([100]);
 });
 
+test('refuses a count whose comma may be a decimal mark', async () => {
+  const productId = await insertProduct(database, { stock: { warehouse: 9 } });
+  const { stderr } = await backoffice.importCsv(
+    'stock',
+    `product_id;location_id;qty\n${productId};warehouse;5,000\n`,
+  );
+  expect(stderr).toContain('Row 2, column qty: "5,000" is ambiguous');
+  expect(await listQuantities(productId)).toEqual([9]);
+});
+
 test('a shelf count that includes a paid unit does not make that unit sellable', async () => {
   const productId = await insertProduct(database, { stock: { central: 2 } });
   await insertOrder(database, {

@@ -2,15 +2,32 @@ import type { Database } from '@avdar/database';
 import { WAREHOUSE_ID } from '@avdar/domain';
 
 import { createIntegerParser } from '../cells/numbers';
-import { requireValue } from '../cells/parser';
+import { CellError, requireValue } from '../cells/parser';
 import { foldName, parseId } from '../cells/text';
 import type { Importer } from '../importer';
 import { upsertRows } from '../writer/upsertRows';
 import { createLostZerosDetector, findStoredProducts } from './productIds';
 
 const MAX_STOCK_QTY = 10_000_000;
+// Accounting programs write five units as 5,000, with a decimal comma.
+const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},000(?![\d,.])/;
 
 type StockValues = { product_id: string; location_id: string; qty: number };
+
+const parseUnitCount = createIntegerParser(
+  0,
+  MAX_STOCK_QTY,
+  /(?:pcs?|units?|ширхэг|шт?)\.?$/i,
+);
+
+function parseQty(text: string): number {
+  if (AMBIGUOUS_COMMA_PATTERN.test(text)) {
+    throw new CellError(
+      'is ambiguous, because the comma may mark decimals or thousands; write it without a comma',
+    );
+  }
+  return parseUnitCount(text);
+}
 
 /** Returns a function that lists the locations with a given id or name. */
 async function loadLocationLookup(
@@ -39,10 +56,9 @@ export const stockImporter: Importer<StockValues> = {
   columns: {
     product_id: requireValue(parseId),
     location_id: requireValue(parseId),
-    qty: requireValue(
-      createIntegerParser(0, MAX_STOCK_QTY, /(?:pcs?|units?|ширхэг|шт?)\.?$/i),
-    ),
+    qty: requireValue(parseQty),
   },
+  amountColumns: ['qty'],
   async applyTable({ rows }, context) {
     const { transaction, diagnostics } = context;
     const products = await findStoredProducts(

@@ -5,6 +5,7 @@ import type { Cell, Sheet } from './sheet';
 const TOTAL_LABEL_PATTERN =
   /^(?:(?:grand |sub)?totals?|sum|нийт(?: дүн)?|бүгд|дүн|итого|всего):?$/i;
 const TOTAL_VALUE_PATTERN = /^[\d\s.,₮]+$/;
+const SPLIT_NUMBER_PATTERN = /^[1-9]\d{0,2},\d{3}(?:\.\d+)?\s?₮?$/;
 
 interface DataRow {
   rowNumber: number;
@@ -28,6 +29,7 @@ function isTotalsRow(cells: Cell[], labelIndex: number): boolean {
 function selectAlignedRows(
   rows: DataRow[],
   columnCount: number,
+  amountIndexes: number[],
   diagnostics: Diagnostics,
 ): DataRow[] {
   const hasTrailingDelimiter = rows.every(
@@ -47,15 +49,26 @@ function selectAlignedRows(
     return undefined;
   }
 
-  return rows.filter(row => {
+  function findIssue(row: DataRow): string | undefined {
     const advice = findAdvice(row);
     if (advice)
-      diagnostics.addIssue(
-        row.rowNumber,
-        undefined,
-        `the header has ${columnCount} cells and the row has ${row.cells.length}; ${advice}`,
-      );
-    return !advice;
+      return `the header has ${columnCount} cells and the row has ${row.cells.length}; ${advice}`;
+    // Where rows omit trailing cells, a row with shifted cells need not be too long.
+    const splitAmount =
+      firstShortRow &&
+      amountIndexes
+        .map(index => row.cells.slice(index, index + 2).join())
+        .find(text => SPLIT_NUMBER_PATTERN.test(text));
+    return (
+      splitAmount &&
+      `"${splitAmount}" may be one number or two cells; put quotes around the number, or give every row ${columnCount} cells`
+    );
+  }
+
+  return rows.filter(row => {
+    const issue = findIssue(row);
+    if (issue) diagnostics.addIssue(row.rowNumber, undefined, issue);
+    return !issue;
   });
 }
 
@@ -63,6 +76,7 @@ function selectAlignedRows(
 export function selectDataRows(
   sheet: Sheet,
   headerIndex: number,
+  amountIndexes: number[],
   diagnostics: Diagnostics,
 ): DataRow[] {
   const header = sheet[headerIndex]!;
@@ -81,5 +95,5 @@ export function selectDataRows(
   }
   if (rows.length === 0)
     throw new ImportError('The file has no rows below its header.');
-  return selectAlignedRows(rows, header.length, diagnostics);
+  return selectAlignedRows(rows, header.length, amountIndexes, diagnostics);
 }

@@ -123,11 +123,15 @@ export function parseTable(
   );
   const valueReaders = readers.filter(reader => !reader.isSpec);
   const specReaders = readers.filter(reader => reader.isSpec);
+  const amountIndexes = valueReaders
+    .filter(reader => importer.amountColumns?.includes(reader.name))
+    .map(reader => reader.index);
 
   const rows: ImportRow<Record<string, unknown>>[] = [];
   for (const { rowNumber, cells } of selectDataRows(
     sheet,
     headerIndex,
+    amountIndexes,
     diagnostics,
   )) {
     const row: ImportRow<Record<string, unknown>> = { rowNumber, values: {} };

@@ -99,6 +99,10 @@ test.each([
     'Row 2: the header has 3 cells and the row has 5; put quotes',
   ],
   [
+    'id,name_mn,price,name_en,brand\nA,Ор,899,900\nB,Ор,500000\n',
+    'Row 2: "899,900" may be one number or two cells',
+  ],
+  [
     CSV.slice(0, -9),
     'Row 3: the header has 3 cells and the row has 2; check that the file is complete',
   ],

@@ -16,8 +16,17 @@ interface Category {
 /** At least one language is not empty. */
 type CategoryName = LocalizedText;
 
+const FIELD_LABELS = {
+  parentId: 'parent',
+  nameMn: 'Mongolian name',
+  nameEn: 'English name',
+};
+
 /** Maps category names to ids, and collects the categories that are new, translated or given a parent. */
 export class CategoryResolver {
+  /** Describes each change to a stored category, which the product counts do not show. */
+  readonly edits: string[] = [];
+  private readonly createdCategories = new Set<Category>();
   private readonly categoryById = new Map<string, Category>();
   private readonly categoriesByName = new Map<string, Set<Category>>();
   private readonly changedCategories = new Set<Category>();
@@ -80,12 +89,10 @@ export class CategoryResolver {
 
   private resolveChild(name: CategoryName, parent: Category): Category {
     const matches = this.findMatches(name);
-    // Departments may each have an "Accessories", so only a category without a parent is moved.
+    // Departments may each have an "Accessories", so only a category without a parent or children is moved.
     const category =
       matches.find(({ parentId }) => parentId === parent.id) ??
-      matches.find(
-        match => !match.parentId && !this.listAncestors(parent).has(match),
-      ) ??
+      matches.find(match => match !== parent && this.isStandalone(match)) ??
       this.createCategory(name);
     this.updateCategory(category, 'parentId', parent.id);
     return this.applyTranslation(category, name);
@@ -102,12 +109,11 @@ export class CategoryResolver {
       : listByName(en).filter(({ nameMn, nameEn }) => nameMn === nameEn);
   }
 
-  /** Includes `category` itself. */
-  private listAncestors(category: Category): Set<Category> {
-    const ancestors = new Set([category]);
-    for (const { parentId } of ancestors)
-      if (parentId) ancestors.add(this.categoryById.get(parentId)!);
-    return ancestors;
+  private isStandalone({ id, parentId }: Category): boolean {
+    return (
+      !parentId &&
+      ![...this.categoryById.values()].some(other => other.parentId === id)
+    );
   }
 
   private applyTranslation(
@@ -133,17 +139,22 @@ export class CategoryResolver {
       nameEn: en,
     };
     this.indexCategory(category);
+    this.createdCategories.add(category);
     this.changedCategories.add(category);
     return category;
   }
 
   private updateCategory(
     category: Category,
-    field: keyof Category,
+    field: keyof typeof FIELD_LABELS,
     value: string,
   ): void {
     if (category[field] === value) return;
     category[field] = value;
+    if (!this.createdCategories.has(category))
+      this.edits.push(
+        `The ${FIELD_LABELS[field]} of category ${category.id} changes to "${value}".`,
+      );
     this.changedCategories.add(category);
   }
 

@@ -48,6 +48,7 @@ function resolveCategoryId(
 export const productImporter: Importer<ProductValues> = {
   keyColumns: ['id'],
   columns: PRODUCT_COLUMNS,
+  amountColumns: ['price'],
   hasSpecColumns: true,
   async applyTable({ rows, specKeys }, context) {
     const { transaction, diagnostics } = context;
@@ -95,6 +96,7 @@ export const productImporter: Importer<ProductValues> = {
       };
     });
 
+    for (const edit of categories.edits) diagnostics.warnings.add(edit);
     if (!context.dryRun) {
       await brands.saveChanges(transaction);
       await categories.saveChanges(transaction);

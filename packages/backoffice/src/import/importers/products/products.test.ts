@@ -191,6 +191,22 @@ describe('categories', () => {
     ]);
   });
 
+  test('reports a moved category, and leaves a department in place', async () => {
+    const { stderr } = await importProducts(
+      `${HEADER}A,a,5,Furniture,Sofa\nB,b,5,Kids,Furniture\n`,
+    );
+    expect(stderr).toContain(
+      'The parent of category sofa changes to "furniture".',
+    );
+    expect(await listCategories()).toMatchObject([
+      { id: 'furniture', parent_id: null },
+      { id: 'furniture-2', parent_id: 'kids' },
+      { id: 'kids' },
+      { id: 'sofa', parent_id: 'furniture' },
+      { id: 'television' },
+    ]);
+  });
+
   test('keeps subcategories of one name apart', async () => {
     await importProducts(
       `${HEADER}A,a,5,Sofa,Accessories\nB,b,5,Television,Accessories\n`,
