@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { migrateDatabase, runProgram, withDatabase } from '@avdar/database';
-import { closeOnSignal } from '@avdar/server';
+import { closeOnSignal, logUnhandledRejections } from '@avdar/server';
 
 import { seedDemoData } from './demo';
 import { ensureDatabaseExists, getDevDatabaseUrl } from './server/databases';
@@ -37,6 +37,7 @@ await runProgram(async () => {
     },
     website: createViteWebsite(),
   });
+  logUnhandledRejections(server.app.log);
   closeOnSignal(server.close, server.app.log);
   console.log(`Shop:        ${server.baseUrl}`);
   console.log(`Dev console: ${server.baseUrl}/dev (SMS inbox, fake bank, POS)`);

@@ -5,7 +5,10 @@ import { createSmsGatewayClient } from './features/auth';
 import { createDirectoryStorage } from './features/media';
 import { createQpayClient } from './features/payments';
 import { createLogger } from './infrastructure/logger';
-import { closeOnSignal } from './infrastructure/shutdown';
+import {
+  closeOnSignal,
+  logUnhandledRejections,
+} from './infrastructure/shutdown';
 import { parseSettings } from './settings';
 import { createBuiltWebsite } from './website/builtWebsite';
 
@@ -19,6 +22,7 @@ await runProgram(async () => {
     mediaStorage: createDirectoryStorage(settings.mediaDirectory),
     website: createBuiltWebsite(settings.websiteDirectory),
   });
+  logUnhandledRejections(server.log);
   closeOnSignal(() => server.close(), server.log);
   await server.listen({ host: settings.host, port: settings.port });
 });

@@ -19,13 +19,4 @@ export const keySchema = textSchema.min(1).max(MAX_KEY_LENGTH);
 /** An id that the server or a client generates. */
 export const uuidSchema = z.guid().toLowerCase();
 
-// ISO 8601 allows the year 0000 and offsets above 15 hours; PostgreSQL does not.
-const UNSTORABLE_TIMESTAMP_PATTERN = /^0000|[+-](1[6-9]|2\d):\d\d$/;
-
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .max(40)
-  .refine(
-    text => !UNSTORABLE_TIMESTAMP_PATTERN.test(text),
-    'year or UTC offset is out of range',
-  );
+export const timestampSchema = z.iso.datetime({ offset: true });

@@ -10,35 +10,30 @@ import { startJobLeases } from './jobLeases';
 // Maintenance is what returns a job that exceeded `expireInSeconds` to its queue.
 const MAINTENANCE_INTERVAL_SECONDS = 5;
 const STOP_TIMEOUT_MS = 5000;
+const WORKER_OPTIONS = {
+  pollingIntervalSeconds: 1,
+  includeMetadata: true,
+} as const;
 
 export interface JobDefinition<Data> extends PgBoss.RetryOptions {
   name: string;
-  policy?: PgBoss.QueuePolicy;
   /** The longest run; after it, the job is retried as if its worker had crashed. */
   expireInSeconds: number;
-  /** Workers per replica; 1 by default. */
-  concurrency?: number;
-  /** Jobs that one worker runs at once; 1 by default. If one throws, the whole batch is retried. */
-  batchSize?: number;
-  pollingIntervalSeconds?: number;
   /** Also enqueues the job on this schedule, once across all replicas. */
   cron?: string;
   run(data: Data, job: PgBoss.JobWithMetadata<Data>): Promise<unknown>;
 }
 
 export interface Job<Data> {
-  /** With `transaction`, the job exists only if that transaction commits. */
-  enqueue(
-    data: Data,
-    options?: PgBoss.JobOptions & { transaction?: Database },
-  ): Promise<void>;
-  /** Makes this replica's idle workers poll now; call it after committing an `enqueue`. */
-  notifyWorkers(): void;
+  /** The job exists only if `transaction` commits. */
+  enqueue(transaction: Database, data: Data): Promise<void>;
+  /** Makes this replica's worker poll now; call it after committing an `enqueue`. */
+  notifyWorker(): void;
 }
 
 export interface JobQueue {
-  /** Must be called before `start`. */
-  define<Data extends object>(definition: JobDefinition<Data>): Job<Data>;
+  /** Adds one worker per replica. Must be called before `start`. */
+  defineJob<Data extends object>(definition: JobDefinition<Data>): Job<Data>;
   start(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -65,60 +60,52 @@ export function createJobQueue(
   const queues: PgBoss.Queue[] = [];
   const workerStarters: (() => Promise<void>)[] = [];
 
-  function define<Data extends object>({
-    concurrency = 1,
-    batchSize = 1,
-    pollingIntervalSeconds = 1,
+  function defineJob<Data extends object>({
     cron,
     run,
     ...queue
   }: JobDefinition<Data>): Job<Data> {
-    const workerIds: string[] = [];
-    const notifyWorkers = (): void =>
-      workerIds.forEach(id => boss.notifyWorker(id));
+    let workerId: string | undefined;
 
-    async function runBatch(
-      batch: PgBoss.JobWithMetadata<Data>[],
-    ): Promise<void> {
-      const results = await Promise.allSettled(
-        batch.map(job => leases.runWithLease(job, () => run(job.data, job))),
-      );
-      // Without this, a backlog would drain at one batch per polling interval.
-      notifyWorkers();
-      const failure = results.find(result => result.status === 'rejected');
-      if (!failure) return;
-      logger.warn({ err: failure.reason, queue: queue.name }, 'job failed');
-      throw failure.reason;
+    function notifyWorker(): void {
+      if (workerId) boss.notifyWorker(workerId);
+    }
+
+    async function runJob(job: PgBoss.JobWithMetadata<Data>): Promise<void> {
+      try {
+        await leases.runWithLease(job, () => run(job.data, job));
+      } catch (error) {
+        logger.warn({ err: error, queue: queue.name }, 'job failed');
+        throw error;
+      } finally {
+        // Without this, a backlog would drain at one job per polling interval.
+        notifyWorker();
+      }
     }
 
     queues.push(queue);
     workerStarters.push(async () => {
       if (cron) await boss.schedule(queue.name, cron);
-      while (workerIds.length < concurrency) {
-        const options = {
-          batchSize,
-          pollingIntervalSeconds,
-          includeMetadata: true,
-        } as const;
-        workerIds.push(await boss.work(queue.name, options, runBatch));
-      }
+      workerId = await boss.work<Data>(queue.name, WORKER_OPTIONS, ([job]) =>
+        runJob(job!),
+      );
     });
 
     return {
-      notifyWorkers,
-      async enqueue(data, { transaction, ...options } = {}) {
-        const db: PgBoss.Db | undefined = transaction && {
-          executeSql: (text, values) =>
-            transaction.executeQuery(CompiledQuery.raw(text, values)),
-        };
-        await boss.send(queue.name, data, { ...options, db });
-        if (!transaction) notifyWorkers();
+      notifyWorker,
+      async enqueue(transaction, data) {
+        await boss.send(queue.name, data, {
+          db: {
+            executeSql: (text, values) =>
+              transaction.executeQuery(CompiledQuery.raw(text, values)),
+          },
+        });
       },
     };
   }
 
   return {
-    define,
+    defineJob,
     async start() {
       // Creating a queue attaches a table partition, which deadlocks when replicas do it at once.
       const lockClient = await pool.connect();

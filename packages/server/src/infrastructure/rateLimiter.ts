@@ -14,7 +14,7 @@ export interface RateLimiter {
   /** Throws RATE_LIMITED once `key` has exceeded the limit. */
   consume(key: string): Promise<void>;
   /** Reverts one `consume`. */
-  refund(key: string): Promise<void>;
+  decrementCount(key: string): Promise<void>;
   reset(key: string): Promise<void>;
 }
 
@@ -37,7 +37,7 @@ export function createRateLimiter(pool: Pool, limit: RateLimit): RateLimiter {
           : error;
       });
     },
-    async refund(key) {
+    async decrementCount(key) {
       await limiter.reward(key);
     },
     async reset(key) {

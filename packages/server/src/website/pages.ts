@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { PAGE_PATHS } from '@avdar/domain';
 
 import type { Api } from '../context';
+import { type OpenGraphProperties, renderOpenGraphTags } from './openGraph';
 
 const HEAD_MARKER = '<!--head-->';
 const NON_PAGE_PATH_PATTERN = /^\/(api|assets|media|\.well-known)\//;
@@ -15,32 +16,36 @@ export interface Website {
 }
 
 type PageName = keyof typeof PAGE_PATHS;
-/** Returns escaped HTML for the page's head, or null if `params` name nothing, which gives status 404. */
-type HeadRenderer = (params: Record<string, string>) => Promise<string | null>;
+/** Returns null if `params` name nothing, which gives status 404. */
+type PreviewLoader = (
+  params: Record<string, string>,
+) => Promise<OpenGraphProperties | null>;
 
 export interface Pages {
-  setHeadRenderer(page: PageName, renderHead: HeadRenderer): void;
+  setPreviewLoader(page: PageName, loadPreview: PreviewLoader): void;
 }
 
 export async function registerPages(
   root: Api,
   website: Website,
 ): Promise<Pages> {
-  const headRenderers = new Map<string, HeadRenderer>();
+  const previewLoaders = new Map<string, PreviewLoader>();
 
   async function sendPage(
     request: FastifyRequest,
     reply: FastifyReply,
-    headHtml: string | null,
+    preview: OpenGraphProperties | null,
   ): Promise<FastifyReply> {
     const html = await website.getHtml(request.url);
     return (
       reply
-        .status(headHtml === null ? 404 : 200)
+        .status(preview ? 200 : 404)
         .header('cache-control', 'no-cache')
         .type('text/html; charset=utf-8')
         // A replacer function keeps `$&` in a caption literal.
-        .send(html.replace(HEAD_MARKER, () => headHtml ?? ''))
+        .send(
+          html.replace(HEAD_MARKER, () => renderOpenGraphTags(preview ?? {})),
+        )
     );
   }
 
@@ -50,11 +55,11 @@ export async function registerPages(
       scope.get<{ Params: Record<string, string> }>(
         path,
         async (request, reply) => {
-          const renderHead = headRenderers.get(page);
+          const loadPreview = previewLoaders.get(page);
           return sendPage(
             request,
             reply,
-            renderHead ? await renderHead(request.params) : '',
+            loadPreview ? await loadPreview(request.params) : {},
           );
         },
       );
@@ -67,6 +72,7 @@ export async function registerPages(
   });
 
   return {
-    setHeadRenderer: (page, renderHead) => headRenderers.set(page, renderHead),
+    setPreviewLoader: (page, loadPreview) =>
+      previewLoaders.set(page, loadPreview),
   };
 }

@@ -20,7 +20,7 @@ export function defineCredentialCleanupJob({
   database,
   jobs,
 }: ServerContext): void {
-  jobs.define({
+  jobs.defineJob({
     name: 'delete-expired-credentials',
     cron: '10 * * * *',
     expireInSeconds: 300,

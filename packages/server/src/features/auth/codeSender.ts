@@ -49,8 +49,9 @@ export function createCodeSender({
       } catch (error) {
         logger.warn({ err: error }, 'SMS gateway failed');
         // No code is stored, so retries during an outage neither add guesses nor lock the customer out.
-        await clientLimiter.refund(clientKey);
-        for (const limiter of phoneLimiters) await limiter.refund(phone);
+        await clientLimiter.decrementCount(clientKey);
+        for (const limiter of phoneLimiters)
+          await limiter.decrementCount(phone);
         throw new ApiError(
           'SMS_UNAVAILABLE',
           'the SMS gateway did not accept the message',

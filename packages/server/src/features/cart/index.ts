@@ -4,7 +4,7 @@ import { registerCartRoutes } from './routes';
 
 export const registerCartFeature: Feature = (api, context) => {
   registerCartRoutes(api, context);
-  context.jobs.define({
+  context.jobs.defineJob({
     name: 'delete-expired-cart-data',
     // 04:20 in Ulaanbaatar.
     cron: '20 20 * * *',

@@ -17,8 +17,8 @@ import type { Feature } from '../../context';
 import { createProductNotFoundError } from '../../http/errors';
 import { sendSerializedJson } from '../../http/serializedJson';
 import { listCategories } from './categoryList';
+import { createProductPreview } from './linkPreview';
 import { listDeliveryZones, listStockLevels, listStores } from './locations';
-import { renderProductHead } from './productPageHead';
 import { createProductDetails, createProductSummary } from './productViews';
 import { listPromotedProducts } from './promotedProducts';
 import type { ProductRecord } from './queries';
@@ -61,9 +61,9 @@ export const registerCatalogFeature: Feature = (
     serializePage(createSinglePage(listCategories(index))),
   );
 
-  pages.setHeadRenderer('Product', async ({ productId = '' }) => {
+  pages.setPreviewLoader('Product', async ({ productId = '' }) => {
     const product = catalog.getProduct(productId);
-    return product ? renderProductHead(product, settings.publicUrl) : null;
+    return product ? createProductPreview(product, settings.publicUrl) : null;
   });
 
   api.get(

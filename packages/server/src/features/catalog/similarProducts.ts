@@ -57,7 +57,7 @@ function computeSimilarProducts(
     );
   }
 
-  // A category too small to fill the row borrows from its siblings.
+  // Sibling categories are included when the product's own has too few products.
   const parent = definitions.categories.get(product.categoryId)?.parent;
   const categoryIds = new Set([product.categoryId]);
   for (const { id } of parent ? listSubtree(parent) : []) categoryIds.add(id);

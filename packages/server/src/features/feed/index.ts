@@ -2,7 +2,7 @@ import { uuidSchema } from '@avdar/domain';
 
 import type { Feature } from '../../context';
 import { registerLikeRoutes } from './likeRoutes';
-import { renderOpenGraphTags } from './openGraph';
+import { createPostPreview } from './linkPreview';
 import { registerPostRoutes } from './postRoutes';
 import { findPost } from './readPosts';
 import { registerReportRoute } from './reportRoute';
@@ -12,9 +12,9 @@ export const registerFeedFeature: Feature = (api, context) => {
   registerLikeRoutes(api, context);
   registerReportRoute(api, context);
 
-  context.pages.setHeadRenderer('Post', async params => {
+  context.pages.setPreviewLoader('Post', async params => {
     const postId = uuidSchema.safeParse(params.postId).data;
     const post = postId && (await findPost(context.database, null, postId));
-    return post ? renderOpenGraphTags(post, context.settings.publicUrl) : null;
+    return post ? createPostPreview(post, context.settings.publicUrl) : null;
   });
 };

@@ -11,7 +11,7 @@ const SIGNATURES: [pattern: RegExp, type: MediaType | null][] = [
   [/^(.{4}(ftyp|moov|mdat|wide|free)|.\x45\xdf\xa3|RIFF.{4}AVI )/s, 'video'],
 ];
 
-/** Judges a file by its first bytes; its name and declared MIME type are ignored. */
+/** Detects the media type of a file by its first bytes; its name and declared MIME type are ignored. */
 export function detectMediaType(signature: Buffer): MediaType {
   const text = signature.toString('latin1', 0, SIGNATURE_BYTE_COUNT);
   const type = SIGNATURES.find(([pattern]) => pattern.test(text))?.[1];

@@ -14,7 +14,7 @@ export const registerMediaFeature: Feature = async (api, context) => {
   const transcodeJob = defineTranscodeJob(context, shutdown.signal);
   await registerUploadRoute(api, context, transcodeJob);
   registerMediaFileRoute(context);
-  context.jobs.define({
+  context.jobs.defineJob({
     name: 'delete-unused-media',
     cron: '*/5 * * * *',
     expireInSeconds: 240,

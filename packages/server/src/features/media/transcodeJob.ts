@@ -1,9 +1,9 @@
 import { mkdtemp, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 
-import type { Media } from '@avdar/database';
+import type { Database, Media } from '@avdar/database';
 import { MEDIA_FILE_NAMES } from '@avdar/domain';
 
 import type { ServerContext } from '../../context';
@@ -25,6 +25,25 @@ async function commitFile(
   const file = await open(sourcePath, 'r+');
   await file.sync().finally(() => file.close());
   await rename(sourcePath, targetPath);
+}
+
+async function saveResult(
+  database: Database,
+  mediaId: string,
+  result: Updateable<Media>,
+): Promise<void> {
+  await database.transaction().execute(async transaction => {
+    // A deletion locks the post before its media, and the status trigger would lock them in reverse.
+    await sql`SELECT FROM posts WHERE id = (SELECT post_id FROM media WHERE id = ${mediaId}) FOR NO KEY UPDATE`.execute(
+      transaction,
+    );
+    await transaction
+      .updateTable('media')
+      .set(result)
+      .where('id', '=', mediaId)
+      .where('status', '=', 'processing')
+      .execute();
+  });
 }
 
 /** Each replica transcodes one video at a time. `shutdownSignal` returns the running job to the queue. */
@@ -59,7 +78,7 @@ export function defineTranscodeJob(
     }
   }
 
-  return jobs.define({
+  return jobs.defineJob({
     name: 'transcode-video',
     expireInSeconds: TRANSCODE_TIMEOUT_SECONDS + 10,
     retryLimit: 120,
@@ -78,12 +97,7 @@ export function defineTranscodeJob(
           logger.warn({ err: error, mediaId }, 'transcode failed');
           return { status: 'failed' } as const;
         });
-        await database
-          .updateTable('media')
-          .set(result)
-          .where('id', '=', mediaId)
-          .where('status', '=', 'processing')
-          .execute();
+        await saveResult(database, mediaId, result);
       }
       await mediaStorage.removeWorkDirectory(mediaId);
     },

@@ -54,7 +54,7 @@ export async function registerUploadRoute(
         return await storeUpload(request, userId);
       } catch (error) {
         if (error instanceof ApiError && ERROR_STATUSES[error.code] >= 500)
-          await quota.refund(userId);
+          await quota.decrementCount(userId);
         throw error;
       } finally {
         // Browsers and phones read the response only after sending the whole body.

@@ -73,7 +73,7 @@ export function createUploader(
 
   return async (request, uploaderId) => {
     const mediaId = randomUUID();
-    // Recorded before the first write, so that a crash leaves no file behind for good.
+    // Recorded before the first write, so that a crash leaves no orphaned file.
     await database
       .insertInto('mediaDeletions')
       .values({ mediaId, dueAt: sql`now() + interval '2 hours'` })
@@ -86,7 +86,7 @@ export function createUploader(
         .deleteFrom('mediaDeletions')
         .where('mediaId', '=', mediaId)
         .execute();
-      if (isVideo) await transcodeJob.enqueue({ mediaId }, { transaction });
+      if (isVideo) await transcodeJob.enqueue(transaction, { mediaId });
       return transaction
         .insertInto('media')
         .values({
@@ -98,7 +98,7 @@ export function createUploader(
         .returningAll()
         .executeTakeFirstOrThrow();
     });
-    if (isVideo) transcodeJob.notifyWorkers();
+    if (isVideo) transcodeJob.notifyWorker();
     return createMediaItem(row);
   };
 }

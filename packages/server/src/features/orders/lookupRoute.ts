@@ -48,8 +48,8 @@ export function registerLookupRoute(
       await phoneLimiter.consume(request.body.phone);
       const order = await getGuestOrder(database, request.body);
       await Promise.all([
-        clientLimiter.refund(clientKey),
-        phoneLimiter.refund(request.body.phone),
+        clientLimiter.decrementCount(clientKey),
+        phoneLimiter.decrementCount(request.body.phone),
       ]);
       return sendSerializedJson(reply, order.json);
     },

@@ -1,5 +1,3 @@
-import escapeHtml from 'escape-html';
-
 import {
   getPostLink,
   getPreviewUrl,
@@ -7,15 +5,17 @@ import {
   truncateCharacters,
 } from '@avdar/domain';
 
-const SITE_NAME = 'Авдар';
+import { type OpenGraphProperties, SITE_NAME } from '../../website/openGraph';
+
 const MAX_DESCRIPTION_LENGTH = 200;
 
-/** Renders the tags from which messengers build the preview of a post's link. */
-export function renderOpenGraphTags(post: Post, publicUrl: string): string {
+export function createPostPreview(
+  post: Post,
+  publicUrl: string,
+): OpenGraphProperties {
   const [media] = post.media;
-  const properties = {
+  return {
     'og:type': 'article',
-    'og:site_name': SITE_NAME,
     'og:url': getPostLink(publicUrl, post.id),
     'og:title': [post.authorName, SITE_NAME].filter(Boolean).join(' · '),
     'og:description': truncateCharacters(
@@ -29,11 +29,4 @@ export function renderOpenGraphTags(post: Post, publicUrl: string): string {
       'twitter:card': 'summary_large_image',
     }),
   };
-  return Object.entries(properties)
-    .filter(([, content]) => content)
-    .map(
-      ([property, content]) =>
-        `<meta property="${property}" content="${escapeHtml(content)}">`,
-    )
-    .join('\n');
 }
