@@ -9,12 +9,13 @@ import {
 
 import Button from '@app/components/Button';
 import ErrorState from '@app/components/ErrorState';
-import FocusActivity from '@app/components/FocusActivity';
 import ListSkeleton from '@app/components/ListSkeleton';
 import Spinner from '@app/components/Spinner';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { type ContentWidth, SPACING } from '@app/theme';
+
+import ListActivity from './ListActivity';
 
 /** The part of an RTK Query infinite query's result that paging needs. */
 export interface PagedQuery {
@@ -71,12 +72,9 @@ export default function PagedList<Item>({
 
   const defaultRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? defaultRef;
-  // A scroll that ends while the screen is hidden reports offset 0, and the browser restores the real one without an event.
-  const reportScrollOffset = (): void =>
-    listRef.current?.getScrollableNode()?.dispatchEvent(new Event('scroll'));
 
   return (
-    <FocusActivity onShow={reportScrollOffset}>
+    <ListActivity listRef={listRef}>
       <FlashList
         ref={listRef}
         data={items}
@@ -111,7 +109,7 @@ export default function PagedList<Item>({
           contentContainerStyle,
         ]}
       />
-    </FocusActivity>
+    </ListActivity>
   );
 }
 
