@@ -16,8 +16,7 @@ const createProject = (platform, testMatch) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: './jest/resolver.js',
-  // Projects with one id share a transform cache.
-  id: 'avdar-app',
+  globals: { EXPECTED_PLATFORM: platform },
   transform: { '^.+\\.(js|ts|tsx)$': './jest/transformer.js' },
   roots: ['<rootDir>/app', '<rootDir>/native'],
   testMatch,

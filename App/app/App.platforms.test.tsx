@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PAGE_PATHS } from '@avdar/domain';
@@ -10,6 +11,10 @@ import { CUSTOMER } from '../jest/createFakeServices';
 import { renderApp } from '../jest/renderApp';
 
 beforeAll(preloadScreens);
+
+test("modules resolve for this Jest project's platform", () => {
+  expect(Platform.OS).toBe(globalThis.EXPECTED_PLATFORM);
+});
 
 test('every screen renders', async () => {
   await renderApp({ user: CUSTOMER });

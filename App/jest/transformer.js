@@ -22,11 +22,10 @@ function requiresBabel(source, path) {
 }
 
 module.exports = {
-  // Omitting the project's configuration lets iOS and Android share results.
   getCacheKey: (source, path, options) =>
     babelTransformer.getCacheKey(source, path, {
       ...options,
-      configString: TRANSFORMER_SOURCE,
+      configString: options.configString + TRANSFORMER_SOURCE,
     }),
   process(source, path, options) {
     if (requiresBabel(source, path)) {
