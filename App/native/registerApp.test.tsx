@@ -11,6 +11,7 @@ jest.mock('axios', () => ({ getAdapter: name => name }));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
+jest.mock('react-native-permissions', () => ({}));
 jest.mock('react-native-share', () => ({}));
 
 test('the root component creates the services once, from the launch props', () => {

@@ -1,11 +1,11 @@
+import { Platform } from 'react-native';
 import {
   type Asset,
   type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
 } from 'react-native-image-picker';
-
-import { MAX_VIDEO_SECONDS } from '@avdar/domain';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import type {
   MediaPicker,
@@ -15,6 +15,8 @@ import type {
 
 /** Above the largest size that the server keeps, and far below a camera's, which saves mobile data. */
 const MAX_PHOTO_EDGE_LENGTH = 2560;
+/** A camera records up to about 20 Mbit/s, and a recording over the 100 MB limit has no gallery copy to trim. */
+const MAX_RECORDING_SECONDS = 35;
 
 const PHOTO_OPTIONS = {
   // The server cannot decode HEIC. A quality below 1 also re-encodes a photo that iOS left unconverted.
@@ -37,7 +39,7 @@ function describeAsset({
     uri,
     byteCount: fileSize || null,
     durationSeconds: duration || null,
-    // Android refuses to send a part without a type. The server judges the content.
+    // Android refuses to send a part without a type. The server detects the type from the content.
     file: {
       uri,
       name: fileName || 'upload',
@@ -71,12 +73,18 @@ export const mediaPicker: MediaPicker = {
       }),
     ),
   captureWithCamera: type =>
-    pickMedia(() =>
-      launchCamera({
+    pickMedia(async () => {
+      // The picker opens a black preview when iOS has denied the camera. Android's camera app needs no permission.
+      if (
+        Platform.OS === 'ios' &&
+        (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED
+      )
+        return { errorCode: 'permission' };
+      return launchCamera({
         ...PHOTO_OPTIONS,
         mediaType: type === 'video' ? 'video' : 'photo',
-        durationLimit: MAX_VIDEO_SECONDS,
+        durationLimit: MAX_RECORDING_SECONDS,
         presentationStyle: 'fullScreen',
-      }),
-    ),
+      });
+    }),
 };

@@ -2,6 +2,7 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
+import { request } from 'react-native-permissions';
 import Share from 'react-native-share';
 
 import { hapticService } from './hapticService';
@@ -10,6 +11,9 @@ import { shareService } from './shareService';
 import { tokenStorage } from './tokenStorage';
 
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('react-native-permissions/mock'),
+);
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -126,8 +130,17 @@ describe('mediaPicker', () => {
     expect(await mediaPicker.captureWithCamera('video')).toEqual({ status });
     expect(launchCamera.mock.lastCall[0]).toMatchObject({
       mediaType: 'video',
-      durationLimit: 60,
+      durationLimit: 35,
     });
+  });
+
+  test('reports a camera that iOS has denied, without opening it', async () => {
+    launchCamera.mockClear();
+    request.mockResolvedValueOnce('blocked');
+    expect(await mediaPicker.captureWithCamera('image')).toEqual({
+      status: 'permission_denied',
+    });
+    expect(launchCamera).not.toHaveBeenCalled();
   });
 
   test('resolves when the library throws', async () => {

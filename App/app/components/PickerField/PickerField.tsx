@@ -1,4 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import {
+  type ReactElement,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {
   type FieldPath,
   type FieldValues,
@@ -6,11 +11,12 @@ import {
   type UseControllerProps,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 
 import FieldFrame, { useFieldStyles } from '@app/components/FieldFrame';
 import Icon from '@app/components/Icon';
 import PickerSheet, { type PickerOption } from '@app/components/PickerSheet';
+import { useScrollIntoView } from '@app/components/Screen';
 import Text from '@app/components/Text';
 import Touchable from '@app/components/Touchable';
 
@@ -51,6 +57,17 @@ export default function PickerField<
   const selectedOption = options.find(option => option.value === field.value);
   const valueText = selectedOption?.label ?? placeholder ?? t('actions.select');
 
+  const buttonRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+  // The form focuses its first invalid field.
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      if (!buttonRef.current) return;
+      buttonRef.current.focus();
+      scrollIntoView(buttonRef.current);
+    },
+  }));
+
   const selectValue = (value: string): void => {
     if (value === field.value) return;
     field.onChange(value);
@@ -65,7 +82,7 @@ export default function PickerField<
       error={fieldState.error && (errorMessage ?? fieldState.error.message)}
     >
       <Touchable
-        ref={field.ref}
+        ref={buttonRef}
         aria-label={`${label}: ${valueText}`}
         aria-expanded={isOpen}
         activeColor="fill"

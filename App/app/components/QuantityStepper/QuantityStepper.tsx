@@ -46,9 +46,11 @@ export default function QuantityStepper({
     if (draft && parseQuantity(draft) !== value) onChange(parseQuantity(draft));
   };
 
+  const shownValue = draft ? parseQuantity(draft) : value;
   const stepBy = (delta: 1 | -1): void => {
     setDraft(null);
-    onStep(delta);
+    if (draft) onChange(shownValue + delta);
+    else onStep(delta);
   };
 
   const [isFocused, focusHandlers] = useFocusState({ onBlur: commitDraft });
@@ -60,7 +62,7 @@ export default function QuantityStepper({
         size={20}
         label={t('quantity.decrease')}
         activeColor="separator"
-        disabled={disabled || value <= min}
+        disabled={disabled || shownValue <= min}
         onPress={() => stepBy(-1)}
         style={styles.button}
       />
@@ -81,7 +83,7 @@ export default function QuantityStepper({
         size={20}
         label={t('quantity.increase')}
         activeColor="separator"
-        disabled={disabled || value >= max}
+        disabled={disabled || shownValue >= max}
         onPress={() => stepBy(1)}
         style={styles.button}
       />

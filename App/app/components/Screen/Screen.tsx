@@ -1,15 +1,14 @@
 import {
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
   useContext,
   useState,
 } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
-  RefreshControl,
-  ScrollView,
+  type ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -22,8 +21,9 @@ import OfflineBanner from '@app/components/OfflineBanner';
 import Sidebar, { SIDEBAR_INSET } from '@app/components/Sidebar';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
-import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { type ContentWidth, createThemedStyles, SPACING } from '@app/theme';
+
+import ScrollingContent from './ScrollingContent';
 
 export interface ScreenFrameProps {
   children: ReactNode;
@@ -39,7 +39,7 @@ export interface ScreenFrameProps {
   /** Covers the content, which stays mounted and keeps its scroll position. */
   overlay?: ReactNode;
   onRefresh?: () => unknown;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export default function Screen({
@@ -57,7 +57,6 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const { gutter } = useContentFrame(maxWidth);
   const { isWide } = useBreakpoint();
-  const refreshProps = usePullToRefresh(onRefresh);
 
   // The tab bar is at the top of a wide window and at the bottom of a narrow one.
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
@@ -98,30 +97,19 @@ export default function Screen({
           style={styles.fixedContent}
         >
           {isScrollable ? (
-            <ScrollView
+            <ScrollingContent
               ref={scrollRef}
-              contentInsetAdjustmentBehavior="automatic"
-              keyboardShouldPersistTaps="handled"
-              refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-              stickyHeaderIndices={[0]}
-              contentContainerStyle={styles.scrollContent}
+              onRefresh={onRefresh}
+              style={[
+                {
+                  paddingLeft: gutter,
+                  paddingRight: gutter + (sidebar ? SIDEBAR_INSET : 0),
+                },
+                !footer && { marginBottom: bottomInset },
+              ]}
             >
-              <View>
-                <OfflineBanner />
-              </View>
-              <View
-                style={[
-                  styles.content,
-                  {
-                    paddingLeft: gutter,
-                    paddingRight: gutter + (sidebar ? SIDEBAR_INSET : 0),
-                  },
-                  !footer && { marginBottom: bottomInset },
-                ]}
-              >
-                {children}
-              </View>
-            </ScrollView>
+              {children}
+            </ScrollingContent>
           ) : (
             <>
               {/* On iOS, a list extends under the header, which would cover the banner. */}
@@ -155,13 +143,6 @@ const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { backgroundColor: colors.card },
   overlay: { position: 'absolute', inset: 0, backgroundColor: colors.card },
-  scrollContent: { flexGrow: 1 },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.xl,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.xxl,
-  },
   fixedContent: { flex: 1 },
   footer: {
     gap: SPACING.sm,

@@ -1,1 +1,2 @@
 export { default, type ScreenFrameProps } from './Screen';
+export { useScrollIntoView } from './useScrollIntoView';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Button from '@app/components/Button';
 import Price from '@app/components/Price';
@@ -33,7 +33,11 @@ export default function CheckoutSummary(): ReactElement {
       <Button
         label={t('summary.checkout')}
         disabled={!isOnline}
-        onPress={() => navigation.navigate('Checkout')}
+        onPress={() => {
+          // Commits a quantity that is still being typed.
+          Keyboard.dismiss();
+          navigation.navigate('Checkout');
+        }}
       />
       {(hasSyncFailed || !isOnline) && (
         <Text variant="footnote" color="secondaryText" align="center">

@@ -46,3 +46,21 @@ test('a failed load can be retried, and an edit is displayed while the server fa
   expect(screen.getAllByText('1,000,000₮')).toHaveLength(2);
   expect(await screen.findByText('Not synced yet')).toBeOnTheScreen();
 });
+
+test('a step continues from a quantity that is still being typed', async () => {
+  await renderApp({
+    path: '/cart',
+    user: CUSTOMER,
+    routes: {
+      'GET /cart': CART,
+      'POST /cart/operations': createErrorResponse('RATE_LIMITED', {
+        retryAfterSeconds: 60,
+      }),
+    },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Quantity'), '5');
+  fireEvent.press(screen.getByRole('button', { name: 'Increase quantity' }));
+
+  await screen.findByText('Not synced yet');
+  expect(screen.getAllByText('3,000,000₮')).toHaveLength(2);
+});

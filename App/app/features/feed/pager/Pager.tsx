@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -7,6 +7,9 @@ import { useDebounce } from '@app/hooks/useDebounce';
 
 import { useFlingSuppression } from '../browser/useFlingSuppression';
 import { type PagerController, SETTLE_DURATION_MS } from './usePager';
+
+// Android does not clip a cropped video's surface, which would extend from an adjacent page into the visible one.
+const HIDDEN_PAGE_DISTANCE_FACTOR = Platform.OS === 'android' ? 2 : 1;
 
 /** During a drag that is about to turn the page, one page is `leaving` and another `entering`. */
 export type PageState = 'visible' | 'leaving' | 'entering' | 'offScreen';
@@ -26,7 +29,9 @@ function Page({ pager, slot, children }: PageProps): ReactElement {
   const { axis, offset, pageSize } = pager;
   const isOffScreen = slot !== pager.slot;
   const animatedStyle = useAnimatedStyle(() => {
-    const distance = (slot - offset.get()) * pageSize;
+    const pageCount = slot - offset.get();
+    const factor = Math.abs(pageCount) >= 1 ? HIDDEN_PAGE_DISTANCE_FACTOR : 1;
+    const distance = pageCount * factor * pageSize;
     return {
       transform: [
         axis === 'x' ? { translateX: distance } : { translateY: distance },

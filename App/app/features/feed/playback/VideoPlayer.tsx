@@ -79,6 +79,7 @@ export default function VideoPlayer({
       disableFocus={isMuted}
       ignoreSilentSwitch="ignore"
       preferredForwardBufferDuration={BUFFER_SECONDS}
+      preventsDisplaySleepDuringVideoPlayback={isPlaying}
       resizeMode={fit}
       onReadyForDisplay={events.onFirstFrame}
       onBuffer={event => events.onBuffer(event.isBuffering)}
