@@ -25,6 +25,10 @@ test('a customer adds, edits and deletes addresses, and a failed save keeps the 
     .fill('Building 4, door 12');
   await page.getByRole('switch', { name: 'Use as my default address' }).click();
 
+  const reloadQuestion = page.waitForEvent('dialog');
+  await page.evaluate(() => setTimeout(() => location.reload()));
+  await (await reloadQuestion).dismiss();
+
   await setNetworkMode(page, 'Offline');
   await pressButton('Save');
   await expect(page.getByText('Could not connect')).toBeVisible();

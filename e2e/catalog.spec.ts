@@ -250,6 +250,25 @@ test('what was browsed stays readable offline after a restart', async ({
   await expect(getProductCards(page).first()).toContainText(/sofa/i);
 });
 
+test('a photo that failed loads once the connection returns', async ({
+  page,
+}) => {
+  const photoPattern = '**/media/products/*';
+  await page.route(photoPattern, route => route.abort());
+  await page.goto('/categories/kettles');
+  const card = getProductCards(page).first();
+  await expect(card).toBeVisible();
+  await setNetworkMode(page, 'Offline');
+  await expect(
+    page.getByRole('status').getByText('You are offline'),
+  ).toBeVisible();
+  await expect(card.locator('img')).toHaveCount(0);
+
+  await page.unroute(photoPattern);
+  await setNetworkMode(page, 'Wi-Fi');
+  await expect(card.locator('img')).toHaveCount(1);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, viewport: { width: 390, height: 1000 } });
 

@@ -106,6 +106,9 @@ test('acceptance check 8: Points', async ({ page, shop }) => {
 
   await page.getByRole('switch', { name: 'Use my points' }).click();
   const pointsField = page.getByRole('textbox', { name: 'Points to use' });
+  await pointsField.fill('2o00');
+  await expect(page.getByText('Correct the number of points')).toBeVisible();
+  await expect(getPlaceOrderButton(page)).toBeDisabled();
   await pointsField.fill('2,000');
   await expect(getAmountRow(page, 'points-used')).toContainText('−2,000₮');
   await pointsField.fill('10000');

@@ -43,10 +43,36 @@ test('acceptance check 5: Guest payment', async ({ page, shop }) => {
   expect(
     await shop.query('SELECT status FROM orders WHERE id = $1', [orderId]),
   ).toEqual([{ status: 'paid' }]);
+
+  // A modal above the tab must not dismiss the confirmation beneath it.
+  await page.locator('a[href="/products/AV100001"]:visible').click();
+  await page.getByRole('button', { name: 'Add to wishlist' }).first().click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Continue shopping' }).click();
   await expect(page).toHaveURL('/');
   await page.getByRole('tab', { name: 'Cart' }).click();
   await expect(getVisibleText(page, 'Your cart is empty')).toBeVisible();
+});
+
+test("a payment confirmed after leaving the screen clears the guest's details", async ({
+  page,
+  shop,
+}) => {
+  const product = { stock: { 'ub-central': 1 } };
+  const { buyer } = await prepareBuyer(shop, product);
+  await openAs(page, buyer, '/checkout');
+  await page.getByRole('radio', { name: 'Pickup' }).click();
+  await fillGuestContact(page);
+  const order = await fetchOrder(buyer, await submitOrder(page));
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.goto('about:blank');
+
+  await shop.qpay.payInvoice(order.invoiceId);
+  await prepareBuyer(shop, { ...product, client: buyer });
+  await page.goto('/checkout');
+  await expect(page.getByRole('radio', { name: 'Delivery' })).toBeChecked();
+  await expect(page.getByRole('textbox', { name: 'Your name' })).toBeEmpty();
 });
 
 test('acceptance check 6: Payment expiry', async ({ page, shop }) => {

@@ -2,5 +2,4 @@ export * from './createTabAction';
 export * from './hooks';
 export * from './navigationRef';
 export type * from './types';
-export * from './useDiscardConfirmation';
 export * from './useFormDismissal';

@@ -1,4 +1,4 @@
-import { type ReactElement, useReducer, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import {
   Image,
   PixelRatio,
@@ -14,6 +14,7 @@ import { getProductImageUrl } from '@avdar/domain';
 import { useResolveMediaUrl } from '@app/api';
 import Icon from '@app/components/Icon';
 import Ornament from '@app/components/Ornament';
+import { useIsOnline } from '@app/features/connectivity';
 import { BRAND_COLORS, createThemedStyles, RADIUS, SPACING } from '@app/theme';
 
 /** A third device pixel per point is not visible in a photo, and would select a rendition six times larger. */
@@ -47,10 +48,14 @@ export default function ProductImage({
   const styles = useStyles();
   const resolveMediaUrl = useResolveMediaUrl();
   const [loadedUri, setLoadedUri] = useState<string | null>(null);
-  const [failedUris, addFailedUri] = useReducer(
-    (uris: string[], failedUri: string) => [...uris.slice(-1), failedUri],
-    [],
-  );
+  const [failedUris, setFailedUris] = useState<string[]>([]);
+  // A photo that failed without a connection is requested again once there is one.
+  const isOnline = useIsOnline();
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    if (isOnline) setFailedUris([]);
+  }
 
   const pixelWidth = size * Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
   const [previewUri, uri] = [
@@ -76,7 +81,7 @@ export default function ProductImage({
           onLoad={
             layerUri === previewUri ? undefined : () => setLoadedUri(layerUri)
           }
-          onError={() => addFailedUri(layerUri)}
+          onError={() => setFailedUris(uris => [...uris.slice(-1), layerUri])}
           style={StyleSheet.absoluteFill}
         />
       ))}

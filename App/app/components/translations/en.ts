@@ -3,16 +3,11 @@ import type mn from './mn';
 export default {
   appName: 'Avdar',
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
-    change: 'Change',
     clear: 'Clear',
     close: 'Close',
-    continue: 'Continue',
     delete: 'Delete',
-    done: 'Done',
-    edit: 'Edit',
     remove: 'Remove',
     retry: 'Try again',
     save: 'Save',

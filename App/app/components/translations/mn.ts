@@ -1,16 +1,11 @@
 export default {
   appName: 'Авдар',
   actions: {
-    add: 'Нэмэх',
     back: 'Буцах',
     cancel: 'Болих',
-    change: 'Солих',
     clear: 'Цэвэрлэх',
     close: 'Хаах',
-    continue: 'Үргэлжлүүлэх',
     delete: 'Устгах',
-    done: 'Болсон',
-    edit: 'Засах',
     remove: 'Хасах',
     retry: 'Дахин оролдох',
     save: 'Хадгалах',

@@ -1,4 +1,4 @@
-import { serverEventReceived } from '@app/features/realtime';
+import { invalidateOnEvents } from '@app/features/realtime';
 import { type AppFeature, persistSlice } from '@app/redux';
 
 import { catalogApi } from './api';
@@ -11,19 +11,6 @@ export const catalogFeature: AppFeature = {
     store.dispatch(catalogApi.util.prefetch('getCategories', undefined));
     store.dispatch(catalogApi.util.prefetch('getPromotedProducts', undefined));
 
-    startListening({
-      actionCreator: serverEventReceived,
-      effect({ payload: event }, { dispatch }) {
-        const { invalidateTags } = catalogApi.util;
-        if (event.type === 'resync') dispatch(invalidateTags(['Product']));
-        if (event.type === 'products_changed') {
-          dispatch(
-            invalidateTags(
-              event.productIds.map(id => ({ type: 'Product', id })),
-            ),
-          );
-        }
-      },
-    });
+    invalidateOnEvents(startListening, { productTag: 'Product' });
   },
 };

@@ -1,1 +1,1 @@
-export { checkoutCompleted } from './slice';
+export { orderConfirmed } from './slice';

@@ -26,6 +26,8 @@ export interface CheckoutDraft {
 interface CheckoutState {
   selection: CheckoutSelection;
   draft: CheckoutDraft | null;
+  /** The unpaid order that these choices were made for. Its confirmation clears them. */
+  placedOrderId: string | null;
 }
 
 declare module '@app/redux/types' {
@@ -43,6 +45,7 @@ const initialState: CheckoutState = {
     pointsText: null,
   },
   draft: null,
+  placedOrderId: null,
 };
 
 export const checkoutSlice = createSlice({
@@ -55,7 +58,14 @@ export const checkoutSlice = createSlice({
     draftChanged(state, action: PayloadAction<CheckoutDraft>) {
       state.draft = action.payload;
     },
-    checkoutCompleted: () => initialState,
+    orderPlaced(state, { payload: orderId }: PayloadAction<string>) {
+      state.placedOrderId = orderId;
+    },
+    orderExpired(state, { payload: orderId }: PayloadAction<string>) {
+      if (state.placedOrderId === orderId) state.placedOrderId = null;
+    },
+    orderConfirmed: (state, { payload: orderId }: PayloadAction<string>) =>
+      state.placedOrderId === orderId ? initialState : state,
   },
   extraReducers: builder =>
     builder.addCase(ownerChanged, (state, { payload }) => {
@@ -71,6 +81,11 @@ export const checkoutSlice = createSlice({
   },
 });
 
-export const { selectionChanged, draftChanged, checkoutCompleted } =
-  checkoutSlice.actions;
+export const {
+  selectionChanged,
+  draftChanged,
+  orderPlaced,
+  orderExpired,
+  orderConfirmed,
+} = checkoutSlice.actions;
 export const { selectSelection, selectDraft } = checkoutSlice.selectors;

@@ -21,6 +21,13 @@ export const feedFeature: AppFeature = {
         void dispatch(updateFeedPost(payload.id, payload)),
     });
     startListening({
+      matcher: getPost.matchRejected,
+      effect({ payload, meta }, { dispatch }) {
+        if (payload?.code === 'NOT_FOUND')
+          dispatch(updateFeedPost(meta.arg.originalArgs, null));
+      },
+    });
+    startListening({
       actionCreator: serverEventReceived,
       async effect({ payload: event }, { dispatch }) {
         if (event.type !== 'post_changed') return;

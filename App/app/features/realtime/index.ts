@@ -1,2 +1,3 @@
 export { useWatchedProducts } from './hooks/useWatchedProducts';
+export { invalidateOnEvents } from './invalidateOnEvents';
 export { serverEventReceived } from './slice';

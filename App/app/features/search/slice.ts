@@ -34,7 +34,7 @@ export const searchSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(ownerChanged, (state, { payload }) =>
-      payload.reason === 'signed_out' ? initialState : state,
+      payload.previousUserId ? initialState : state,
     ),
   selectors: { selectRecentSearches: state => state.recentSearches },
 });

@@ -40,7 +40,8 @@ function SavedAddressForm({
   // Kept in state, so that the form outlives the refetch after a deletion.
   const [address, setAddress] = useState<Address>();
   const savedAddress = data?.find(({ id }) => id === addressId);
-  if (savedAddress && !address) setAddress(savedAddress);
+  // A cached copy may lack another device's edit, which saving would overwrite.
+  if (savedAddress && !address && !isFetching) setAddress(savedAddress);
 
   if (address) return <AddressForm user={user} address={address} />;
   return (

@@ -19,7 +19,7 @@ export default {
     district: 'District',
     sum: 'District (sum)',
     khoroo: 'Khoroo',
-    bag: 'Bag (optional)',
+    bag: 'Bagh (optional)',
     detail: 'Address details',
     phone: "Recipient's phone",
     label: 'Label (optional)',

@@ -19,6 +19,7 @@ import {
 } from '@app/features/catalog';
 import { useLocalize } from '@app/i18n';
 import { useAppSelector } from '@app/redux';
+import { formatStoreDetails } from '@app/utils/formatStoreDetails';
 
 import { describeSupply } from '../utils/describeSupply';
 
@@ -66,7 +67,7 @@ export default function PickupStoreList({
             <ListRow
               key={id}
               title={localize(name)}
-              subtitle={[localize(address), hours].filter(Boolean).join('\n')}
+              subtitle={formatStoreDetails({ address, hours }, localize)}
             >
               <Badge
                 tone={suppliedCount === lines.length ? 'success' : 'warning'}

@@ -24,7 +24,7 @@ export default {
     inactive: 'Худалдаанаас хасагдсан',
     changeTo: '{{qty}} ширхэг болгох',
     removeFromCart: 'Сагснаас хасах',
-    removeAnyway: 'Заавал хасах',
+    removeAnyway: 'Тэгсэн ч хасах',
   },
   summary: {
     subtotal: 'Барааны дүн',

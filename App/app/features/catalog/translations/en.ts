@@ -22,7 +22,7 @@ export default {
     },
     payment: {
       title: 'Pay with QPay',
-      message: 'From your bank app, no account needed',
+      message: 'From your bank app, no sign-up needed',
     },
   },
   categories: { title: 'Categories', breadcrumbs: 'Breadcrumbs' },

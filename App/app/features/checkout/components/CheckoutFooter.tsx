@@ -30,6 +30,8 @@ function StatusNotice({ checkout }: { checkout: Checkout }): ReactElement {
   if (review.isRequired)
     return <Notice tone="warning" message={t('errors.CART_CHANGED')} />;
   if (!destination.locationId) return <Notice message={t('stores.choose')} />;
+  if (checkout.hasInvalidPoints)
+    return <Notice tone="warning" message={t('points.correct')} />;
   if (quote.error) {
     return (
       <Notice
@@ -80,7 +82,7 @@ export default function CheckoutFooter({
         ) : (
           <Button
             label={t('placeOrder')}
-            disabled={!isOnline || !currentQuote}
+            disabled={!isOnline || !currentQuote || checkout.hasInvalidPoints}
             isLoading={checkout.isPlacing}
             onPress={checkout.submitOrder}
             style={styles.button}

@@ -10,6 +10,7 @@ import Notice from '@app/components/Notice';
 import RadioRow from '@app/components/RadioRow';
 import { useLocalize } from '@app/i18n';
 import { useAppDispatch, useAppSelector } from '@app/redux';
+import { formatStoreDetails } from '@app/utils/formatStoreDetails';
 
 import { useShortageLabel } from '../hooks/useShortageLabel';
 import { selectionChanged, selectSelection } from '../slice';
@@ -69,9 +70,7 @@ export default function StoreSection({
         <RadioRow
           key={option.store.id}
           title={localize(option.store.name)}
-          subtitle={[localize(option.store.address), option.store.hours]
-            .filter(Boolean)
-            .join('\n')}
+          subtitle={formatStoreDetails(option.store, localize)}
           isSelected={option.store.id === storeId}
           onPress={() =>
             dispatch(selectionChanged({ storeId: option.store.id }))

@@ -21,6 +21,7 @@ export interface Checkout {
   lineSelection: LineSelection;
   review: CartReview;
   quote: QuoteState;
+  hasInvalidPoints: boolean;
   isPlacing: boolean;
   /** Why the last order was refused, until the buyer changes a choice. */
   placementError: unknown;
@@ -29,9 +30,12 @@ export interface Checkout {
 
 export function useCheckout(cart: DisplayedCart): Checkout {
   const { pointsText } = useAppSelector(selectSelection);
+  // The form reads the region once, so the quote must not follow a later change either.
+  const [initialRegion] = useState(useAppSelector(selectRegion));
   const typedProvince = useAppSelector(
-    state => selectDraft(state)?.address.province ?? selectRegion(state),
+    state => selectDraft(state)?.address.province ?? initialRegion,
   );
+  const requestedPoints = pointsText ? parseMoney(pointsText) : 0;
   const destination = useDestination(cart.lines, typedProvince);
   const form = useCheckoutForm(destination.isNewAddress);
   const lineSelection = useLineSelection(cart.lines, destination.locationId);
@@ -39,7 +43,7 @@ export function useCheckout(cart: DisplayedCart): Checkout {
 
   const request: QuoteRequest | null = destination.request && {
     ...destination.request,
-    pointsUsed: parseMoney(pointsText ?? '') ?? 0,
+    pointsUsed: requestedPoints ?? 0,
     productIds:
       keptLines.length > 0
         ? orderedLines.map(line => line.productId)
@@ -70,6 +74,9 @@ export function useCheckout(cart: DisplayedCart): Checkout {
     lineSelection,
     review: useCartReview(cart.lines),
     quote,
+    // The field is shown only to a buyer who has points.
+    hasInvalidPoints:
+      requestedPoints === null && !!quote.latestQuote?.availablePoints,
     isPlacing,
     placementError: choices === submittedChoices ? error : undefined,
     submitOrder: () => void submitOrder(),

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import * as z from 'zod';
@@ -12,7 +12,7 @@ import {
 import { EMPTY_ADDRESS } from '@app/features/addresses';
 import { selectRegion } from '@app/features/catalog';
 import { useCurrentUser } from '@app/features/session';
-import { useAppStore } from '@app/redux';
+import { useAppSelector, useAppStore } from '@app/redux';
 
 import { type CheckoutDraft, draftChanged, selectDraft } from '../slice';
 
@@ -31,20 +31,29 @@ export function useCheckoutForm(isNewAddress: boolean): CheckoutForm {
     ...(!user && guestContactSchema.shape),
   }) as unknown as z.ZodType<Partial<CheckoutDraft>, CheckoutDraft>;
 
+  const [emptyDraft] = useState((): CheckoutDraft => ({
+    address: {
+      ...EMPTY_ADDRESS,
+      province: selectRegion(store.getState()),
+      phone: user ? formatPhone(user.phone) : '',
+    },
+    guestName: '',
+    guestPhone: '',
+  }));
   const form: CheckoutForm = useForm({
     resolver: zodResolver(schema),
-    defaultValues: selectDraft(store.getState()) ?? {
-      address: {
-        ...EMPTY_ADDRESS,
-        province: selectRegion(store.getState()),
-        phone: user ? formatPhone(user.phone) : '',
-      },
-      guestName: '',
-      guestPhone: '',
-    },
+    defaultValues: selectDraft(store.getState()) ?? emptyDraft,
   });
 
-  const { getFieldState, getValues, setValue, subscribe } = form;
+  const { getFieldState, getValues, reset, setValue, subscribe } = form;
+  // An earlier order's confirmation can clear the draft after this form has opened.
+  const hasDraft = useAppSelector(state => selectDraft(state) !== null);
+  const hadDraftRef = useRef(hasDraft);
+  useEffect(() => {
+    if (hadDraftRef.current && !hasDraft) reset(emptyDraft);
+    hadDraftRef.current = hasDraft;
+  }, [emptyDraft, hasDraft, reset]);
+
   useEffect(() => {
     let previousPhone = getValues('address.phone');
     return subscribe({

@@ -1,9 +1,11 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 import type { OrderRequest } from '@avdar/domain';
 
 import { isApiError } from '@app/api';
+import { useToast } from '@app/components/OverlayProvider';
 import { useCreateAddressMutation } from '@app/features/addresses';
 import { syncCart } from '@app/features/cart';
 import { useCurrentUser } from '@app/features/session';
@@ -12,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@app/redux';
 import { useServices } from '@app/services';
 
 import { usePlaceOrderMutation } from '../api';
-import { selectionChanged, selectSelection } from '../slice';
+import { orderPlaced, selectionChanged, selectSelection } from '../slice';
 
 interface OrderPlacement {
   placeOrder(request: Omit<OrderRequest, 'idempotencyKey'>): Promise<void>;
@@ -22,6 +24,8 @@ interface OrderPlacement {
 
 /** Places the order and replaces Checkout with its Payment screen. */
 export function useOrderPlacement(): OrderPlacement {
+  const { t } = useTranslation('checkout');
+  const showToast = useToast();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
@@ -45,6 +49,11 @@ export function useOrderPlacement(): OrderPlacement {
     });
     // A retry then uses the saved address instead of saving it again.
     if (data) dispatch(selectionChanged({ addressId: data.id }));
+    else
+      showToast({
+        icon: 'alert-circle-outline',
+        message: t('addressNotSaved'),
+      });
   }
 
   return {
@@ -67,9 +76,9 @@ export function useOrderPlacement(): OrderPlacement {
       if (result.data) void saveAddress(request);
       else void dispatch(syncCart());
 
-      if (!orderId) hapticService.trigger('error');
-      else if (navigation.isFocused())
-        navigation.replace('Payment', { orderId });
+      if (!orderId) return hapticService.trigger('error');
+      dispatch(orderPlaced(orderId));
+      if (navigation.isFocused()) navigation.replace('Payment', { orderId });
       else reset();
     },
     isPlacing: isLoading || isSuccess,

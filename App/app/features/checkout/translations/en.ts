@@ -3,6 +3,8 @@ import type mn from './mn';
 export default {
   method: 'Delivery or pickup',
   amountDue: 'To pay',
+  addressNotSaved:
+    'The order is placed, but its address was not added to your saved addresses.',
   placeOrder: 'Place order',
   offline: 'Connect to the internet to place your order.',
   syncing: 'Saving your cart changes…',
@@ -55,6 +57,7 @@ export default {
     balance: 'Balance: {{points}}',
     amount: 'Points to use',
     limit: 'Up to {{points}} on this order. One point is 1₮.',
+    correct: 'Correct the number of points to use.',
     invalid: 'Enter a whole number.',
   },
   review: {

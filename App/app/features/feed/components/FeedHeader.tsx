@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from '@app/components/IconButton';
 import OfflineBanner from '@app/components/OfflineBanner';
+import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 import { useAppDispatch, useAppSelector } from '@app/redux';
 import { SPACING } from '@app/theme';
 
-import { useKeyboardShortcuts } from '../browser/useKeyboardShortcuts';
 import { useOpenComposer } from '../hooks/useOpenComposer';
 import { selectIsMuted, soundToggled } from '../slice';
 

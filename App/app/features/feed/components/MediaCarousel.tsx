@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PostMedia } from '@avdar/domain';
 
+import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 import { MIN_TARGET_SIZE, SPACING } from '@app/theme';
 
-import { useKeyboardShortcuts } from '../browser/useKeyboardShortcuts';
 import { useWheelPaging } from '../browser/useWheelPaging';
 import Pager, { type PageState } from '../pager/Pager';
 import PagerButton from '../pager/PagerButton';

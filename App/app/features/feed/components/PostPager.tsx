@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 import {
   createThemedStyles,
   MIN_TARGET_SIZE,
@@ -9,7 +10,6 @@ import {
   SPACING,
 } from '@app/theme';
 
-import { useKeyboardShortcuts } from '../browser/useKeyboardShortcuts';
 import { useWheelPaging } from '../browser/useWheelPaging';
 import type { Feed } from '../hooks/useFeed';
 import Pager from '../pager/Pager';

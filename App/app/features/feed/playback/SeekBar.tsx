@@ -15,10 +15,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createKeyProps } from '@app/hooks/useKeyboardShortcuts';
 import { createThemedStyles, MIN_TARGET_SIZE } from '@app/theme';
 import { formatDuration } from '@app/utils/dates';
 
-import { createKeyProps } from '../browser/useKeyboardShortcuts';
 import OverlayLabel from '../components/OverlayLabel';
 
 const STEP_SECONDS = 3;

@@ -7,8 +7,8 @@ import type { VideoMedia } from '@avdar/domain';
 import { useResolveMediaUrl } from '@app/api';
 import Spinner from '@app/components/Spinner';
 import { useDebounce } from '@app/hooks/useDebounce';
+import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 
-import { useKeyboardShortcuts } from '../browser/useKeyboardShortcuts';
 import LoadFailure from '../components/LoadFailure';
 import TapSurface from '../components/TapSurface';
 import { SETTLE_DURATION_MS } from '../pager/usePager';

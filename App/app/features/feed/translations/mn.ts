@@ -7,7 +7,7 @@ export default {
   itemPosition: '{{position}}, нийт {{total}}',
   unnamedAuthor: 'Авдарын үйлчлүүлэгч',
   age: {
-    now: 'сая',
+    now: 'дөнгөж сая',
     minute: '{{value}} мин',
     hour: '{{value}} цаг',
     day: '{{value}} өдөр',

@@ -8,6 +8,9 @@ import ListSection from '@app/components/ListSection';
 import { useFormatAddress } from '@app/features/addresses';
 import { useLanguage, useLocalize } from '@app/i18n';
 import { formatLongDate } from '@app/utils/dates';
+import { formatStoreDetails } from '@app/utils/formatStoreDetails';
+
+import { getOrderMethod } from '../getOrderMethod';
 
 export default function FulfilmentSection({
   order,
@@ -28,11 +31,7 @@ export default function FulfilmentSection({
   } = order;
 
   return (
-    <ListSection
-      title={t(
-        `methods.${order.channel === 'store' ? 'store' : order.fulfilment}`,
-      )}
-    >
+    <ListSection title={t(`methods.${getOrderMethod(order)}`)}>
       {estimatedDeliveryDate &&
         status !== 'delivered' &&
         status !== 'cancelled' && (
@@ -53,9 +52,7 @@ export default function FulfilmentSection({
         <ListRow
           icon="storefront-outline"
           title={localize(store.name)}
-          subtitle={[localize(store.address), store.hours]
-            .filter(Boolean)
-            .join('\n')}
+          subtitle={formatStoreDetails(store, localize)}
         />
       )}
       {guestName && guestPhone && (

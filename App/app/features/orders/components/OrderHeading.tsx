@@ -10,6 +10,7 @@ import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { SPACING } from '@app/theme';
 import { formatDateTime } from '@app/utils/dates';
 
+import { getOrderMethod } from '../getOrderMethod';
 import StatusBadge from './StatusBadge';
 
 export default function OrderHeading({
@@ -25,9 +26,7 @@ export default function OrderHeading({
         <Text weight="semibold">{`№ ${formatOrderNumber(order.number)}`}</Text>
         <Text variant="footnote" color="secondaryText">
           {formatDateTime(order.createdAt)} ·{' '}
-          {t(
-            `methods.${order.channel === 'store' ? 'store' : order.fulfilment}`,
-          )}
+          {t(`methods.${getOrderMethod(order)}`)}
         </Text>
       </View>
       <View style={styles.badges}>

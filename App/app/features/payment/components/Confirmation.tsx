@@ -8,7 +8,7 @@ import Card from '@app/components/Card';
 import Icon from '@app/components/Icon';
 import Separator from '@app/components/Separator';
 import Text from '@app/components/Text';
-import { checkoutCompleted } from '@app/features/checkout';
+import { orderConfirmed } from '@app/features/checkout';
 import {
   FulfilmentSection,
   OrderLines,
@@ -30,8 +30,8 @@ export default function Confirmation({
 
   useEffect(() => {
     hapticService.trigger('success');
-    dispatch(checkoutCompleted());
-  }, [dispatch, hapticService]);
+    dispatch(orderConfirmed(order.id));
+  }, [dispatch, hapticService, order.id]);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import Button from '@app/components/Button';
 import { useToast } from '@app/components/OverlayProvider';
-import { useErrorMessage } from '@app/i18n';
+import { useErrorToast } from '@app/hooks/useErrorToast';
 
 import { useCheckPaymentMutation } from '../api';
 
@@ -16,7 +16,7 @@ export default function PaymentCheckButton({
 }): ReactElement {
   const { t } = useTranslation('payment');
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [checkPayment, { isLoading }] = useCheckPaymentMutation();
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export default function PaymentCheckButton({
 
   const requestCheck = async (): Promise<void> => {
     const { data, error } = await checkPayment(orderId);
-    if (error) showToast({ message: getErrorMessage(error) });
+    if (error) showError(error);
     if (data?.status === 'pending_payment')
       showToast({ icon: 'timer-sand', message: t('notReceived') });
   };

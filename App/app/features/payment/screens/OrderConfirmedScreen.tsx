@@ -25,12 +25,14 @@ export default function OrderConfirmedScreen({
   const { currentData, error, refetch } = useGetOrderQuery(orderId);
   useStatusRedirect(orderId, currentData?.status);
 
-  // Otherwise the Cart tab would reopen on this screen.
-  useEffect(
-    () =>
-      navigation.getParent()?.addListener('blur', () => navigation.popToTop()),
-    [navigation],
-  );
+  // Otherwise the Cart tab would reopen on this screen. A modal blurs the tab too, but leaves it selected.
+  useEffect(() => {
+    const tab = navigation.getParent();
+    return tab?.addListener('blur', ({ target }) => {
+      const { routes, index } = tab.getState();
+      if (routes[index]?.key !== target) navigation.popToTop();
+    });
+  }, [navigation]);
 
   return (
     <Screen

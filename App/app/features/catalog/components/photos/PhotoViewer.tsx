@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import IconButton from '@app/components/IconButton';
-import KeyboardShortcuts from '@app/components/KeyboardShortcuts';
 import ProductImage from '@app/components/ProductImage';
+import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 import { SPACING } from '@app/theme';
 
 import PhotoPager from './PhotoPager';
@@ -35,15 +35,14 @@ export default function PhotoViewer({
     setIndex(photoIndex);
   };
 
+  useKeyboardShortcuts({
+    Escape: onClose,
+    ArrowLeft: () => showPhoto(Math.max(index - 1, 0)),
+    ArrowRight: () => showPhoto(Math.min(index + 1, urls.length - 1)),
+  });
+
   return (
-    <KeyboardShortcuts
-      style={styles.viewer}
-      handlers={{
-        Escape: onClose,
-        ArrowLeft: () => showPhoto(Math.max(index - 1, 0)),
-        ArrowRight: () => showPhoto(Math.min(index + 1, urls.length - 1)),
-      }}
-    >
+    <View style={styles.viewer}>
       <View
         style={styles.frame}
         onLayout={event => setFrame(event.nativeEvent.layout)}
@@ -76,7 +75,7 @@ export default function PhotoViewer({
         />
       </View>
       <PhotoThumbnails urls={urls} index={index} onIndexChange={showPhoto} />
-    </KeyboardShortcuts>
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ import ListRow from '@app/components/ListRow';
 import ListSection from '@app/components/ListSection';
 import { useLocalize } from '@app/i18n';
 import { useAppSelector } from '@app/redux';
+import { formatStoreDetails } from '@app/utils/formatStoreDetails';
 
 import { selectRegion } from '../../slice';
 import { getStockQty, sortStores } from '../../utils/storeStock';
@@ -40,9 +41,7 @@ export default function StoreSection({
           testID="store-stock"
           icon="store-outline"
           title={localize(store.name)}
-          subtitle={[localize(store.address), store.hours]
-            .filter(Boolean)
-            .join('\n')}
+          subtitle={formatStoreDetails(store, localize)}
         >
           <QuantityBadge qty={getStockQty(stock, store.id)} />
         </ListRow>

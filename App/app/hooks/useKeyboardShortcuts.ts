@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-
-import { IS_BROWSER } from './isBrowser';
 
 /** Handlers by `KeyboardEvent.key`, or by `code` for a letter, which a Cyrillic layout changes. */
 type Shortcuts = Record<string, () => void>;
@@ -25,7 +24,7 @@ export function useKeyboardShortcuts(
   shortcuts: Shortcuts,
   isEnabled = true,
 ): void {
-  const isListening = useIsFocused() && isEnabled && IS_BROWSER;
+  const isListening = useIsFocused() && isEnabled && Platform.OS === 'web';
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) =>
     runShortcut(shortcuts, event),
   );
@@ -38,7 +37,7 @@ export function useKeyboardShortcuts(
 
 /** Returns props with which a focused view handles keys before the page does. */
 export function createKeyProps(shortcuts: Shortcuts): object {
-  return IS_BROWSER
+  return Platform.OS === 'web'
     ? { onKeyDown: (event: KeyboardEvent) => runShortcut(shortcuts, event) }
     : {};
 }
