@@ -172,5 +172,5 @@ test('a revoked token signs the customer out with an explanation', async ({
   await expect(page.getByText('Your wishlist is empty')).toBeVisible();
   await customer.post('/auth/sign-out');
   await expect(page.getByText('Your session has ended')).toBeVisible();
-  await expect(page.getByText('Sign in to see this')).toBeVisible();
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
 });

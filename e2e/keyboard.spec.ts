@@ -63,7 +63,7 @@ test('PageDown scrolls a page that has just opened, and Back restores the focus'
   await expect(link).toBeFocused();
 });
 
-test('a modal is a dialog that holds the focus, keeps its input and closes on Escape', async ({
+test('a modal is a dialog that holds the focus, keeps its input and closes on Escape or a click outside', async ({
   page,
   shop,
 }) => {
@@ -89,6 +89,10 @@ test('a modal is a dialog that holds the focus, keeps its input and closes on Es
   await expect(dialog).toBeVisible();
   await expect(detailField).toHaveValue('Building 12');
 
+  await page.mouse.click(100, 400);
+  await activateControl(page, 'button', 'Keep editing');
+  await expect(page.getByRole('dialog', { name: 'Discard' })).toBeHidden();
+  await detailField.click();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog', { name: 'Discard' })).toBeVisible();
   await activateControl(page, 'button', 'Discard');

@@ -40,7 +40,14 @@ export default function DialogFrame({
   };
 
   return (
-    <View style={[styles.fill, isWide && styles.backdrop]}>
+    <View style={[styles.fill, isWide && styles.frame]}>
+      {isWide && (
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => navigation.goBack()}
+          style={styles.backdrop}
+        />
+      )}
       <View
         {...(dialogProps as object)}
         style={isWide ? styles.dialog : styles.fill}
@@ -63,9 +70,10 @@ export default function DialogFrame({
 
 const useStyles = createThemedStyles(colors => ({
   fill: { flex: 1 },
+  frame: { alignItems: 'center', justifyContent: 'center' },
   backdrop: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    position: 'absolute',
+    inset: 0,
     backgroundColor: colors.backdrop,
   },
   dialog: {

@@ -5,7 +5,7 @@ export default {
   phone: 'Phone number',
   language: 'Language',
   gate: {
-    title: 'Sign in to see this',
+    title: 'Sign in to continue',
     message: 'All you need is your phone number.',
   },
   welcome: {
