@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { execa } from 'execa';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
@@ -240,6 +241,30 @@ describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
       .poll(() => getPost(postId))
       .toMatchObject({ status: 'failed' });
     expect((await shop.api.get(`/posts/${postId}`)).status).toBe(404);
+  });
+
+  test('deleting a post as its transcode finishes does not deadlock', async () => {
+    await shop.database.transaction().execute(async transaction => {
+      const postId = await withBlockedTranscoding(async () => {
+        const { id } = await publishVideos(clip);
+        await sql`SELECT FROM posts WHERE id = ${id} FOR UPDATE`.execute(
+          transaction,
+        );
+        return id;
+      });
+      await expect
+        .poll(() =>
+          shop.query(
+            "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'",
+          ),
+        )
+        .toHaveLength(1);
+      // NOWAIT fails if the waiting job holds the rows that the deletion cascades to.
+      await sql`SELECT FROM media WHERE post_id = ${postId} FOR UPDATE NOWAIT`.execute(
+        transaction,
+      );
+      await sql`DELETE FROM posts WHERE id = ${postId}`.execute(transaction);
+    });
   });
 
   // Last, because it stops the server.
