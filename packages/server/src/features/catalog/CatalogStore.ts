@@ -78,7 +78,7 @@ export class CatalogStore {
       signal,
       await selectDefinitions(database),
     );
-    await store.reloadProducts(await selectProductIds(database));
+    await store.reloadProducts([...(await selectProductIds(database))]);
     return store;
   }
 
@@ -152,10 +152,8 @@ export class CatalogStore {
 
   /** Runs one step; repeat while `needsCompaction()`. The current index serves until the last step. */
   async compactIndex(): Promise<void> {
-    const { index, pendingIds } = (this.compaction ??= {
-      index: new SearchIndex(this.index.definitions),
-      pendingIds: new Set(await selectProductIds(this.database)),
-    });
+    const { index, pendingIds } = (this.compaction ??=
+      await this.createCompaction());
     await visitInSlices(listStepIds(pendingIds), this.signal, id => {
       const product = this.products.get(id);
       if (product) index.setProduct(product);
@@ -165,6 +163,16 @@ export class CatalogStore {
     if (pendingIds.size > 0) return;
     this.index = index;
     this.compaction = undefined;
+  }
+
+  private async createCompaction(): Promise<Compaction> {
+    const pendingIds = new Set<string>();
+    await visitInSlices(
+      await selectProductIds(this.database),
+      this.signal,
+      id => pendingIds.add(id),
+    );
+    return { index: new SearchIndex(this.index.definitions), pendingIds };
   }
 
   private setProduct(product: ProductRecord): void {

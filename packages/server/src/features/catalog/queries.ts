@@ -1,4 +1,4 @@
-import { type Selectable, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 
 import type {
   Brands,
@@ -29,36 +29,24 @@ export interface DefinitionRows {
 
 const STOCK_AGGREGATES = sql`array_agg(location_id) AS location_ids, sum(hashtext(location_id)) AS location_hash`;
 /** `xmin` is the id of the transaction that last wrote the row. */
-const FINGERPRINT = sql`products.xmin::text::bigint + coalesce(location_hash, 0) AS fingerprint`;
+const FINGERPRINT = sql`products.xmin::text::bigint + coalesce(location_hash, 0)`;
 /** A query's matches mostly share a category or a brand, so this order keeps them close in memory. */
 const INDEX_ORDER = sql`category_id, brand_id`;
-const FINGERPRINT_CHUNK_SIZE = 1000;
-
-/** Returns every product's id, in the order in which to index them. */
-export async function selectProductIds(database: Database): Promise<string[]> {
-  const { rows } = await sql<{ ids: string[] | null }>`
-    SELECT json_agg(id ORDER BY ${INDEX_ORDER}) AS ids FROM products
-  `.execute(database.withoutPlugins());
-  return rows[0]!.ids ?? [];
-}
-
-type ProductFingerprint = [id: string, fingerprint: number];
+const CHUNK_SIZE = 1000;
 
 /**
- * Returns every product's fingerprint, in the order in which to index them.
- * Iteration parses one chunk at a time, since parsing a large catalog's at once would block requests.
+ * Returns `item` of each product of `source`, in the order in which to index them.
+ * Iteration parses one chunk at a time, since parsing a large catalog at once would block requests.
  */
-export async function selectFingerprints(
+async function selectInIndexOrder<Item>(
   database: Database,
-): Promise<Iterable<ProductFingerprint>> {
+  item: RawBuilder<Item>,
+  source: RawBuilder<unknown>,
+): Promise<Iterable<Item>> {
   const { rows } = await sql<{ json: string }>`
-    SELECT json_agg(json_build_array(id, fingerprint) ORDER BY row_number)::text AS json
-    FROM (
-      SELECT id, ${FINGERPRINT}, row_number() OVER (ORDER BY ${INDEX_ORDER})
-      FROM products LEFT JOIN (
-        SELECT product_id, ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 GROUP BY product_id
-      ) AS product_stock ON product_id = id
-    ) AS product, LATERAL (SELECT row_number / ${FINGERPRINT_CHUNK_SIZE} AS chunk_index) AS chunk
+    SELECT json_agg(item ORDER BY row_number)::text AS json
+    FROM (SELECT ${item} AS item, row_number() OVER (ORDER BY ${INDEX_ORDER}) FROM ${source}) AS product,
+      LATERAL (SELECT row_number / ${CHUNK_SIZE} AS chunk_index) AS chunk
     GROUP BY chunk_index ORDER BY chunk_index
   `.execute(database.withoutPlugins());
   return {
@@ -66,6 +54,24 @@ export async function selectFingerprints(
       for (const { json } of rows) yield* JSON.parse(json);
     },
   };
+}
+
+export function selectProductIds(
+  database: Database,
+): Promise<Iterable<string>> {
+  return selectInIndexOrder(database, sql`id`, sql`products`);
+}
+
+export function selectFingerprints(
+  database: Database,
+): Promise<Iterable<[id: string, fingerprint: number]>> {
+  return selectInIndexOrder(
+    database,
+    sql`json_build_array(id, ${FINGERPRINT})`,
+    sql`products LEFT JOIN (
+      SELECT product_id, ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 GROUP BY product_id
+    ) AS product_stock ON product_id = id`,
+  );
 }
 
 /** Reads the rows as one JSON value, which parses faster than columns do and into more compact objects. */
@@ -80,7 +86,7 @@ export async function selectProducts(
       SELECT id, name_mn AS "nameMn", name_en AS "nameEn", brand_id AS "brandId", category_id AS "categoryId",
         price, images, specs, similar_ids AS "similarIds", rating_avg AS "ratingAvg", rating_count AS "ratingCount",
         warranty_months AS "warrantyMonths", promoted, active, coalesce(location_ids, '{}') AS "stockedLocationIds",
-        ${FINGERPRINT}
+        ${FINGERPRINT} AS fingerprint
       FROM products, LATERAL (
         SELECT ${STOCK_AGGREGATES} FROM available_stock WHERE qty > 0 AND product_id = products.id
       ) AS product_stock

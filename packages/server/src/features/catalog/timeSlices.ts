@@ -1,6 +1,9 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-const SLICE_DURATION_MS = 1;
+const MIN_SLICE_MS = 1;
+const MAX_SLICE_MS = 20;
+/** A slice grows with the time that requests took before it, so that a busy server still applies a bulk change. */
+const SLICE_TO_PAUSE_RATIO = 0.5;
 
 /** Calls `visitItem` for each item, and lets pending requests run between slices. */
 export async function visitInSlices<Item>(
@@ -10,10 +13,14 @@ export async function visitInSlices<Item>(
 ): Promise<void> {
   let deadline = 0;
   for (const item of items) {
+    const pauseStartTime = performance.now();
     // Yielding before the first item also lets a query that the caller has just started reach the database.
-    if (performance.now() >= deadline) {
+    if (pauseStartTime >= deadline) {
       await yieldToEventLoop(undefined, { signal });
-      deadline = performance.now() + SLICE_DURATION_MS;
+      const startTime = performance.now();
+      const sliceMs = (startTime - pauseStartTime) * SLICE_TO_PAUSE_RATIO;
+      deadline =
+        startTime + Math.min(Math.max(sliceMs, MIN_SLICE_MS), MAX_SLICE_MS);
     }
     visitItem(item);
   }

@@ -89,6 +89,10 @@ export class SearchIndex {
     return this.labelIndex.postings.countDocuments(term) > 0;
   }
 
+  countProducts(): number {
+    return this.documents.count - this.postings.removedCount;
+  }
+
   getAllMatches(): MatchList {
     return this.postings.getMatches(ALL_PRODUCTS_KEY);
   }

@@ -35,7 +35,7 @@ export function weighClauses(
   clauses: Clause[],
   fixedWeights: number[] = [],
 ): WeightedClause[] {
-  const productCount = countMatches(index.getAllMatches());
+  const productCount = index.countProducts();
   return clauses.map((clause, clauseIndex) => ({
     clause,
     weight:
