@@ -22,11 +22,12 @@ export async function checkPaymentOnRequest(
   context: ServerContext,
   orderId: string,
 ): Promise<void> {
-  const invoiceId = await scheduleBuyerCheck(
-    context.database,
-    orderId,
-    REQUESTED_CHECK_INTERVAL_SECONDS,
-    0,
+  await reconcileInvoiceNow(context, transaction =>
+    scheduleBuyerCheck(
+      transaction,
+      orderId,
+      REQUESTED_CHECK_INTERVAL_SECONDS,
+      0,
+    ),
   );
-  if (invoiceId) await reconcileInvoiceNow(context, invoiceId);
 }

@@ -33,10 +33,11 @@ export function registerCallbackRoute(api: Api, context: ServerContext): void {
       const paymentId =
         callbackQuerySchema.safeParse(request.query).data?.qpay_payment_id ??
         null;
-      const invoiceId =
-        token &&
-        (await scheduleCallbackCheck(context.database, token, paymentId));
-      if (invoiceId) await reconcileInvoiceNow(context, invoiceId);
+      if (token) {
+        await reconcileInvoiceNow(context, transaction =>
+          scheduleCallbackCheck(transaction, token, paymentId),
+        );
+      }
       // The only reply that QPay accepts.
       return reply
         .header('cache-control', 'no-store')

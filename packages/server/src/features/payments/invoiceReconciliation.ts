@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { Database } from '@avdar/database';
+
 import type { ServerContext } from '../../context';
 import { formatInvoiceReference } from './invoiceIdentifiers';
 import {
@@ -83,16 +85,29 @@ export async function reconcileInvoice(
   await releaseInvoice(context.database, invoice, needsRetry);
 }
 
-/** Reconciles a due invoice within a request. A slow gateway does not delay the response; the work continues. */
+/**
+ * Reconciles, within a request, the invoice whose id `scheduleCheck` returns.
+ * A slow gateway does not delay the response; the work continues.
+ */
 export async function reconcileInvoiceNow(
   context: ServerContext,
-  invoiceId: number,
+  scheduleCheck: (transaction: Database) => Promise<number | undefined>,
 ): Promise<void> {
-  const reconciliation = claimDueInvoices(context.database, { invoiceId })
-    .then(([invoice]) => invoice && reconcileInvoice(context, invoice))
-    .catch((error: unknown) =>
-      context.logger.warn({ err: error, invoiceId }, 'invoice lease failed'),
-    );
+  // In one transaction, so that the worker cannot lease the invoice and leave the response without its result.
+  const [invoice] = await context.database
+    .transaction()
+    .execute(async transaction => {
+      const invoiceId = await scheduleCheck(transaction);
+      return invoiceId ? claimDueInvoices(transaction, { invoiceId }) : [];
+    });
+  if (!invoice) return;
+  const reconciliation = reconcileInvoice(context, invoice).catch(
+    (error: unknown) =>
+      context.logger.warn(
+        { err: error, invoiceId: invoice.id },
+        'invoice release failed',
+      ),
+  );
   await Promise.race([
     reconciliation,
     sleep(MAX_REQUEST_WAIT_MS, null, { ref: false }),

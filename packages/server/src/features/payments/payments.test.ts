@@ -77,6 +77,22 @@ async function createCompetingOrders() {
 }
 
 describe('callback', () => {
+  it('is answered after the payment is recorded, since no worker can lease the invoice first', async () => {
+    const order = await createPendingOrder();
+    // Acts as a worker that leases the invoice as soon as a transaction commits it as due.
+    await shop.query(`
+      CREATE FUNCTION lease_due_invoice() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN
+        UPDATE invoices SET due_at = now() + interval '30 s' WHERE id = NEW.id AND due_at <= now()::timestamptz(3);
+        RETURN NULL;
+      END $$;
+      CREATE CONSTRAINT TRIGGER lease_due_invoice AFTER UPDATE ON invoices INITIALLY DEFERRED
+      FOR EACH ROW EXECUTE FUNCTION lease_due_invoice()`);
+    await shop.qpay.payInvoice(order.invoiceId);
+    await shop.query('DROP FUNCTION lease_due_invoice CASCADE');
+    expect(await order.fetch()).toMatchObject(CONFIRMED_ONCE);
+  });
+
   it.each([
     ['repeated', { callbackCount: 5 }],
     ['earlier than the payment check', { checkLagMs: 500 }],
