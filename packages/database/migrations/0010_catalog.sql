@@ -100,6 +100,12 @@ SELECT product_id, location_id, greatest(qty - reserved_qty, 0) AS qty
 FROM stock
 WHERE location_id NOT IN (SELECT id FROM stores WHERE NOT active);
 
+-- The locations that can supply an online order of the product; none if it is inactive.
+CREATE FUNCTION list_orderable_stock(product products) RETURNS SETOF available_stock
+LANGUAGE sql STABLE AS $$
+  SELECT * FROM available_stock WHERE product_id = product.id AND qty > 0 AND product.active
+$$;
+
 CALL create_change_triggers('products', 'products', 'id');
 CALL create_change_triggers('stock', 'stock', 'product_id');
 

@@ -45,7 +45,14 @@ CREATE TABLE cart_operations (
 );
 CREATE INDEX ON cart_operations (owner_key);
 
--- Creates the cart if necessary and locks it. Returns its key, which is the user's after a merge.
+-- The key of the owner's cart, which for a guest who has signed in is the user's.
+CREATE FUNCTION get_cart_key(owner_key text) RETURNS text
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN coalesce((SELECT merged_into FROM carts WHERE carts.owner_key = get_cart_key.owner_key), owner_key);
+END $$;
+
+-- Creates the cart if necessary and locks it. Returns its key.
 CREATE FUNCTION lock_cart(owner_key text) RETURNS text
 LANGUAGE plpgsql AS $$
 #variable_conflict use_column
@@ -61,7 +68,7 @@ BEGIN
       RETURN cart_key;
     END IF;
     INSERT INTO carts (owner_key) VALUES (cart_key) ON CONFLICT DO NOTHING;
-    cart_key := coalesce((SELECT merged_into FROM carts WHERE owner_key = cart_key), cart_key);
+    cart_key := get_cart_key(cart_key);
   END LOOP;
 END $$;
 
@@ -77,7 +84,7 @@ CREATE FUNCTION get_cart(owner_key text) RETURNS json
 LANGUAGE plpgsql STABLE STRICT SECURITY DEFINER SET search_path = public, pg_temp AS $$
 #variable_conflict use_column
 DECLARE
-  cart_key text := coalesce((SELECT merged_into FROM carts WHERE owner_key = get_cart.owner_key), get_cart.owner_key);
+  cart_key text := get_cart_key(get_cart.owner_key);
 BEGIN
   RETURN (
     SELECT json_build_object(
@@ -91,11 +98,7 @@ BEGIN
         product_id AS "productId", qty, price, price_at_add AS "priceAtAdd",
         json_build_object('mn', name_mn, 'en', name_en) AS name,
         images[1] AS "imageUrl", active, channel, sort_order AS "sortOrder",
-        (
-          SELECT coalesce(json_object_agg(level.location_id, level.qty), '{}')
-          FROM available_stock AS level
-          WHERE level.product_id = products.id AND level.qty > 0 AND products.active
-        ) AS stock
+        (SELECT coalesce(json_object_agg(location_id, qty), '{}') FROM list_orderable_stock(products)) AS stock
       FROM cart_lines JOIN products ON products.id = product_id
       WHERE owner_key = cart_key
       ORDER BY sort_order

@@ -20,7 +20,7 @@ BEGIN
       coalesce(existing.channel, guest.channel) AS channel,
       coalesce(existing.sort_order, last_sort_order + guest.sort_order) AS sort_order,
       -- Null for a sold-out or inactive product. least() ignores null, so that line keeps its quantity.
-      (SELECT max(qty) FROM available_stock WHERE product_id = products.id AND qty > 0 AND products.active) AS available_qty
+      (SELECT max(qty) FROM list_orderable_stock(products)) AS available_qty
     FROM cart_entries AS guest
     JOIN products ON products.id = guest.product_id
     LEFT JOIN cart_lines AS existing ON existing.owner_key = user_key AND existing.product_id = guest.product_id

@@ -37,9 +37,8 @@ BEGIN
   IF digits::bigint % 97 IS DISTINCT FROM 1 THEN
     PERFORM raise_error('CART_CODE_INVALID', 'code must be the 12 digits on the Cart screen; check for a typing error');
   END IF;
-  SELECT coalesce(merged_into, owner_key) INTO cart_key
-  FROM cart_codes JOIN carts USING (owner_key)
-  WHERE cart_codes.code = digits AND expires_at > statement_timestamp();
+  SELECT get_cart_key(owner_key) INTO cart_key
+  FROM cart_codes WHERE cart_codes.code = digits AND expires_at > statement_timestamp();
   IF NOT FOUND THEN
     PERFORM raise_error('CART_CODE_EXPIRED', 'code has expired or was never issued; ask the customer for a new one');
   END IF;

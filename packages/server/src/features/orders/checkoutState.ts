@@ -39,9 +39,7 @@ export async function getCheckoutState(
           SELECT
             product_id AS "productId", json_build_object('mn', name_mn, 'en', name_en) AS name, images[1] AS "imageUrl",
             qty, price AS "unitPrice",
-            coalesce(
-              (SELECT qty FROM available_stock WHERE product_id = products.id AND location_id = ${locationId} AND active), 0
-            ) AS "availableQty"
+            coalesce((SELECT qty FROM list_orderable_stock(products) WHERE location_id = ${locationId}), 0) AS "availableQty"
           FROM cart_lines JOIN products ON products.id = product_id
           WHERE owner_key = cart.key
           ORDER BY sort_order
@@ -55,7 +53,7 @@ export async function getCheckoutState(
         FROM orders WHERE cart_key = cart.key AND status = 'pending_payment' AND expiry_reason IS NULL
       ) AS pending_order,
       coalesce((SELECT points_balance FROM users WHERE id = ${userId}), 0) AS available_points
-    FROM (SELECT coalesce((SELECT merged_into FROM carts WHERE owner_key = ${ownerKey}), ${ownerKey}) AS key) AS cart
+    FROM get_cart_key(${ownerKey}) AS cart (key)
   `.execute(database);
   const state = rows[0]!;
   if (state.pendingOrder?.userId === userId)
