@@ -8,9 +8,8 @@ import {
   uuidSchema,
 } from '@avdar/domain';
 
-import { createPage } from '../../http/cursor';
 import { ApiError } from '../../http/errors';
-import { isBeforeCursor } from '../../http/timeCursor';
+import { createTimeOrderedPage, isBeforeCursor } from '../../http/timeCursor';
 import { createMediaItem } from '../media';
 
 type PostRow = Omit<Post, 'media'>;
@@ -73,8 +72,8 @@ export async function listPosts(
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  const page = createPage(rows, limit, post => [
-    Date.parse(post.createdAt),
+  const page = createTimeOrderedPage(rows, limit, post => [
+    post.createdAt,
     post.id,
   ]);
   return { ...page, items: await attachMedia(database, page.items) };

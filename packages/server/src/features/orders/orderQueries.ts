@@ -3,9 +3,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '@avdar/database';
 import { type OrderLookup, type PageQuery, uuidSchema } from '@avdar/domain';
 
-import { createPage } from '../../http/cursor';
 import { ApiError } from '../../http/errors';
-import { isBeforeCursor } from '../../http/timeCursor';
+import { createTimeOrderedPage, isBeforeCursor } from '../../http/timeCursor';
 
 export interface SerializedOrder {
   id: string;
@@ -91,8 +90,8 @@ export async function getOrderPageJson(
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  const { items, nextCursor } = createPage(rows, limit, row => [
-    Date.parse(row.createdAt),
+  const { items, nextCursor } = createTimeOrderedPage(rows, limit, row => [
+    row.createdAt,
     row.id,
   ]);
   return `{"items":[${items.map(row => row.json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;

@@ -4,8 +4,7 @@ import * as z from 'zod';
 import type { Database } from '@avdar/database';
 import type { PageQuery, PointsEntry, PointsPage } from '@avdar/domain';
 
-import { createPage } from '../../http/cursor';
-import { isBeforeCursor } from '../../http/timeCursor';
+import { createTimeOrderedPage, isBeforeCursor } from '../../http/timeCursor';
 
 export async function getPointsPage(
   database: Database,
@@ -40,8 +39,8 @@ export async function getPointsPage(
   ]);
   return {
     balance: user?.pointsBalance ?? 0,
-    ...createPage(entries, limit, entry => [
-      Date.parse(entry.at),
+    ...createTimeOrderedPage(entries, limit, entry => [
+      entry.at,
       Number(entry.id),
     ]),
   };

@@ -3,9 +3,8 @@ import { sql } from 'kysely';
 import type { Database } from '@avdar/database';
 import { type PageQuery, type ReviewPage, uuidSchema } from '@avdar/domain';
 
-import { createPage } from '../../http/cursor';
 import { createProductNotFoundError } from '../../http/errors';
-import { isBeforeCursor } from '../../http/timeCursor';
+import { createTimeOrderedPage, isBeforeCursor } from '../../http/timeCursor';
 
 /** Lists a product's visible reviews, newest first. */
 export async function listReviews(
@@ -46,6 +45,6 @@ export async function listReviews(
     .execute();
   return {
     ...rating,
-    ...createPage(rows, limit, row => [Date.parse(row.createdAt), row.id]),
+    ...createTimeOrderedPage(rows, limit, row => [row.createdAt, row.id]),
   };
 }

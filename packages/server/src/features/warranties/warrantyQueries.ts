@@ -4,8 +4,7 @@ import * as z from 'zod';
 import type { Database } from '@avdar/database';
 import type { Page, PageQuery, Warranty } from '@avdar/domain';
 
-import { createPage } from '../../http/cursor';
-import { isBeforeCursor } from '../../http/timeCursor';
+import { createTimeOrderedPage, isBeforeCursor } from '../../http/timeCursor';
 
 export async function listWarranties(
   database: Database,
@@ -27,9 +26,9 @@ export async function listWarranties(
     .orderBy('warranties.id', 'desc')
     .limit(limit + 1)
     .execute();
-  return createPage(
+  return createTimeOrderedPage(
     rows.map(row => row.warranty),
     limit,
-    warranty => [Date.parse(warranty.startsAt), Number(warranty.id)],
+    warranty => [warranty.startsAt, Number(warranty.id)],
   );
 }
