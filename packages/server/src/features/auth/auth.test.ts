@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import {
   ApiClient,
@@ -133,6 +133,30 @@ test('keeps the previous code and the request limit through an SMS outage', asyn
   server.sms.isUnavailable = false;
 
   expect((await verifyCode(phone, code)).status).toBe(200);
+});
+
+test('refuses a request that a slow gateway delays, and counts its message once accepted', async () => {
+  const phone = generatePhone();
+  const acceptors = [];
+  const sendSpy = vi
+    .spyOn(server.sms, 'send')
+    .mockImplementation(() => new Promise(accept => acceptors.push(accept)));
+  const sendRequest = () => server.api.post('/auth/request-code', { phone });
+  const responses = await Promise.all(Array.from({ length: 5 }, sendRequest));
+  sendSpy.mockRestore();
+  expect(responses.map(describeRefusal)).toEqual(
+    Array(5).fill('503 SMS_UNAVAILABLE'),
+  );
+
+  acceptors.forEach(accept => accept());
+  await expect
+    .poll(() =>
+      server.query('SELECT points FROM rate_limits WHERE key = $1', [
+        `codes_per_phone:${phone}`,
+      ]),
+    )
+    .toEqual([{ points: 5 }]);
+  expect(describeRefusal(await sendRequest())).toBe('429 RATE_LIMITED');
 });
 
 test('sign-out revokes the token and its guest token on every replica', async () => {

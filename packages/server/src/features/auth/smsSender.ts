@@ -1,6 +1,6 @@
 import type { Settings } from '../../settings';
 
-const GATEWAY_TIMEOUT_MS = 5000;
+const GATEWAY_TIMEOUT_MS = 60_000;
 
 export interface SmsSender {
   /** Resolves once the gateway has accepted the message. `phone` is in E.164 form. */
