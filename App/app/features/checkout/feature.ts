@@ -2,25 +2,20 @@ import { ordersApi } from '@app/features/orders/api';
 import { serverEventReceived } from '@app/features/realtime';
 import { type AppFeature, type AppThunk, persistSlice } from '@app/redux';
 
-import { checkoutSlice, orderConfirmed, orderExpired } from './slice';
+import { checkoutSlice, orderStatusReceived } from './slice';
 
-/** The buyer may leave Payment, or close the app, before QPay confirms. */
+/** QPay may confirm the order while the app is closed or disconnected. */
 function checkPlacedOrder(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { placedOrderId } = getState().checkout;
-    if (!placedOrderId) return;
+    const { placedOrderId: orderId } = getState().checkout;
+    if (!orderId) return;
     const { data: order } = await dispatch(
-      ordersApi.endpoints.getOrder.initiate(placedOrderId, {
+      ordersApi.endpoints.getOrder.initiate(orderId, {
         subscribe: false,
         forceRefetch: true,
       }),
     );
-    if (!order || order.status === 'pending_payment') return;
-    dispatch(
-      order.status === 'expired'
-        ? orderExpired(order.id)
-        : orderConfirmed(order.id),
-    );
+    if (order) dispatch(orderStatusReceived({ orderId, status: order.status }));
   };
 }
 
@@ -35,9 +30,10 @@ export const checkoutFeature: AppFeature = {
     void store.dispatch(checkPlacedOrder());
     startListening({
       actionCreator: serverEventReceived,
-      effect({ payload: { type } }, { dispatch }) {
-        if (type === 'order_changed' || type === 'resync')
-          void dispatch(checkPlacedOrder());
+      effect({ payload: event }, { dispatch }) {
+        if (event.type === 'order_changed')
+          dispatch(orderStatusReceived(event));
+        if (event.type === 'resync') void dispatch(checkPlacedOrder());
       },
     });
   },

@@ -1,1 +1,1 @@
-export { orderConfirmed } from './slice';
+export { orderStatusReceived } from './slice';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DeliveryAddress, Fulfilment } from '@avdar/domain';
+import type { DeliveryAddress, Fulfilment, OrderStatus } from '@avdar/domain';
 
 import { ownerChanged } from '@app/features/session';
 
@@ -61,11 +61,18 @@ export const checkoutSlice = createSlice({
     orderPlaced(state, { payload: orderId }: PayloadAction<string>) {
       state.placedOrderId = orderId;
     },
-    orderExpired(state, { payload: orderId }: PayloadAction<string>) {
-      if (state.placedOrderId === orderId) state.placedOrderId = null;
+    orderStatusReceived(
+      state,
+      {
+        payload: { orderId, status },
+      }: PayloadAction<{ orderId: string; status: OrderStatus }>,
+    ) {
+      if (orderId !== state.placedOrderId || status === 'pending_payment')
+        return state;
+      return status === 'expired'
+        ? { ...state, placedOrderId: null }
+        : initialState;
     },
-    orderConfirmed: (state, { payload: orderId }: PayloadAction<string>) =>
-      state.placedOrderId === orderId ? initialState : state,
   },
   extraReducers: builder =>
     builder.addCase(ownerChanged, (state, { payload }) => {
@@ -85,7 +92,6 @@ export const {
   selectionChanged,
   draftChanged,
   orderPlaced,
-  orderExpired,
-  orderConfirmed,
+  orderStatusReceived,
 } = checkoutSlice.actions;
 export const { selectSelection, selectDraft } = checkoutSlice.selectors;

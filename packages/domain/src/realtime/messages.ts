@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { keySchema } from '../common';
+import type { OrderStatus } from '../orders';
 
 export const MAX_WATCHED_PRODUCTS = 300;
 export const HEARTBEAT_INTERVAL_MS = 25_000;
@@ -28,5 +29,10 @@ export type ServerEvent =
   | { type: 'heartbeat' }
   | { type: 'cart_changed'; version: number }
   | { type: 'products_changed'; productIds: string[] }
-  | { type: 'order_changed'; orderId: string; number: string; status: string }
+  | {
+      type: 'order_changed';
+      orderId: string;
+      number: string;
+      status: OrderStatus;
+    }
   | { type: 'post_changed'; postId: string };

@@ -30,14 +30,14 @@ export interface Checkout {
 
 export function useCheckout(cart: DisplayedCart): Checkout {
   const { pointsText } = useAppSelector(selectSelection);
-  // The form reads the region once, so the quote must not follow a later change either.
+  // Read once, so that a later change of region cannot alter an address that is being typed.
   const [initialRegion] = useState(useAppSelector(selectRegion));
   const typedProvince = useAppSelector(
     state => selectDraft(state)?.address.province ?? initialRegion,
   );
   const requestedPoints = pointsText ? parseMoney(pointsText) : 0;
   const destination = useDestination(cart.lines, typedProvince);
-  const form = useCheckoutForm(destination.isNewAddress);
+  const form = useCheckoutForm(destination.isNewAddress, initialRegion);
   const lineSelection = useLineSelection(cart.lines, destination.locationId);
   const { orderedLines, keptLines } = lineSelection;
 

@@ -10,7 +10,6 @@ import {
 } from '@avdar/domain';
 
 import { EMPTY_ADDRESS } from '@app/features/addresses';
-import { selectRegion } from '@app/features/catalog';
 import { useCurrentUser } from '@app/features/session';
 import { useAppSelector, useAppStore } from '@app/redux';
 
@@ -23,7 +22,10 @@ export type CheckoutForm = UseFormReturn<
   Partial<CheckoutDraft>
 >;
 
-export function useCheckoutForm(isNewAddress: boolean): CheckoutForm {
+export function useCheckoutForm(
+  isNewAddress: boolean,
+  defaultProvince: string,
+): CheckoutForm {
   const store = useAppStore();
   const user = useCurrentUser();
   const schema = z.object({
@@ -34,7 +36,7 @@ export function useCheckoutForm(isNewAddress: boolean): CheckoutForm {
   const [emptyDraft] = useState((): CheckoutDraft => ({
     address: {
       ...EMPTY_ADDRESS,
-      province: selectRegion(store.getState()),
+      province: defaultProvince,
       phone: user ? formatPhone(user.phone) : '',
     },
     guestName: '',

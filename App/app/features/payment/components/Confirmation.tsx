@@ -8,7 +8,7 @@ import Card from '@app/components/Card';
 import Icon from '@app/components/Icon';
 import Separator from '@app/components/Separator';
 import Text from '@app/components/Text';
-import { orderConfirmed } from '@app/features/checkout';
+import { orderStatusReceived } from '@app/features/checkout';
 import {
   FulfilmentSection,
   OrderLines,
@@ -28,10 +28,11 @@ export default function Confirmation({
   const dispatch = useAppDispatch();
   const { hapticService } = useServices();
 
+  useEffect(() => hapticService.trigger('success'), [hapticService]);
+  // Polling may have found the payment without an event.
   useEffect(() => {
-    hapticService.trigger('success');
-    dispatch(orderConfirmed(order.id));
-  }, [dispatch, hapticService, order.id]);
+    dispatch(orderStatusReceived({ orderId: order.id, status: order.status }));
+  }, [dispatch, order.id, order.status]);
 
   return (
     <>
