@@ -15,3 +15,11 @@ const printWarning = console.warn;
 console.warn = (...values) => {
   if (!SHEET_WARNING_PATTERN.test(values[0])) printWarning(...values);
 };
+
+// The whole app runs on real timers, which may fire between two steps of a test.
+const TIMER_UPDATE_PATTERN = /not wrapped in act/;
+const loggedErrors = [];
+console.error = (...values) => {
+  if (!TIMER_UPDATE_PATTERN.test(values[0])) loggedErrors.push(values);
+};
+afterEach(() => expect(loggedErrors.splice(0)).toEqual([]));

@@ -15,13 +15,13 @@ export function invalidateOnEvents(
   startListening: AppStartListening,
   { productTag, orderTag }: EventTags,
 ): void {
-  // Each feature declares its own tag types, which the base API does not list.
-  const { invalidateTags } = api.enhanceEndpoints<string>({}).util;
+  const tags = [productTag, orderTag].filter(tag => tag !== undefined);
+  // The module that also declares these tags loads with its screen, possibly after the first event.
+  const { invalidateTags } = api.enhanceEndpoints({ addTagTypes: tags }).util;
   startListening({
     actionCreator: serverEventReceived,
     effect({ payload: event }, { dispatch }) {
-      if (event.type === 'resync')
-        dispatch(invalidateTags([productTag, orderTag]));
+      if (event.type === 'resync') dispatch(invalidateTags(tags));
       if (event.type === 'order_changed' && orderTag)
         dispatch(invalidateTags([orderTag]));
       if (event.type === 'products_changed' && productTag)
