@@ -1,5 +1,6 @@
 import { generatePhone } from '@avdar/dev/testing/index';
 
+import { getSearchInput } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { setNetworkMode } from './support/network';
 import {
@@ -173,4 +174,20 @@ test('a revoked token signs the customer out with an explanation', async ({
   await customer.post('/auth/sign-out');
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(page.getByText('Sign in to continue')).toBeVisible();
+});
+
+test("a customer's recent searches end with their session", async ({
+  page,
+  shop,
+}) => {
+  const readSearchState = () =>
+    page.evaluate(() => localStorage.getItem('persist:search'));
+  const customer = await shop.signIn();
+  await openAs(page, customer, '/search');
+  await getSearchInput(page).fill('kettle');
+  await getSearchInput(page).press('Enter');
+  await expect.poll(readSearchState).toContain('kettle');
+
+  await customer.post('/auth/sign-out');
+  await expect.poll(readSearchState).not.toContain('kettle');
 });

@@ -51,3 +51,25 @@ test('a customer adds, edits and deletes addresses, and a failed save keeps the 
   ).toBeVisible();
   await expect(page.getByText('Parents')).toHaveCount(0);
 });
+
+test("the form opens with another device's edit, not with the cached address", async ({
+  page,
+  shop,
+}) => {
+  const customer = await shop.signIn();
+  const { body: address } = await customer.post('/addresses', {
+    ...TEST_ADDRESS,
+    label: 'Flat',
+  });
+  await openAs(page, customer, '/addresses');
+  await expect(page.getByRole('button', { name: 'Flat' })).toBeVisible();
+
+  await customer.put(`/addresses/${address.id}`, {
+    ...address,
+    detail: 'Building 9, door 41',
+  });
+  await page.getByRole('button', { name: 'Flat' }).click();
+  await expect(
+    page.getByRole('textbox', { name: 'Address details' }),
+  ).toHaveValue('Building 9, door 41');
+});

@@ -249,6 +249,37 @@ test('keeps a typed address through sign-in, and saves it with the order', async
     .toMatchObject([{ isDefault: true }, address]);
 });
 
+test('says so when the order is placed but its address is not saved', async ({
+  page,
+  shop,
+}) => {
+  const { buyer } = await prepareBuyer(shop, { client: await shop.signIn() });
+  await openAs(page, buyer, '/checkout');
+  await fillAddress(page);
+  await page.route('**/api/addresses', route => route.fulfill({ status: 500 }));
+
+  await submitOrder(page);
+  await expect(page.getByText('its address was not added')).toBeVisible();
+});
+
+test("charges the fee of the form's province after the region changes on another tab", async ({
+  page,
+  shop,
+}) => {
+  await setDeliveryZone(shop.database, { province: 'MN-064', fee: 37_000 });
+  const { buyer } = await prepareBuyer(shop);
+  await openAs(page, buyer, '/products/AV100001');
+  await page.getByRole('tab', { name: 'Cart' }).click();
+  await page.getByRole('button', { name: 'Checkout' }).click();
+  await expect(getAmountRow(page, 'delivery-fee')).toContainText('10,000₮');
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await chooseOption(page, 'Deliver to', 'Govisumber');
+  await page.getByRole('tab', { name: 'Cart' }).click();
+  await expect(getPlaceOrderButton(page)).toBeEnabled();
+  await expect(getAmountRow(page, 'delivery-fee')).toContainText('10,000₮');
+});
+
 test('waits for queued cart edits before ordering', async ({ page, shop }) => {
   await page.route('**/api/cart/operations', route =>
     route.fulfill({ status: 503 }),

@@ -18,11 +18,11 @@ async function openOrderedProduct(page, shop, status) {
     page.waitForResponse('**/reviews/eligibility'),
     openAs(page, customer, `/products/${productId}`),
   ]);
-  return order;
+  return { order, customer, productId };
 }
 
 test('acceptance check 9: Review eligibility', async ({ page, shop }) => {
-  const order = await openOrderedProduct(page, shop, 'shipped');
+  const { order } = await openOrderedProduct(page, shop, 'shipped');
   await expect(page.getByText('Customers can rate this item')).toBeVisible();
   await expect(page.getByText('Write a review')).toHaveCount(0);
 
@@ -48,4 +48,23 @@ test('a buyer reviews a delivered product once', async ({ page, shop }) => {
   await expect(page.getByText('1 review from a buyer')).toBeVisible();
   await expect(page.getByText('<b>Quiet</b> & quick')).toBeVisible();
   await expect(page.getByText('Write a review')).toHaveCount(0);
+});
+
+test('a review written while the page has no socket appears on it', async ({
+  page,
+  shop,
+}) => {
+  await page.routeWebSocket('**/api/events', socket => socket.close());
+  const { customer, productId } = await openOrderedProduct(
+    page,
+    shop,
+    'delivered',
+  );
+  await expect(page.getByText('Write a review')).toBeVisible();
+
+  await customer.post(`/products/${productId}/reviews`, {
+    stars: 5,
+    text: 'Sturdy',
+  });
+  await expect(page.getByText('Sturdy')).toBeVisible();
 });

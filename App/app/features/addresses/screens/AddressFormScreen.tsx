@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import type { Address, User } from '@avdar/domain';
 
@@ -37,16 +37,18 @@ function SavedAddressForm({
   addressId: string;
 }): ReactElement {
   const { data, error, isFetching, refetch } = useGetAddressesQuery();
+  // A cached copy may lack another device's edit, which saving would overwrite.
+  const [hasRefetched, setHasRefetched] = useState(false);
+  useEffect(() => void refetch().then(() => setHasRefetched(true)), [refetch]);
   // Kept in state, so that the form outlives the refetch after a deletion.
   const [address, setAddress] = useState<Address>();
   const savedAddress = data?.find(({ id }) => id === addressId);
-  // A cached copy may lack another device's edit, which saving would overwrite.
-  if (savedAddress && !address && !isFetching) setAddress(savedAddress);
+  if (savedAddress && !address && hasRefetched) setAddress(savedAddress);
 
   if (address) return <AddressForm user={user} address={address} />;
   return (
     <Screen>
-      {isFetching ? (
+      {isFetching || !hasRefetched ? (
         <ListSkeleton />
       ) : (
         <ErrorState

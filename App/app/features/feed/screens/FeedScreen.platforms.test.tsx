@@ -184,6 +184,19 @@ test('a processing post shows its state, then plays', async () => {
   await expectPlayers({ a: 'playing' });
 });
 
+test('a processing post that another device deleted leaves the feed', async () => {
+  const processingPost = { ...createVideoPost('a'), status: 'processing' };
+  const { server } = await renderFeed({
+    user: CUSTOMER,
+    posts: [processingPost, createVideoPost('b')],
+    routes: { 'GET /posts/a': processingPost },
+  });
+  delete server.routes['GET /posts/a'];
+
+  await expectPlayers({ b: 'playing' });
+  expect(screen.queryByText('Post a')).toBeNull();
+});
+
 test('rapid taps on the heart send one request at a time, and end in the last choice', async () => {
   let confirmLike;
   const { server, services } = await renderFeed({
