@@ -6,9 +6,11 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
   '@reduxjs',
   'immer',
+  'p-limit',
   'react-redux',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
 ];
 
 const createProject = (platform, testMatch) => ({

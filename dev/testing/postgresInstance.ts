@@ -12,11 +12,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import getPort from 'get-port';
 import { sql } from 'kysely';
 
 import { withDatabase } from '@avdar/database';
 
-import { findFreePort } from './serverProcess';
 import { waitUntil } from './waitUntil';
 
 const BINARY_DIRECTORY = [
@@ -70,7 +70,7 @@ export async function startPostgresInstance(): Promise<PostgresInstance> {
     options,
   );
 
-  const port = await findFreePort();
+  const port = await getPort({ host: '127.0.0.1' });
   const superuserUrl = `postgresql://postgres@127.0.0.1:${port}/postgres`;
   let server: ChildProcess;
   let exit: Promise<unknown>;

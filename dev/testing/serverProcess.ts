@@ -1,10 +1,11 @@
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+import getPort from 'get-port';
 
 import type { FakeQpay } from '../fakes/qpay';
 import { getStandInEnvironment } from '../server/devServer';
@@ -39,14 +40,6 @@ export interface ServerProcess {
 
 let serverBuild: Promise<unknown> | undefined;
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
-
 /** Builds the production server and runs it as a child process on loopback, with an empty website. */
 export async function startServerProcess(
   options: ServerProcessOptions,
@@ -62,7 +55,8 @@ export async function startServerProcess(
   await mkdir(path.join(directory, 'website/assets'), { recursive: true });
   await writeFile(path.join(directory, 'website/index.html'), '<!--head-->');
 
-  const port = options.environment?.PORT ?? String(await findFreePort());
+  const port =
+    options.environment?.PORT ?? String(await getPort({ host: '127.0.0.1' }));
   const baseUrl = `http://127.0.0.1:${port}`;
   const nodeArguments = [
     path.join(SERVER_DIRECTORY, BUNDLE_DIRECTORY, 'main.js'),

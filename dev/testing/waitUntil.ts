@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import pWaitFor from 'p-wait-for';
 
 /** Polls `readValue` and returns its first truthy result. `description` completes "waiting until". */
 export async function waitUntil<Value>(
@@ -6,13 +6,13 @@ export async function waitUntil<Value>(
   readValue: () => Value | Promise<Value>,
   { timeoutMs = 90_000, intervalMs = 50 } = {},
 ): Promise<NonNullable<Value>> {
-  const deadline = performance.now() + timeoutMs;
-  while (performance.now() < deadline) {
-    const value = await readValue();
-    if (value) return value;
-    await sleep(intervalMs);
-  }
-  throw new Error(
-    `timed out after ${timeoutMs} ms waiting until ${description}`,
-  );
+  let value: Value | undefined;
+  await pWaitFor(async () => Boolean((value = await readValue())), {
+    interval: intervalMs,
+    timeout: {
+      milliseconds: timeoutMs,
+      message: `timed out after ${timeoutMs} ms waiting until ${description}`,
+    },
+  });
+  return value!;
 }

@@ -18,7 +18,7 @@ export function generateServiceWorker(): Plugin[] {
         {
           urlPattern: ({ request, url }) =>
             request.mode === 'navigate' &&
-            !/^\/(api|dev|media|\.well-known)(\/|$)/.test(url.pathname),
+            !/^\/(api|media|\.well-known)(\/|$)/.test(url.pathname),
           handler: 'NetworkOnly',
           options: { precacheFallback: { fallbackURL: OFFLINE_PAGE_URL } },
         },

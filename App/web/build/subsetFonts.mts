@@ -1,9 +1,10 @@
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import subsetFont from 'subset-font';
 import type { Plugin } from 'vite';
+import writeFileAtomic from 'write-file-atomic';
 
 import type { IconName } from '../../app/components/Icon/iconNames.ts';
 import { importAppModule } from './importAppModule.mts';
@@ -27,9 +28,7 @@ async function writeSubset(
     },
   );
   // Another build may be reading the file.
-  const outputPath = path.join(OUTPUT_DIRECTORY, fileName);
-  await writeFile(`${outputPath}.${process.pid}`, font);
-  await rename(`${outputPath}.${process.pid}`, outputPath);
+  await writeFileAtomic(path.join(OUTPUT_DIRECTORY, fileName), font);
 }
 
 /** Writes the font subsets that styles.css references. The whole icon font is 1.3 MB. */

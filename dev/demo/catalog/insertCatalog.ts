@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { InsertObject } from 'kysely';
 
 import type { Database, DB } from '@avdar/database';
@@ -16,10 +17,10 @@ export async function insertCatalog(
     table: Table,
     rows: InsertObject<DB, Table>[],
   ): Promise<void> {
-    for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+    for (const batch of chunk(rows, BATCH_SIZE)) {
       await database
         .insertInto(table)
-        .values(rows.slice(offset, offset + BATCH_SIZE))
+        .values(batch)
         .onConflict(conflict => conflict.doNothing())
         .execute();
     }

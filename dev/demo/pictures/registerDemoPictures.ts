@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
+import writeFileAtomic from 'write-file-atomic';
 
 import {
   parsePictureName,
@@ -11,25 +12,17 @@ import {
 } from './pictureName';
 import { renderPicture } from './renderPicture';
 
-let lastRendering: Promise<Buffer> = Promise.resolve(Buffer.alloc(0));
-
-/** One at a time: sharp shares Node's four worker threads with file I/O, which must not wait for a page of pictures. */
-function enqueueRendering(rendition: Rendition): Promise<Buffer> {
-  const startRendering = (): Promise<Buffer> => renderPicture(rendition);
-  lastRendering = lastRendering.then(startRendering, startRendering);
-  return lastRendering;
-}
+// sharp shares Node's four worker threads with file I/O, which must not wait for a page of pictures.
+const limitRendering = pLimit(1);
 
 async function storeRendition(
   filePath: string,
   rendition: Rendition,
 ): Promise<Buffer> {
-  const image = await enqueueRendering(rendition);
-  // The rename keeps a concurrent request from reading a partial file.
-  const temporaryPath = `${filePath}.${randomUUID()}`;
+  const image = await limitRendering(renderPicture, rendition);
   await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(temporaryPath, image);
-  await rename(temporaryPath, filePath);
+  // A concurrent request must not read a partial file.
+  await writeFileAtomic(filePath, image, { fsync: false });
   return image;
 }
 

@@ -10,7 +10,6 @@ import {
 import { MAX_POSTS_PER_DAY } from '@avdar/server/features/feed/postRoutes';
 import { MAX_REPORTS_PER_DAY } from '@avdar/server/features/feed/reportRoute';
 import { MAX_VIDEO_PIXELS } from '@avdar/server/features/media/processing/inspectVideo';
-import { MAX_IMAGE_PIXELS } from '@avdar/server/features/media/processing/writeImage';
 import { MAX_UPLOADS_PER_DAY } from '@avdar/server/features/media/uploadRoute';
 import * as lookup from '@avdar/server/features/orders/lookupRoute';
 import { MAX_MESSAGES_PER_HEARTBEAT } from '@avdar/server/features/realtime/clientMessages';
@@ -85,7 +84,7 @@ const SIZE_LIMITS: Limit[] = [
     formatBytes(domain.MAX_MEDIA_BYTES.image),
     formatErrorCode('IMAGE_TOO_LARGE'),
   ],
-  ['Photo pixels', MAX_IMAGE_PIXELS, formatErrorCode('TOO_MANY_PIXELS')],
+  ['Photo pixels', domain.MAX_IMAGE_PIXELS, formatErrorCode('TOO_MANY_PIXELS')],
   [
     'Video file',
     formatBytes(domain.MAX_MEDIA_BYTES.video),

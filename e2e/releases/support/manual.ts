@@ -1,7 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
+
+import { execa } from 'execa';
 
 import { POSTGRES_PATH } from '@avdar/dev/testing/postgresInstance';
 
@@ -20,18 +19,13 @@ export async function runScript(
   script: string,
   environment: NodeJS.ProcessEnv,
 ): Promise<string> {
-  const shell = spawn('sh', ['-euc', script], {
+  const { stdout } = await execa('sh', ['-euc', script], {
     env: { PATH: POSTGRES_PATH, ...environment },
+    extendEnv: false,
     // Without a controlling terminal, a prompt reads standard input.
     detached: true,
+    input: 'password\npassword\n',
+    stripFinalNewline: false,
   });
-  shell.stdin.on('error', () => {}).end('password\npassword\n');
-  const [output, errorOutput, [exitCode]] = await Promise.all([
-    text(shell.stdout),
-    text(shell.stderr),
-    once(shell, 'close'),
-  ]);
-  if (exitCode !== 0)
-    throw new Error(`${script}\nexited with code ${exitCode}: ${errorOutput}`);
-  return output;
+  return stdout;
 }

@@ -1,13 +1,13 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
+import writeFileAtomic from 'write-file-atomic';
 
-import { PRODUCT_IMAGE_WIDTHS } from '@avdar/domain';
+import { MAX_IMAGE_PIXELS, PRODUCT_IMAGE_WIDTHS } from '@avdar/domain';
 
-const MAX_IMAGE_PIXELS = 120_000_000;
 const LARGEST_WIDTH = Math.max(...PRODUCT_IMAGE_WIDTHS);
 
 function getContentHash(image: Buffer): string {
@@ -44,11 +44,9 @@ export async function storeProductImage(
     );
     if (existsSync(filePath)) continue;
     const rendition = await encodeRendition(image, width);
-    // Clients cache these URLs indefinitely, so a partly written file must never be served.
-    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
     await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(temporaryPath, rendition);
-    await rename(temporaryPath, filePath);
+    // Clients cache these URLs indefinitely, so a partly written file must never be served.
+    await writeFileAtomic(filePath, rendition);
   }
   return `/media/${getRenditionPath(contentHash)}`;
 }

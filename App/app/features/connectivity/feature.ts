@@ -2,6 +2,7 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 
 import { sendRequest } from '@app/api';
 import type { AppFeature, FeatureContext } from '@app/redux';
+import { calculateBackoffMs } from '@app/utils/backoff';
 
 import {
   connectionChanged,
@@ -12,7 +13,6 @@ import {
 } from './slice';
 
 const PROBE_TIMEOUT_MS = 5000;
-const MIN_PROBE_DELAY_MS = 500;
 const MAX_PROBE_DELAY_MS = 4000;
 
 /** After a failed request or a connection change, probes the server until it answers. */
@@ -34,7 +34,7 @@ function startReachabilityProbe({ startListening }: FeatureContext): void {
       listener.cancelActiveListeners();
       activeProbeCount += 1;
       try {
-        for (let delayMs = MIN_PROBE_DELAY_MS; ; delayMs *= 2) {
+        for (let failureCount = 0; ; failureCount++) {
           hasNewFailure = false;
           const { error } = await listener.pause(
             dispatch(
@@ -51,7 +51,9 @@ function startReachabilityProbe({ startListening }: FeatureContext): void {
           if (!isReachable && selectIsOnline(getState())) {
             dispatch(reachabilityChanged(false));
           }
-          await listener.delay(Math.min(delayMs, MAX_PROBE_DELAY_MS));
+          await listener.delay(
+            calculateBackoffMs(failureCount, MAX_PROBE_DELAY_MS),
+          );
         }
       } finally {
         activeProbeCount -= 1;

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { KeyValueStorage } from '@app/services';
 
 /** Increment it when a persisted response changes shape; rows of other versions are deleted. */
@@ -36,19 +38,17 @@ function parseRow(storageKey: string): Row {
 
 /** A size-limited JSON cache whose operations run in call order and never reject. */
 export function createBoundedCache(storage: KeyValueStorage): BoundedCache {
-  let queue: Promise<unknown> = Promise.resolve();
+  const runInOrder = pLimit(1);
 
   function enqueueOperation<Result>(
     operation: (rowsNewestFirst: Row[]) => Promise<Result>,
   ): Promise<Result | undefined> {
-    const result = queue
-      .then(() => storage.getAllKeys())
-      .then(keys =>
-        operation(keys.map(parseRow).sort((a, b) => b.sequence - a.sequence)),
-      )
-      .catch(() => undefined);
-    queue = result;
-    return result;
+    return runInOrder(async () => {
+      const keys = await storage.getAllKeys();
+      return operation(
+        keys.map(parseRow).sort((a, b) => b.sequence - a.sequence),
+      );
+    }).catch(() => undefined);
   }
 
   async function removeRows(rows: Row[]): Promise<void> {

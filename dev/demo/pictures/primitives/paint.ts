@@ -1,3 +1,5 @@
+import Color from 'color';
+
 export const INK = '#15171c';
 export const GRAPHITE = '#2c3037';
 export const STEEL = '#c3c9d1';
@@ -19,17 +21,10 @@ export const PALETTES: Palette[] = [
   ['#dcfbf1', '#6fe0cf', '#27a5b8', '#33589e', '#2a1f5c'],
 ];
 
-export function mixColors(from: string, to: string, share: number): string {
-  const channels = [1, 3, 5].map(offset => {
-    const parseChannel = (color: string): number =>
-      Number.parseInt(color.slice(offset, offset + 2), 16);
-    return Math.round(
-      parseChannel(from) * (1 - share) + parseChannel(to) * share,
-    )
-      .toString(16)
-      .padStart(2, '0');
-  });
-  return `#${channels.join('')}${from.slice(7)}`;
+/** The result has the opacity of `from`. */
+export function mixColors(from: string, to: string, fraction: number): string {
+  const mixture = Color(from).alpha(1).mix(Color(to).alpha(1), fraction);
+  return mixture.hex().toLowerCase() + from.slice(7);
 }
 
 /** A positive `amount` lightens and a negative one darkens, up to ±1. */

@@ -9,6 +9,8 @@ export const MEDIA_TOO_LARGE_CODES = {
   image: 'IMAGE_TOO_LARGE',
   video: 'VIDEO_TOO_LARGE',
 } as const;
+/** Above the 108-megapixel mode of phone cameras. */
+export const MAX_IMAGE_PIXELS = 120_000_000;
 export const MAX_VIDEO_SECONDS = 60;
 /** A camera that is set to 60 s records a few frames more. */
 export const MAX_VIDEO_DURATION_MS = MAX_VIDEO_SECONDS * 1000 + 500;

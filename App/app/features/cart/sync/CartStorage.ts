@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type * as z from 'zod';
 
 import type { KeyValueStorage } from '@app/services';
@@ -36,7 +37,7 @@ function parseValue<Value>(
  * Calls take effect in the order in which they were made.
  */
 export class CartStorage {
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly runInOrder = pLimit(1);
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -101,12 +102,6 @@ export class CartStorage {
 
   waitForWrites(): Promise<void> {
     return this.runInOrder(async () => {});
-  }
-
-  private runInOrder<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.lastTask.then(task, task);
-    this.lastTask = result;
-    return result;
   }
 
   private async listKeys(prefix: string): Promise<string[]> {

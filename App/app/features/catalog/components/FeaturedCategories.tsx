@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { chunk } from 'es-toolkit/array';
 
 import Button from '@app/components/Button';
 import QueryBoundary from '@app/components/QueryBoundary';
@@ -12,7 +13,7 @@ import { SPACING } from '@app/theme';
 
 import { useGetCategoriesQuery } from '../api';
 import { pickFeaturedCategories } from '../utils/categoryTree';
-import { calculateGrid, splitIntoRows } from '../utils/grid';
+import { calculateGrid } from '../utils/grid';
 import CategoryTile from './CategoryTile';
 import EmptyCatalog from './EmptyCatalog';
 import GridRow from './GridRow';
@@ -53,7 +54,7 @@ export default function FeaturedCategories(): ReactElement {
         emptyState={<EmptyCatalog />}
       >
         {categories =>
-          splitIntoRows(
+          chunk(
             pickFeaturedCategories(categories, tileCount),
             grid.columnCount,
           ).map((row, rowIndex) => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { chunk } from 'es-toolkit/array';
 
 import Logo from '@app/components/Logo';
 import SectionHeading from '@app/components/SectionHeading';
@@ -16,7 +17,7 @@ import HomeBanner from '../components/home/HomeBanner';
 import ServiceList from '../components/home/ServiceList';
 import SiteFooter from '../components/home/SiteFooter';
 import ProductGridRow from '../components/ProductGridRow';
-import { calculateProductGrid, splitIntoRows } from '../utils/grid';
+import { calculateProductGrid } from '../utils/grid';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation('catalog');
@@ -27,7 +28,7 @@ export default function HomeScreen(): ReactElement {
 
   const promotedProducts = promotedQuery.data ?? [];
   const bannerProductCount = isWide ? Math.floor(grid.columnCount / 2) : 0;
-  const rows = splitIntoRows(promotedProducts, grid.columnCount);
+  const rows = chunk(promotedProducts, grid.columnCount);
 
   return (
     <SearchableScreen

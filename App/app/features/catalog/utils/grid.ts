@@ -27,14 +27,3 @@ export function calculateGrid(width: number, minCellWidth: number): Grid {
 export function calculateProductGrid(width: number): Grid {
   return calculateGrid(width, 184);
 }
-
-export function splitIntoRows<Item>(
-  items: readonly Item[],
-  columnCount: number,
-): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / columnCount) },
-    (_, rowIndex) =>
-      items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}

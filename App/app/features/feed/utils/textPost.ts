@@ -1,3 +1,5 @@
+import Color from 'color';
+
 import { countCharacters } from '@avdar/domain';
 
 import type { Size } from './layout';
@@ -12,14 +14,9 @@ const LIGHT_BACKGROUND_LUMINANCE = 0.179;
 
 /** Returns black or white, whichever reads better on the `#RRGGBB` background. */
 export function getTextColor(backgroundColor: string): string {
-  const luminance = [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
-    const hex = backgroundColor.slice(1 + 2 * index, 3 + 2 * index);
-    const value = parseInt(hex, 16) / 255;
-    const linearValue =
-      value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-    return sum + weight * linearValue;
-  }, 0);
-  return luminance > LIGHT_BACKGROUND_LUMINANCE ? '#000000' : '#FFFFFF';
+  return Color(backgroundColor).luminosity() > LIGHT_BACKGROUND_LUMINANCE
+    ? '#000000'
+    : '#FFFFFF';
 }
 
 interface FittedText {

@@ -1,6 +1,6 @@
-import type { ProductPage, ProductSummary } from '@avdar/domain';
+import { chunk } from 'es-toolkit/array';
 
-import { splitIntoRows } from '@app/features/catalog/utils/grid';
+import type { ProductPage, ProductSummary } from '@avdar/domain';
 
 export const PARTIAL_MATCH_DIVIDER = 'partial-match-divider';
 
@@ -18,14 +18,8 @@ export function buildResultRows(
     ).values(),
   ];
   const fullMatchCount = pages[0]?.fullMatchCount ?? 0;
-  const fullRows = splitIntoRows(
-    products.slice(0, fullMatchCount),
-    columnCount,
-  );
-  const partialRows = splitIntoRows(
-    products.slice(fullMatchCount),
-    columnCount,
-  );
+  const fullRows = chunk(products.slice(0, fullMatchCount), columnCount);
+  const partialRows = chunk(products.slice(fullMatchCount), columnCount);
   return partialRows.length > 0
     ? [...fullRows, PARTIAL_MATCH_DIVIDER, ...partialRows]
     : fullRows;

@@ -1,7 +1,5 @@
-import { isUtf8 } from 'node:buffer';
-
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 
 import { ImportError } from '../diagnostics';
 import type { Importer } from '../importer';
@@ -10,7 +8,6 @@ import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, type Sheet } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const PARSE_OPTIONS = {
-  bom: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   // Title rows are narrower than the table.
   relax_column_count: true,
@@ -26,14 +23,16 @@ const MONGOLIAN_LETTERS: Record<string, string> = {
   ї: 'ү',
 };
 
-function decodeText(content: Buffer, encoding: string): string {
-  if (!iconv.encodingExists(encoding)) {
+/** A byte order mark takes precedence over `encodingLabel`. */
+function decodeText(content: Buffer, encodingLabel = 'utf-8'): string {
+  const encoding = normalizeEncoding(encodingLabel);
+  if (!encoding) {
     throw new ImportError(
-      `Unknown --encoding "${encoding}"; expected a name such as windows-1251 or utf-16le.`,
+      `Unknown --encoding "${encodingLabel}"; expected a name such as windows-1251 or utf-16le.`,
     );
   }
-  const text = iconv.decode(content, encoding);
-  return encoding.endsWith('1251')
+  const text = legacyHookDecode(content, encoding);
+  return encoding === 'windows-1251'
     ? text.replace(/[ЄєЇї]/g, letter => MONGOLIAN_LETTERS[letter]!)
     : text;
 }
@@ -85,8 +84,8 @@ function parseRecords(input: Buffer, importer: Importer): string[][] {
   const records = parse(input, {
     ...PARSE_OPTIONS,
     delimiter,
-    // Allows a space before an opening quote. The parser trims bytes, which would misalign UTF-16.
-    ltrim: isUtf8(input),
+    // Allows a space before an opening quote.
+    ltrim: true,
     // The parser builds an Error for each row that is wider than the first, so a title would double its time.
     from_line: Math.max(headerIndex, 0) + 1,
     to: headerIndex < 0 ? HEADER_SEARCH_ROW_COUNT : MAX_ROW_COUNT + 1,
@@ -103,7 +102,7 @@ export function parseCsv(
   importer: Importer,
   encoding?: string,
 ): Sheet {
-  const input = encoding ? Buffer.from(decodeText(content, encoding)) : content;
+  const input = Buffer.from(decodeText(content, encoding));
   try {
     const records = parseRecords(input, importer);
     records.forEach(validateRecord);

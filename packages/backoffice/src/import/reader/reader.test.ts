@@ -51,6 +51,10 @@ test.each(
       `\ufeff${CSV.replace('LG 55" TV', '"LG 55"" TV"').replace('Х', ' Х')}`,
       'utf16le',
     ),
+    'big-endian UTF-16 and a space before a quoted cell': Buffer.from(
+      `\ufeff${CSV.replace('1299900', ' "1,299,900"')}`,
+      'utf16le',
+    ).swap16(),
     'a sep= line and semicolons': `sep=;\n${CSV.replaceAll(',', ';').replace('1299900', '1,299,900₮')}`,
     'a title and empty rows': `"Avdar" price list, 2027\n\n${CSV.replace('\nTV', '\n,,\n  \nTV')}`,
     'other header spellings': CSV.replace(

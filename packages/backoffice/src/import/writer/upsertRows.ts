@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+
 import type { ChangeSummary, ImportContext, ImportRow } from '../importer';
 import { processInBatches } from './batches';
 import { planChanges } from './planChanges';
@@ -10,19 +12,15 @@ import {
   updateRecords,
 } from './statements';
 
-function groupByColumns(records: TableRecord[]): Iterable<TableRecord[]> {
-  const groups = new Map<string, TableRecord[]>();
-  for (const record of records) {
-    const signature = listColumns([record]).join();
-    if (!groups.has(signature)) groups.set(signature, []);
-    groups.get(signature)!.push(record);
-  }
-  return groups.values();
+function groupByColumns(records: TableRecord[]): TableRecord[][] {
+  return Object.values(
+    groupBy(records, record => listColumns([record]).join()),
+  );
 }
 
 /**
  * Inserts new rows and updates those that differ, or throws if the import has any issue.
- * Without a difference it runs no write statement, since even an empty one on a reference table reloads the search index.
+ * Without a difference it runs no write statement, since even an empty one makes every replica reread a reference table.
  */
 export async function upsertRows(
   table: TargetTable,

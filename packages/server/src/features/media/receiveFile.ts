@@ -52,7 +52,7 @@ export async function receiveFile(
       byteCount += chunk.length;
       if (!type) signature = Buffer.concat([signature, chunk]);
       if (byteCount >= SIGNATURE_BYTE_COUNT) {
-        type ??= detectMediaType(signature);
+        type ??= await detectMediaType(signature);
         checkByteCount(type, byteCount);
       }
       yield chunk;

@@ -172,8 +172,9 @@ describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
     ['VIDEO_TOO_LONG', 'color=s=32x32:r=1:d=61', 'mp4'],
     ['VIDEO_TOO_LONG', 'color=s=32x32:r=1:d=70 -live 1', 'webm'],
     ['TOO_MANY_PIXELS', 'color=s=4200x4200 -frames:v 1 -c:v mjpeg', 'mov'],
-    ['MEDIA_UNREADABLE', 'sine=d=0.2', 'm4a'],
-  ])('%s is the answer to %s', async (code, source, extension) => {
+    ['MEDIA_UNREADABLE', 'sine=d=0.2', 'mp4'],
+    ['UNSUPPORTED_MEDIA', 'sine=d=0.2', 'm4a'],
+  ])('returns %s for %s', async (code, source, extension) => {
     const content = await renderWithFfmpeg(`-f lavfi -i ${source}`, extension);
     expect((await uploadMedia(author, content)).body.error.code).toBe(code);
   });

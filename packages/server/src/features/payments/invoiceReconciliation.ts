@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import pTimeout from 'p-timeout';
 
 import type { Database } from '@avdar/database';
 
@@ -108,8 +108,8 @@ export async function reconcileInvoiceNow(
         'invoice release failed',
       ),
   );
-  await Promise.race([
-    reconciliation,
-    sleep(MAX_REQUEST_WAIT_MS, null, { ref: false }),
-  ]);
+  await pTimeout(reconciliation, {
+    milliseconds: MAX_REQUEST_WAIT_MS,
+    message: false,
+  });
 }

@@ -1,6 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 
 import type { ServerContext } from '../../context';
 import { reconcileInvoice } from './invoiceReconciliation';
@@ -87,9 +86,9 @@ export function startPaymentWorker(
 
   return async () => {
     clearInterval(timer);
-    await Promise.race([
-      Promise.all(runningTasks.values()),
-      sleep(STOP_TIMEOUT_MS, null, { ref: false }),
-    ]);
+    await pTimeout(Promise.all(runningTasks.values()), {
+      milliseconds: STOP_TIMEOUT_MS,
+      message: false,
+    });
   };
 }

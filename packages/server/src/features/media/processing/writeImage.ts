@@ -3,13 +3,11 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { MEDIA_FILE_NAMES } from '@avdar/domain';
+import { MAX_IMAGE_PIXELS, MEDIA_FILE_NAMES } from '@avdar/domain';
 
 import { ApiError } from '../../../http/errors';
 import { checkPixelCount, type Dimensions } from './dimensions';
 
-// Above the 108-megapixel mode of phone cameras.
-export const MAX_IMAGE_PIXELS = 120_000_000;
 const MAX_EDGE_LENGTH = 1920;
 
 // Each upload is read once, and libvips' cache would keep deleted originals open.
