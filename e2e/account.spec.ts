@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { setNetworkMode } from './support/network';
 import {
   getStoredSession,
-  openAs,
+  openPageAs,
   requestCode,
   signIn,
 } from './support/session';
@@ -16,7 +16,7 @@ test('acceptance check 10: Language switch', async ({ page, shop }) => {
   const { name } = (await shop.api.get(PRODUCT_PATH)).body;
   const customer = await shop.signIn();
   await customer.patch('/me', { language: 'mn' });
-  await openAs(page, customer, PRODUCT_PATH);
+  await openPageAs(page, customer, PRODUCT_PATH);
   await expect(
     page.getByRole('heading', { name: name.mn }).last(),
   ).toBeVisible();
@@ -95,7 +95,7 @@ test('sign-out warns of unsent cart edits, revokes the token, and leaves nothing
 }) => {
   const customer = await shop.signIn();
   await customer.put('/wishlist/AV100001');
-  await openAs(page, customer, PRODUCT_PATH);
+  await openPageAs(page, customer, PRODUCT_PATH);
   await expect(
     page.getByRole('button', { name: 'Remove from wishlist' }),
   ).toBeVisible();
@@ -148,7 +148,7 @@ test('a customer sets a display name, then deletes the account', async ({
   shop,
 }) => {
   const customer = await shop.signIn();
-  await openAs(page, customer, '/profile');
+  await openPageAs(page, customer, '/profile');
   await page.getByRole('textbox', { name: 'Display name' }).fill('Saruul');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('link', { name: 'Saruul' }).click();
@@ -169,7 +169,7 @@ test('a revoked token signs the customer out with an explanation', async ({
   shop,
 }) => {
   const customer = await shop.signIn();
-  await openAs(page, customer, '/wishlist');
+  await openPageAs(page, customer, '/wishlist');
   await expect(page.getByText('Your wishlist is empty')).toBeVisible();
   await customer.post('/auth/sign-out');
   await expect(page.getByText('Your session has ended')).toBeVisible();
@@ -183,7 +183,7 @@ test("a customer's recent searches end with their session", async ({
   const readSearchState = () =>
     page.evaluate(() => localStorage.getItem('persist:search'));
   const customer = await shop.signIn();
-  await openAs(page, customer, '/search');
+  await openPageAs(page, customer, '/search');
   await getSearchInput(page).fill('kettle');
   await getSearchInput(page).press('Enter');
   await expect.poll(readSearchState).toContain('kettle');

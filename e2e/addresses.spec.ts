@@ -2,7 +2,7 @@ import { TEST_ADDRESS } from '@avdar/dev/testing/orders';
 
 import { expect, test } from './support/fixtures';
 import { setNetworkMode } from './support/network';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 test('a customer adds, edits and deletes addresses, and a failed save keeps the input', async ({
   page,
@@ -11,7 +11,7 @@ test('a customer adds, edits and deletes addresses, and a failed save keeps the 
   const customer = await shop.signIn();
   await customer.post('/addresses', { ...TEST_ADDRESS, label: 'Flat' });
   const pressButton = name => page.getByRole('button', { name }).click();
-  await openAs(page, customer, '/addresses');
+  await openPageAs(page, customer, '/addresses');
 
   await pressButton('Add an address');
   await pressButton('Save');
@@ -61,7 +61,7 @@ test("the form opens with another device's edit, not with the cached address", a
     ...TEST_ADDRESS,
     label: 'Flat',
   });
-  await openAs(page, customer, '/addresses');
+  await openPageAs(page, customer, '/addresses');
   await expect(page.getByRole('button', { name: 'Flat' })).toBeVisible();
 
   await customer.put(`/addresses/${address.id}`, {

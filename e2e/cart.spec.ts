@@ -16,7 +16,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { setNetworkMode } from './support/network';
-import { openAs, signIn } from './support/session';
+import { openPageAs, signIn } from './support/session';
 
 const getLine = (page, productId) =>
   page.getByRole('group', { name: `Product ${productId}`, exact: true });
@@ -55,14 +55,14 @@ test('acceptance check 7: Cart merge on sign-in', async ({ page, shop }) => {
   const user = await shop.signIn(phone);
   const productId = await addNewProduct(shop, user, 2);
   const guest = await shop.createGuest();
-  const scarceId = await addNewProduct(shop, guest, 5, {
+  const lowStockProductId = await addNewProduct(shop, guest, 5, {
     stock: { warehouse: 4 },
   });
   await expect
     .poll(async () => (await guest.get(`/products/${productId}`)).status)
     .toBe(200);
 
-  await openAs(page, guest, `/products/${productId}`);
+  await openPageAs(page, guest, `/products/${productId}`);
   await getButton(page, 'Add to cart').click();
   await signIn(page, shop, phone);
   await getButton(
@@ -72,9 +72,12 @@ test('acceptance check 7: Cart merge on sign-in', async ({ page, shop }) => {
 
   await expect(getQuantityField(page, productId)).toHaveValue('3');
   await expect(
-    page.getByText(`Product ${scarceId}: reduced from 5 to 4`),
+    page.getByText(`Product ${lowStockProductId}: reduced from 5 to 4`),
   ).toBeVisible();
-  await expectServerQuantities(user, { [productId]: 3, [scarceId]: 4 });
+  await expectServerQuantities(user, {
+    [productId]: 3,
+    [lowStockProductId]: 4,
+  });
 });
 
 test('quantities can be stepped, typed, removed and restored', async ({
@@ -83,7 +86,7 @@ test('quantities can be stepped, typed, removed and restored', async ({
 }) => {
   const guest = await shop.createGuest();
   const productId = await addNewProduct(shop, guest, 1);
-  await openAs(page, guest, '/cart');
+  await openPageAs(page, guest, '/cart');
 
   await increaseQuantity(page, productId);
   await expect(getLine(page, productId)).toContainText('200,000₮');
@@ -107,7 +110,7 @@ test('prices, stock and availability are live', async ({ page, shop }) => {
     stock: { warehouse: 5, [store.id]: 2 },
   });
   const line = getLine(page, productId);
-  await openAs(page, guest, '/cart');
+  await openPageAs(page, guest, '/cart');
   await page.getByText('Everything is in stock at 1 store').click();
   await expect(page.getByText(store.name_en, { exact: true })).toBeVisible();
   await getButton(page, 'Close').click();
@@ -171,7 +174,7 @@ test("offline edits survive a restart, and do not overwrite a store's edit", asy
   const guest = await shop.createGuest();
   const steppedId = await addNewProduct(shop, guest, 1);
   const typedId = await addNewProduct(shop, guest, 1);
-  await openAs(page, guest, '/cart');
+  await openPageAs(page, guest, '/cart');
   await expect(getLine(page, typedId)).toBeVisible();
   await setNetworkMode(page, 'Offline');
   await typeQuantity(page, typedId, 7);
@@ -203,7 +206,7 @@ test("two tabs keep each other's queued edits, also after one closes", async ({
 }) => {
   const guest = await shop.createGuest();
   const productId = await addNewProduct(shop, guest, 1);
-  await openAs(page, guest, '/cart');
+  await openPageAs(page, guest, '/cart');
   const otherTab = await context.newPage();
   await otherTab.goto('/cart');
   for (const tab of [page, otherTab])
@@ -222,7 +225,7 @@ test('the cart converges with WebSockets blocked', async ({ page, shop }) => {
   const guest = await shop.createGuest();
   const productId = await addNewProduct(shop, guest, 1);
   await page.routeWebSocket('**/api/events', socket => socket.close());
-  await openAs(page, guest, '/cart');
+  await openPageAs(page, guest, '/cart');
   await increaseQuantity(page, productId);
   await expectServerQuantities(guest, { [productId]: 2 });
 
@@ -248,7 +251,7 @@ test('a tap on the stepper renders in the next frame while the network hangs', a
   );
   const productId = await addNewProduct(shop, guest, 1);
   await page.route('**/api/cart/operations', () => {});
-  await openAs(page, guest, '/cart');
+  await openPageAs(page, guest, '/cart');
 
   const valuesByFrame = await getLine(page, productId).evaluate(async line => {
     const values = [];
@@ -266,7 +269,7 @@ test('checkout waits for the queue to empty', async ({ page, shop }) => {
   const guest = await shop.createGuest();
   const productId = await addNewProduct(shop, guest, 1);
   await page.route('**/api/cart/operations', route => route.abort());
-  await openAs(page, guest, '/cart');
+  await openPageAs(page, guest, '/cart');
   await increaseQuantity(page, productId);
   await getButton(page, 'Checkout').click();
   await expect(page.getByText('Saving your cart changes')).toBeVisible();
@@ -284,7 +287,7 @@ test('sign-out warns of unsent edits and leaves no cart on the device', async ({
   const user = await shop.signIn();
   const productId = await addNewProduct(shop, user, 1);
   await page.route('**/api/cart/operations', route => route.abort());
-  await openAs(page, user, '/cart');
+  await openPageAs(page, user, '/cart');
   await increaseQuantity(page, productId);
 
   await page.getByRole('tab', { name: 'Account' }).click();

@@ -93,7 +93,7 @@ test('a list whose end is reached during a refetch loads its next page afterward
   await expect(nextPageCard).toBeVisible();
 });
 
-test('a product opens with what the list knows, before its details arrive', async ({
+test("a product opens with the list's summary, before its details arrive", async ({
   page,
   context,
 }) => {

@@ -22,7 +22,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
-import { completeSignIn, openAs } from './support/session';
+import { completeSignIn, openPageAs } from './support/session';
 
 const STORE_ID = 'ub-central';
 
@@ -49,7 +49,7 @@ async function fillAddress(page) {
 }
 
 async function openPickupCheckout(page, buyer) {
-  await openAs(page, buyer, '/checkout');
+  await openPageAs(page, buyer, '/checkout');
   await page.getByRole('radio', { name: 'Pickup' }).click();
   await fillGuestContact(page);
 }
@@ -61,7 +61,7 @@ test('acceptance check 3: Stock check at order time', async ({
   shop,
 }) => {
   const { buyer } = await prepareBuyer(shop, { stock: { [STORE_ID]: 1 } });
-  await openAs(page, buyer, '/cart');
+  await openPageAs(page, buyer, '/cart');
   await page.getByRole('button', { name: 'Increase quantity' }).click();
   await page.getByRole('button', { name: 'Checkout' }).click();
   await page.getByRole('radio', { name: 'Pickup' }).click();
@@ -74,7 +74,7 @@ test('acceptance check 3: Stock check at order time', async ({
 
 test('acceptance check 4: Free delivery threshold', async ({ page, shop }) => {
   const { buyer } = await prepareBuyer(shop, { price: 520_000 });
-  await openAs(page, buyer, '/checkout');
+  await openPageAs(page, buyer, '/checkout');
   await page.getByRole('radio', { name: 'Delivery' }).click();
   await expect(getAmountRow(page, 'delivery-fee')).toHaveText('Delivery fee0₮');
   await expect(getAmountRow(page, 'total')).toHaveText('Total520,000₮');
@@ -101,7 +101,7 @@ test('acceptance check 8: Points', async ({ page, shop }) => {
     khoroo: '2',
     isDefault: true,
   });
-  await openAs(page, client, '/checkout');
+  await openPageAs(page, client, '/checkout');
   await expect(page.getByRole('radio', { name: 'Flat' })).toBeChecked();
 
   await page.getByRole('switch', { name: 'Use my points' }).click();
@@ -179,7 +179,7 @@ test('shows the new total when the fee changes as the order is sent', async ({
   const client = await shop.signIn();
   await client.post('/addresses', TEST_ADDRESS);
   await prepareBuyer(shop, { client });
-  await openAs(page, client, '/checkout');
+  await openPageAs(page, client, '/checkout');
   await page.route('**/api/orders', async route => {
     await setDeliveryZone(shop.database, { fee: 12_000 });
     await route.continue();
@@ -234,7 +234,7 @@ test('keeps a typed address through sign-in, and saves it with the order', async
   const phone = generatePhone();
   const client = await shop.signIn(phone);
   await client.post('/addresses', TEST_ADDRESS);
-  await openAs(page, (await prepareBuyer(shop)).buyer, '/checkout');
+  await openPageAs(page, (await prepareBuyer(shop)).buyer, '/checkout');
   await fillAddress(page);
   await page.getByRole('button', { name: 'Sign in to earn points' }).click();
   await completeSignIn(page, shop, phone);
@@ -254,7 +254,7 @@ test('says so when the order is placed but its address is not saved', async ({
   shop,
 }) => {
   const { buyer } = await prepareBuyer(shop, { client: await shop.signIn() });
-  await openAs(page, buyer, '/checkout');
+  await openPageAs(page, buyer, '/checkout');
   await fillAddress(page);
   await page.route('**/api/addresses', route => route.fulfill({ status: 500 }));
 
@@ -268,7 +268,7 @@ test("charges the fee of the form's province after the region changes on another
 }) => {
   await setDeliveryZone(shop.database, { province: 'MN-064', fee: 37_000 });
   const { buyer } = await prepareBuyer(shop);
-  await openAs(page, buyer, '/products/AV100001');
+  await openPageAs(page, buyer, '/products/AV100001');
   await page.getByRole('tab', { name: 'Cart' }).click();
   await page.getByRole('button', { name: 'Checkout' }).click();
   await expect(getAmountRow(page, 'delivery-fee')).toContainText('10,000₮');
@@ -284,7 +284,7 @@ test('waits for queued cart edits before ordering', async ({ page, shop }) => {
   await page.route('**/api/cart/operations', route =>
     route.fulfill({ status: 503 }),
   );
-  await openAs(page, (await prepareBuyer(shop)).buyer, '/cart');
+  await openPageAs(page, (await prepareBuyer(shop)).buyer, '/cart');
   const editSent = page.waitForRequest('**/api/cart/operations');
   await page.getByRole('button', { name: 'Increase quantity' }).click();
   await editSent;

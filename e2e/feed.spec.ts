@@ -16,7 +16,7 @@ import {
 import { expect } from './support/fixtures';
 import { getButton } from './support/locators';
 import { setNetworkMode } from './support/network';
-import { completeSignIn, openAs } from './support/session';
+import { completeSignIn, openPageAs } from './support/session';
 
 async function publishPhotos(author: ApiClient, caption: string, count = 1) {
   const media = [];
@@ -38,7 +38,7 @@ test('a double tap likes once without pausing, and the heart toggles', async ({
       customer.ownerKey,
     ]);
   await page.clock.install();
-  await openAs(page, customer, '/feed');
+  await openPageAs(page, customer, '/feed');
   await expectPlayback(page);
 
   // With timers stopped, a slow machine cannot turn a double tap into two taps.
@@ -151,7 +151,7 @@ test('a shared link opens its post until staff hide it after a report', async ({
     'Shared <b>photo</b>',
   );
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await openAs(page, await shop.signIn(), '/feed');
+  await openPageAs(page, await shop.signIn(), '/feed');
   await getButton(page, 'Share').click();
   await expect(page.getByText('Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
@@ -180,7 +180,7 @@ test('an author deletes a post, and the next one is shown', async ({
   const author = await shop.signIn();
   await publishPhotos(author, 'Kept');
   const { id } = await publishPhotos(author, 'Deleted');
-  await openAs(page, author, '/feed');
+  await openPageAs(page, author, '/feed');
   await getButton(page, 'Delete post').click();
   await getButton(page, 'Delete').click();
   await expectCaption(page, 'Kept');
@@ -193,7 +193,7 @@ test('offline, loaded posts stay readable after a restart, and a like is reverte
 }) => {
   const customer = await shop.signIn();
   await publishPhotos(customer, 'Saved');
-  await openAs(page, customer, '/feed');
+  await openPageAs(page, customer, '/feed');
   await expectCaption(page, 'Saved');
   await setNetworkMode(page, 'Offline');
   await expect(page.getByText('You are offline')).toBeVisible();

@@ -216,7 +216,7 @@ test.describe('with animations', () => {
     page,
     shop,
   }) => {
-    const dragTo = async (y: number, playingIndex: number) => {
+    const movePointer = async (y: number, playingIndex: number) => {
       await page.mouse.move(120, y, { steps: 3 });
       for (const index of [0, 1])
         await expect(page.locator('video').nth(index)).toHaveJSProperty(
@@ -230,9 +230,9 @@ test.describe('with animations', () => {
     await page.mouse.move(120, 500);
     await page.mouse.down();
     await page.mouse.move(120, 480);
-    await dragTo(200, 1);
-    await dragTo(520, 0);
-    await dragTo(200, 1);
+    await movePointer(200, 1);
+    await movePointer(520, 0);
+    await movePointer(200, 1);
 
     await page.mouse.move(120, 440, { steps: 5 });
     await page.mouse.up();

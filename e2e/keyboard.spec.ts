@@ -1,12 +1,12 @@
 import { getConfirmation } from './support/checkout';
 import { expect, test } from './support/fixtures';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 const MAX_TAB_COUNT = 60;
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
-async function tabTo(control) {
+async function pressTabUntilFocused(control) {
   await expect(control).toBeEnabled();
   for (let count = 0; count < MAX_TAB_COUNT; count++) {
     if (await control.evaluate(element => element.matches(':focus'))) return;
@@ -16,7 +16,7 @@ async function tabTo(control) {
 }
 
 async function activateControl(page, role, name) {
-  await tabTo(page.getByRole(role, { name }));
+  await pressTabUntilFocused(page.getByRole(role, { name }));
   await page.keyboard.press('Enter');
 }
 
@@ -29,7 +29,7 @@ test('a guest orders with the keyboard alone, and Back then skips Payment and Ch
   await page.getByRole('tab', { name: 'Cart, 1 item' }).press('Enter');
   await activateControl(page, 'button', 'Checkout');
   await activateControl(page, 'radio', 'Pickup');
-  await tabTo(page.getByRole('textbox', { name: 'Your name' }));
+  await pressTabUntilFocused(page.getByRole('textbox', { name: 'Your name' }));
   await page.keyboard.insertText('Saraa');
   await page.keyboard.press('Tab');
   await page.keyboard.insertText('88114455');
@@ -67,7 +67,7 @@ test('a modal is a dialog that holds the focus, keeps its input and closes on Es
   page,
   shop,
 }) => {
-  await openAs(page, await shop.signIn(), '/addresses');
+  await openPageAs(page, await shop.signIn(), '/addresses');
   await activateControl(page, 'button', 'Add an address');
   const dialog = page.getByRole('dialog', { name: 'Address' });
   const detailField = page.getByRole('textbox', { name: 'Address details' });

@@ -10,7 +10,7 @@ import { expectCaption, expectPlayback, test } from './support/feed';
 import { expect } from './support/fixtures';
 import { getButton } from './support/locators';
 import { setNetworkMode } from './support/network';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 async function pickFiles(page: Page, mimeType: string, buffers: Buffer[]) {
   const chooser = page.waitForEvent('filechooser');
@@ -32,7 +32,7 @@ async function writeTextPost(page: Page, text: string) {
 }
 
 test('acceptance check 12: text-only post', async ({ page, shop }) => {
-  await openAs(page, await shop.signIn(), '/feed');
+  await openPageAs(page, await shop.signIn(), '/feed');
   await expectPlayback(page);
   await page.keyboard.press('ArrowDown');
   await getButton(page, 'New post').click();
@@ -52,7 +52,7 @@ test('publishing is disabled offline and past the limit, and a lost response mak
   shop,
 }) => {
   const author = await shop.signIn();
-  await openAs(page, author, '/new-post');
+  await openPageAs(page, author, '/new-post');
   await writeTextPost(page, '👍🏽'.repeat(501));
   await page.getByRole('radio', { name: 'Teal' }).click();
   await expect(page.getByText('Too long: 501 of 500')).toBeVisible();
@@ -85,7 +85,7 @@ test('a failed upload is retried alone, and the draft survives a reload', async 
   page,
   shop,
 }) => {
-  await openAs(page, await shop.signIn(), '/new-post');
+  await openPageAs(page, await shop.signIn(), '/new-post');
   let uploadCount = 0;
   await page.route('**/api/media', route =>
     ++uploadCount === 1 ? route.abort() : route.continue(),
@@ -115,7 +115,7 @@ test('a published video plays once it is transcoded', async ({
   shop,
 }) => {
   test.skip(SHOULD_SKIP_FFMPEG_TESTS, 'FFmpeg is not installed');
-  await openAs(page, await shop.signIn(), '/new-post');
+  await openPageAs(page, await shop.signIn(), '/new-post');
   await pickFiles(page, 'video/quicktime', [
     await renderWithFfmpeg('-f lavfi -i testsrc=s=180x320:d=3', 'mov'),
   ]);

@@ -6,7 +6,7 @@ import { formatOrderNumber, formatPhone } from '@avdar/domain';
 import { expect, test } from './support/fixtures';
 import { getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 async function insertKettleOrder(shop, options) {
   const productId = await insertProduct(shop.database, {
@@ -35,7 +35,7 @@ test('follows an order to delivery, then shows its points and warranty', async (
   const socketAuthenticated = page
     .waitForEvent('websocket')
     .then(socket => socket.waitForEvent('framereceived'));
-  await openAs(page, customer, '/orders');
+  await openPageAs(page, customer, '/orders');
   await socketAuthenticated;
   await expect(page.getByRole('link', { name: 'Paid' })).toBeVisible();
 
@@ -85,7 +85,7 @@ test('opens a store purchase offline, in the language just chosen', async ({
     storeId: 'ub-central',
     status: 'picked_up',
   });
-  await openAs(page, customer, '/orders');
+  await openPageAs(page, customer, '/orders');
   await expect(
     page.getByRole('link', { name: 'Bought in store' }),
   ).toContainText('Test kettle');

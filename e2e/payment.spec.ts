@@ -15,14 +15,14 @@ import {
 import { expect, test } from './support/fixtures';
 import { getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 const getQrCode = page => page.getByRole('img', { name: 'QPay QR code' });
 
 async function openPayment(page, shop) {
   const { buyer, productId } = await prepareBuyer(shop);
   const order = await placeOrder(buyer);
-  await openAs(page, buyer, `/orders/${order.id}/payment`);
+  await openPageAs(page, buyer, `/orders/${order.id}/payment`);
   await expect(page.getByRole('timer')).toBeVisible();
   return { buyer, order, productId };
 }
@@ -61,7 +61,7 @@ test("a payment confirmed after leaving the screen clears the guest's details", 
 }) => {
   const product = { stock: { 'ub-central': 1 } };
   const { buyer } = await prepareBuyer(shop, product);
-  await openAs(page, buyer, '/checkout');
+  await openPageAs(page, buyer, '/checkout');
   await page.getByRole('radio', { name: 'Pickup' }).click();
   await fillGuestContact(page);
   const order = await fetchOrder(buyer, await submitOrder(page));
@@ -77,7 +77,7 @@ test("a payment confirmed after leaving the screen clears the guest's details", 
 
 test('acceptance check 6: Payment expiry', async ({ page, shop }) => {
   const { buyer } = await prepareBuyer(shop, { stock: { 'ub-central': 1 } });
-  await openAs(page, buyer, '/checkout');
+  await openPageAs(page, buyer, '/checkout');
   await page.getByRole('radio', { name: 'Pickup' }).click();
   await fillGuestContact(page);
   const orderId = await submitOrder(page);
@@ -123,7 +123,7 @@ test('requests the missing invoice of an order that is resumed', async ({
   shop.qpay.setFaults({ request: 'html' });
   const { id } = await placeOrder(buyer);
   shop.qpay.setFaults();
-  await openAs(page, buyer, `/orders/${id}`);
+  await openPageAs(page, buyer, `/orders/${id}`);
   await page.getByRole('button', { name: 'Continue to payment' }).click();
   await payInFakeBank(page);
   await page.getByRole('button', { name: 'Track order' }).click();

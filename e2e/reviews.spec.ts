@@ -3,7 +3,7 @@ import { insertOrder } from '@avdar/dev/testing/orders';
 
 import { waitUntilIndexed } from './support/catalog';
 import { expect, test } from './support/fixtures';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 async function openOrderedProduct(page, shop, status) {
   const productId = await insertProduct(shop.database);
@@ -16,7 +16,7 @@ async function openOrderedProduct(page, shop, status) {
   await waitUntilIndexed(shop, productId);
   await Promise.all([
     page.waitForResponse('**/reviews/eligibility'),
-    openAs(page, customer, `/products/${productId}`),
+    openPageAs(page, customer, `/products/${productId}`),
   ]);
   return { order, customer, productId };
 }

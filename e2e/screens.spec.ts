@@ -15,7 +15,7 @@ import {
   listSmallTargets,
   listTexts,
 } from './support/pageAudit';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 /** For each route, a Mongolian and an English text that it exposes once its data has loaded. */
 const LOADED_TEXTS = {
@@ -167,7 +167,7 @@ test('every route is accessible, fits 320 px in both languages and switches whol
     [customer, customerRoutes],
     [await shop.createGuest(), ['SignIn']],
   ]) {
-    await openAs(page, client, PAGE_PATHS.Account);
+    await openPageAs(page, client, PAGE_PATHS.Account);
     await page.getByRole('radio', { name: 'Монгол' }).click();
     for (const name of names) {
       await openRoute(page, getUrl(name), LOADED_TEXTS[name][0]);

@@ -9,7 +9,7 @@ import { insertOrder } from '@avdar/dev/testing/orders';
 import { expect, test } from './support/fixtures';
 import { getButton, getVisibleText } from './support/locators';
 import { setNetworkMode } from './support/network';
-import { openAs } from './support/session';
+import { openPageAs } from './support/session';
 
 const STORE_ID = 'ub-central';
 const POS_PATH = `/dev/pos?storeId=${STORE_ID}`;
@@ -27,7 +27,7 @@ function clickButton(page, name) {
   return getButton(page, name).click();
 }
 
-async function addAtTerminal(terminal, query) {
+async function addProductAtTerminal(terminal, query) {
   await terminal.getByLabel('Find a product').fill(query);
   await clickButton(terminal, 'Search');
   await clickButton(terminal, 'Add');
@@ -77,7 +77,7 @@ test('one cart goes from the website through an offline phone to a store sale', 
   const terminal = await desktop.newPage();
 
   await test.step('adds the television on the website', async () => {
-    await openAs(website, customer, `/products/${televisionId}`);
+    await openPageAs(website, customer, `/products/${televisionId}`);
     await website.getByRole('button', { name: 'Add to cart' }).click();
     await expect
       .poll(async () => (await customer.get('/cart')).body.lines)
@@ -86,7 +86,7 @@ test('one cart goes from the website through an offline phone to a store sale', 
   });
 
   await test.step('adds the stand on the phone without a signal', async () => {
-    await openAs(phone, customer, `/products/${standId}`);
+    await openPageAs(phone, customer, `/products/${standId}`);
     await expect(
       phone.getByRole('button', { name: 'Add to cart' }),
     ).toBeEnabled();
@@ -108,7 +108,7 @@ test('one cart goes from the website through an offline phone to a store sale', 
       await phone.getByText(/^\d{4} \d{4} \d{4}$/).textContent(),
     );
     await expect(terminal.getByLabel('Amount due')).toHaveText('2,300,000₮');
-    await addAtTerminal(terminal, 'orkhon cable');
+    await addProductAtTerminal(terminal, 'orkhon cable');
     await expect(phone.getByText('Added in store')).toBeVisible();
     await expect(getVisibleText(website, 'Orkhon cable')).toBeVisible();
   });
@@ -160,7 +160,7 @@ test('a refused walk-in sale keeps its input, and a completed one can be voided'
     100_000,
   );
   await page.goto(POS_PATH);
-  await addAtTerminal(page, 'tuul <b>kettle');
+  await addProductAtTerminal(page, 'tuul <b>kettle');
   await clickButton(page, 'Increase quantity');
   await expect(page.getByLabel('Amount due')).toHaveText('200,000₮');
   await page.getByLabel('Unit price').fill('90 000');

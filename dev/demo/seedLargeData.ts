@@ -12,7 +12,7 @@ import { insertPlannedOrders } from './orders/plannedOrders';
 
 /** Customers have consecutive phone numbers, from this one. */
 const FIRST_CUSTOMER_PHONE_NUMBER = 61_000_000;
-const REVIEWED_SHARE = 0.2;
+const REVIEWED_FRACTION = 0.2;
 
 interface LargeDataOptions {
   database: Database;
@@ -98,6 +98,6 @@ export async function seedLargeData({
     await sql`SET LOCAL session_replication_role = DEFAULT`.execute(
       transaction,
     );
-    await insertReviews(transaction, REVIEWED_SHARE);
+    await insertReviews(transaction, REVIEWED_FRACTION);
   });
 }

@@ -34,7 +34,7 @@ export class ApiClient {
     });
   }
 
-  async request<Body>(
+  async requestJson<Body>(
     method: string,
     path: string,
     body?: unknown,
@@ -49,23 +49,23 @@ export class ApiClient {
   }
 
   get<Body>(path: string): Promise<ApiResponse<Body>> {
-    return this.request('GET', path);
+    return this.requestJson('GET', path);
   }
 
   post<Body>(path: string, body?: unknown): Promise<ApiResponse<Body>> {
-    return this.request('POST', path, body);
+    return this.requestJson('POST', path, body);
   }
 
   put<Body>(path: string, body?: unknown): Promise<ApiResponse<Body>> {
-    return this.request('PUT', path, body);
+    return this.requestJson('PUT', path, body);
   }
 
   patch<Body>(path: string, body?: unknown): Promise<ApiResponse<Body>> {
-    return this.request('PATCH', path, body);
+    return this.requestJson('PATCH', path, body);
   }
 
   delete<Body>(path: string): Promise<ApiResponse<Body>> {
-    return this.request('DELETE', path);
+    return this.requestJson('DELETE', path);
   }
 
   /** Returns the same shopper on another replica. */

@@ -65,12 +65,12 @@ const editInStore = (...operations) =>
 const listRejectionCodes = () =>
   device.state.cart.rejections.map(rejection => rejection.code);
 
-async function addAndSync(productId, qty) {
+async function addProductAndSync(productId, qty) {
   device.addProduct(productId, qty);
   return device.syncCart();
 }
 
-function respondWith(status, data) {
+function stubResponse(status, data) {
   device.interceptRequest = () => ({ status, data, headers: {} });
 }
 
@@ -110,7 +110,7 @@ test('a first launch without a network has an empty cart and keeps edits across 
   // A clock that was set back must not reorder the queue.
   vi.setSystemTime(Date.now() - 86_400_000);
   device.dispatch(setQuantity(device.findLine('tv'), 5));
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   vi.useRealTimers();
   await device.restartApp();
 
@@ -120,9 +120,9 @@ test('a first launch without a network has an empty cart and keeps edits across 
 });
 
 test('an edit whose response is lost is applied once and never displayed twice', async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   dropResponses();
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   await device.syncCart();
   expect(device.cart).toMatchObject({ itemCount: 2, pendingCount: 1 });
 
@@ -153,17 +153,17 @@ test('a queue longer than one batch is sent in order', async () => {
   for (let index = 0; index < 2 * OPERATIONS_PER_REQUEST; index++)
     device.addProduct('tv');
   device.dispatch(setQuantity(device.findLine('tv'), 7));
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   await device.restartApp();
   await restoreNetwork();
   expect(await fetchServerQuantities()).toEqual({ tv: 8 });
 });
 
 test("a store's edit wins over an offline set; the notice survives a restart and can repeat the edit", async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   device.isConnected = false;
   device.dispatch(setQuantity(device.findLine('tv'), 5));
-  await addAndSync('stand');
+  await addProductAndSync('stand');
   await editInStore(createAddOperation('tv'));
 
   await restoreNetwork();
@@ -180,7 +180,7 @@ test("a store's edit wins over an offline set; the notice survives a restart and
 });
 
 test("undo overwrites neither a store's edit nor the next owner's cart", async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   const undoRemoval = device.dispatch(removeLine(device.findLine('tv')));
   await device.syncCart();
   await editInStore(createAddOperation('tv', 3));
@@ -211,7 +211,7 @@ test('an operation that fails validation is reported and does not block the queu
     });
   device.addProduct('tv');
   device.addProduct('cable', 77);
-  expect(await addAndSync('stand')).toBeNull();
+  expect(await addProductAndSync('stand')).toBeNull();
   expect(device.quantities).toEqual({ tv: 1, stand: 1 });
   expect(listRejectionCodes()).toEqual(['INVALID_REQUEST']);
 });
@@ -224,9 +224,9 @@ test.each([
   ['a rate limit', 429, '{"error":{"code":"RATE_LIMITED"}}'],
   ['a truncated request', 400, '{"error":{"code":"INVALID_REQUEST"}}'],
 ])('the queue survives %s', async (_name, status, data) => {
-  await addAndSync('tv');
-  respondWith(status, data);
-  expect(await addAndSync('stand')).not.toBeNull();
+  await addProductAndSync('tv');
+  stubResponse(status, data);
+  expect(await addProductAndSync('stand')).not.toBeNull();
   expect(device.cart).toMatchObject({ itemCount: 2, pendingCount: 1 });
   await restoreNetwork();
   expect(await fetchServerQuantities()).toEqual({ tv: 1, stand: 1 });
@@ -234,13 +234,13 @@ test.each([
 
 test('edits are sent while the system reports no connection', async () => {
   device.dispatch(connectionChanged({ type: 'none', isMetered: false }));
-  expect(await addAndSync('tv')).toBeNull();
+  expect(await addProductAndSync('tv')).toBeNull();
 });
 
 test('after a day of server errors, the queue is sent without a user action', async () => {
-  await addAndSync('tv');
-  respondWith(503, '');
-  await addAndSync('stand');
+  await addProductAndSync('tv');
+  stubResponse(503, '');
+  await addProductAndSync('stand');
   vi.setSystemTime(Date.now() + 86_400_000);
   await device.restartApp();
   device.socket.disconnect();
@@ -253,18 +253,18 @@ test('after a day of server errors, the queue is sent without a user action', as
 });
 
 test('an older version of the cart is ignored', async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   const olderCart = device.state.cart.serverCart;
-  await addAndSync('tv');
-  respondWith(200, JSON.stringify(olderCart));
+  await addProductAndSync('tv');
+  stubResponse(200, JSON.stringify(olderCart));
   await device.syncCart();
   expect(device.quantities).toEqual({ tv: 2 });
 });
 
 test('corrupt stored values do not affect the other queued edits', async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   device.isConnected = false;
-  await addAndSync('stand');
+  await addProductAndSync('stand');
   device.storage.rows.set('cart/snapshot/guest', '{"serverCart":');
   device.storage.rows.set('cart/queue/guest/corrupt', '{"operation":7}');
   await device.restartApp();
@@ -273,12 +273,12 @@ test('corrupt stored values do not affect the other queued edits', async () => {
 });
 
 test('an edit that cannot be stored is reported and still sent', async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   device.isConnected = false;
   vi.spyOn(device.storage, 'setItem').mockRejectedValue(
     new Error('quota exceeded'),
   );
-  await addAndSync('stand');
+  await addProductAndSync('stand');
   expect(device.state.cart.hasStorageError).toBe(true);
   await restoreNetwork();
   expect(device.state.cart.hasStorageError).toBe(false);
@@ -291,12 +291,12 @@ test("a guest's queued edits reach the account once", async () => {
     await shop.signIn(phone),
     createAddOperation('tv', 2),
   );
-  await addAndSync('stand');
+  await addProductAndSync('stand');
   dropResponses();
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   dropCartRequests();
   device.dispatch(setQuantity(device.findLine('stand'), 4));
-  await addAndSync('cable');
+  await addProductAndSync('cable');
 
   await device.signIn(shop, phone);
   await device.restartApp();
@@ -306,9 +306,9 @@ test("a guest's queued edits reach the account once", async () => {
 });
 
 test("a guest's queue that full storage could not move does not return after sign-out", async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   dropCartRequests();
-  await addAndSync('stand');
+  await addProductAndSync('stand');
   vi.spyOn(device.storage, 'setItem').mockRejectedValue(
     new Error('quota exceeded'),
   );
@@ -323,9 +323,9 @@ test("a guest's queue that full storage could not move does not return after sig
 });
 
 test('a kill right after sign-in and sign-out leaves no edit to the next guest', async () => {
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   dropCartRequests();
-  await addAndSync('stand');
+  await addProductAndSync('stand');
   await device.signIn(shop, generatePhone());
   await device.signOut();
   await device.restartApp();
@@ -338,9 +338,9 @@ test('a kill right after sign-in and sign-out leaves no edit to the next guest',
 test('a revoked token keeps the queue for its owner, and from everyone else', async () => {
   const phone = generatePhone();
   await device.signIn(shop, phone);
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   device.isConnected = false;
-  await addAndSync('stand');
+  await addProductAndSync('stand');
   await new ApiClient(shop.baseUrl, device.state.session.token).post(
     '/auth/sign-out',
   );
@@ -360,13 +360,13 @@ test('a revoked token keeps the queue for its owner, and from everyone else', as
 
 test('sign-out leaves nothing for the next user, even from a response in flight', async () => {
   await device.signIn(shop, generatePhone());
-  await addAndSync('tv');
+  await addProductAndSync('tv');
   let releaseResponse;
   device.interceptRequest = async request => {
     const response = await network.deliverRequest(request);
     return new Promise(resolve => (releaseResponse = () => resolve(response)));
   };
-  const interruptedSync = addAndSync('stand');
+  const interruptedSync = addProductAndSync('stand');
   await expect.poll(() => releaseResponse).toBeDefined();
   device.addProduct('cable');
 

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 const SESSION_KEY = 'avdar.session';
 
 /** Opens `path` as the guest or customer that `client` (an ApiClient) is. */
-export async function openAs(page, client, path = '/') {
+export async function openPageAs(page, client, path = '/') {
   const { status, body } = await client.get('/me');
   const session = { token: client.token, user: status === 200 ? body : null };
   // Any document of the origin can write its storage, and this one does not start the app.

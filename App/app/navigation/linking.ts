@@ -18,13 +18,13 @@ const SCREEN_PATHS: Record<ScreenName, string> = {
   NotFound: '/not-found',
 };
 
-type State = PartialState<NavigationState>;
+type PartialNavigationState = PartialState<NavigationState>;
 
 interface LinkedRoute {
   name: string;
   params?: Record<string, unknown>;
   path?: string;
-  state?: State;
+  state?: PartialNavigationState;
 }
 
 // A screen has one URL in every tab, so URLs are parsed and built as if there were a single stack.
@@ -69,7 +69,7 @@ function listAncestry(route: LinkedRoute): LinkedRoute[] {
     : [route];
 }
 
-export function parsePath(path: string): State {
+export function parsePath(path: string): PartialNavigationState {
   const routes = listAncestry(parseRoute(path));
   const tab = {
     name: `${routes[0]!.name}Tab`,
@@ -83,7 +83,7 @@ export function parsePath(path: string): State {
   ]);
 }
 
-function createStackState(routes: LinkedRoute[]): State {
+function createStackState(routes: LinkedRoute[]): PartialNavigationState {
   return { index: routes.length - 1, routes };
 }
 

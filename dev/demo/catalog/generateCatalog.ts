@@ -39,7 +39,7 @@ const PROMOTED_COLORS: Record<string, ColorId> = {
   chests: 'orange',
   beds: 'yellow',
 };
-const CURATED_SHARE = 0.2;
+const CURATED_FRACTION = 0.2;
 const SIMILAR_COUNT = 4;
 const MAX_NAME_ATTEMPTS = 8;
 
@@ -93,7 +93,7 @@ export function generateCatalog({
       .filter(product => product.categoryId === categoryId)
       .sort((left, right) => left.price - right.price);
     sortedProducts.forEach((product, index) => {
-      if (!product.promoted && random.nextFloat() >= CURATED_SHARE) return;
+      if (!product.promoted && random.nextFloat() >= CURATED_FRACTION) return;
       product.similarIds = sortedProducts
         .slice(index + 1, index + 1 + SIMILAR_COUNT)
         .map(({ id }) => id);

@@ -12,17 +12,17 @@ export interface DemoStock extends StockLevel {
   productId: string;
 }
 
-const SOLD_OUT_SHARE = 0.04;
-const STORES_ONLY_SHARE = 0.08;
-const LOW_STOCK_SHARE = 0.1;
+const SOLD_OUT_FRACTION = 0.04;
+const STORES_ONLY_FRACTION = 0.08;
+const LOW_STOCK_FRACTION = 0.1;
 
 /** A promoted product is in stock at every location. */
 export function generateStock(
   { id: productId, promoted }: DemoProduct,
   random: Random,
 ): DemoStock[] {
-  const isInShare = (share: number): boolean =>
-    !promoted && random.nextFloat() < share;
+  const isSampled = (fraction: number): boolean =>
+    !promoted && random.nextFloat() < fraction;
   const createRow = (
     locationId: string,
     minQty: number,
@@ -33,14 +33,14 @@ export function generateStock(
     qty: random.nextInteger(minQty, maxQty),
   });
 
-  if (isInShare(SOLD_OUT_SHARE)) return [createRow(WAREHOUSE_ID, 0, 0)];
+  if (isSampled(SOLD_OUT_FRACTION)) return [createRow(WAREHOUSE_ID, 0, 0)];
   const storeRows = STORES.filter(
     ({ province }) =>
-      !isInShare(province === CAPITAL_PROVINCE_CODE ? 0.55 : 0.85),
+      !isSampled(province === CAPITAL_PROVINCE_CODE ? 0.55 : 0.85),
   ).map(({ id }) => createRow(id, promoted ? 6 : 1, 12));
-  if (isInShare(STORES_ONLY_SHARE))
+  if (isSampled(STORES_ONLY_FRACTION))
     return [createRow(WAREHOUSE_ID, 0, 0), ...storeRows];
-  if (isInShare(LOW_STOCK_SHARE))
+  if (isSampled(LOW_STOCK_FRACTION))
     return [createRow(WAREHOUSE_ID, 1, 3), ...storeRows];
   return [createRow(WAREHOUSE_ID, promoted ? 60 : 10, 120), ...storeRows];
 }

@@ -4,10 +4,10 @@ import type { Database } from '@avdar/database';
 
 import { REVIEW_TEXTS } from './reviewTexts';
 
-/** Reviews about `share` of the delivered lines. The reviews trigger derives the ratings. */
+/** Reviews about `fraction` of the delivered lines. The reviews trigger derives the ratings. */
 export async function insertReviews(
   database: Database,
-  share: number,
+  fraction: number,
 ): Promise<void> {
   await sql`
     WITH ratings AS MATERIALIZED (
@@ -24,7 +24,7 @@ export async function insertReviews(
           (hashtext(phone || product_id) & 255)::float / 256 AS sample
       ) AS hashes,
       LATERAL (SELECT 5 - floor(strictness ^ 2.5 * (4.6 - quality::float / 110))::integer AS stars) AS scores
-      WHERE status = 'delivered' AND sample < ${share}
+      WHERE status = 'delivered' AND sample < ${fraction}
     ),
     candidates AS MATERIALIZED (
       SELECT key AS category_id, stars, texts

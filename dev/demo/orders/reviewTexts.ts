@@ -1,39 +1,39 @@
 import { CATEGORIES } from '../catalog/definitions';
 
-const FURNITURE_PRAISE = [
+const FURNITURE_POSITIVE_TEXTS = [
   'Угсрахад амархан, заавар нь ойлгомжтой байсан.',
   'Өнгө нь зураг дээрхтэйгээ яг адилхан. Өрөөндөө сайхан зохилоо.',
   'Материал нь бат бөх, эвгүй үнэргүй юм байна.',
   'Ирсэн зочид бүгд хаанаас авсныг асууж байна.',
   'Solid and well finished. It looks even better in the room.',
 ];
-const APPLIANCE_PRAISE = [
+const APPLIANCE_POSITIVE_TEXTS = [
   'Чимээ багатай, тог бага зарцуулдаг.',
   'Цэвэрлэхэд амархан, зай бага эзэлдэг.',
   'Ээждээ авч өгсөн, их баяртай байгаа. Удирдлага нь ойлгомжтой.',
   'Гэрийн ажил мэдэгдэхүйц хөнгөрлөө.',
   'Quiet, simple to use and easy to clean.',
 ];
-const ELECTRONICS_PRAISE = [
+const ELECTRONICS_POSITIVE_TEXTS = [
   'Тохируулахад таван минут л болсон. Гацахгүй сайн ажиллаж байна.',
   'Албан ёсны баталгаатай, лацтай хайрцагтайгаа ирсэн.',
   'Хуучнаасаа хамаагүй дээр юм. Загвар нь ч гоё.',
   'Хүүдээ төрсөн өдрөөр нь авч өгсөн, маш их таалагдсан.',
   'Worked straight out of the box and feels well made.',
 ];
-const PRAISE_BY_DEPARTMENT: Record<string, string[]> = {
-  'living-room': FURNITURE_PRAISE,
-  'bedroom-office': FURNITURE_PRAISE,
-  'major-appliances': APPLIANCE_PRAISE,
-  kitchen: APPLIANCE_PRAISE,
-  'home-care': APPLIANCE_PRAISE,
-  'audio-video': ELECTRONICS_PRAISE,
-  mobile: ELECTRONICS_PRAISE,
-  computers: ELECTRONICS_PRAISE,
+const POSITIVE_TEXTS_BY_DEPARTMENT: Record<string, string[]> = {
+  'living-room': FURNITURE_POSITIVE_TEXTS,
+  'bedroom-office': FURNITURE_POSITIVE_TEXTS,
+  'major-appliances': APPLIANCE_POSITIVE_TEXTS,
+  kitchen: APPLIANCE_POSITIVE_TEXTS,
+  'home-care': APPLIANCE_POSITIVE_TEXTS,
+  'audio-video': ELECTRONICS_POSITIVE_TEXTS,
+  mobile: ELECTRONICS_POSITIVE_TEXTS,
+  computers: ELECTRONICS_POSITIVE_TEXTS,
 };
 
 /** From one star to five. An empty text is a rating alone. */
-function listTextsByStars(praise: string[] = []): string[][] {
+function listTextsByStars(positiveTexts: string[] = []): string[][] {
   return [
     [
       'Сэвтэй ирсэн. Солиулах гэж долоо хоног хүлээлээ.',
@@ -63,7 +63,7 @@ function listTextsByStars(praise: string[] = []): string[][] {
     ],
     [
       'Маш сайн бараа, санал болгож байна!',
-      ...praise,
+      ...positiveTexts,
       'Захиалснаас хойш маргааш нь хүргээд өгсөн. Баярлалаа.',
       '',
       'Өдөр бүр хэрэглэж байна, авсандаа огт харамсахгүй.',
@@ -79,6 +79,6 @@ function listTextsByStars(praise: string[] = []): string[][] {
 export const REVIEW_TEXTS = Object.fromEntries(
   CATEGORIES.map(({ id, parentId }) => [
     id,
-    listTextsByStars(PRAISE_BY_DEPARTMENT[parentId ?? id]),
+    listTextsByStars(POSITIVE_TEXTS_BY_DEPARTMENT[parentId ?? id]),
   ]),
 );

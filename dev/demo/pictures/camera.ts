@@ -59,19 +59,19 @@ function drawShadow(
   layerCount: number,
   layerAlpha: string,
 ): Markup {
-  return createRange(0, 1, layerCount).map(share => {
+  return createRange(0, 1, layerCount).map(fraction => {
     const paths = hulls.map(hull => {
       const center: Vector = [
         getBounds(hull, 0).center,
         getBounds(hull, 1).center,
         0,
       ];
-      const offsets = createArc([0, 0], spread * share, 0, 360, 13);
+      const offsets = createArc([0, 0], spread * fraction, 0, 360, 13);
       const vertices = hull.map(vertex =>
         addVectors(
           center,
           addVectors(vertex, center, -1),
-          0.68 + 0.32 * Math.sqrt(share),
+          0.68 + 0.32 * Math.sqrt(fraction),
         ),
       );
       return formatPath(
@@ -108,7 +108,7 @@ export function projectShapes(
     frame.width / horizontal.size,
     frame.height / vertical.size,
   );
-  const projectFrom = (viewpoint: Camera, vector: Vector): Vector => {
+  const projectFromCamera = (viewpoint: Camera, vector: Vector): Vector => {
     const [x, y, z] = rotateToCamera(vector, viewpoint);
     return [
       frame.x + (x - horizontal.center) * scale,
@@ -116,10 +116,12 @@ export function projectShapes(
       z * scale,
     ];
   };
-  const project: Projection = vector => projectFrom(camera, vector);
+  const project: Projection = vector => projectFromCamera(camera, vector);
 
   const findFootprint = (vertices: Vector[], viewpoint = camera): Vector[] =>
-    findHull(vertices.map(([x, , z]) => projectFrom(viewpoint, [x, 0, z])));
+    findHull(
+      vertices.map(([x, , z]) => projectFromCamera(viewpoint, [x, 0, z])),
+    );
   const footprint = findFootprint(allVertices);
   const contactAreas = shapeVertices
     .map(vertices =>

@@ -187,7 +187,7 @@ export class Simulation {
       if (device.state.session.user) await device.signOut();
       await device.signIn(this.shop, phone);
     }
-    // A device that syncs early learns of the later writes only from its socket.
+    // A device that syncs early is notified of the later writes only by its socket.
     for (const device of this.devices) await sendQueue(device);
     await this.network.waitUntilIdle();
 

@@ -22,7 +22,7 @@ export class RetryingClient extends ApiClient {
     super(baseUrls[0]!, token);
   }
 
-  override request<Body>(
+  override requestJson<Body>(
     method: string,
     path: string,
     body?: unknown,
@@ -31,7 +31,7 @@ export class RetryingClient extends ApiClient {
     const sendAttempt = async (): Promise<ApiResponse<Body> | null> => {
       const baseUrl = this.baseUrls[attemptCount++ % this.baseUrls.length]!;
       const response = await this.withBaseUrl(baseUrl)
-        .request<Body & ErrorResponse>(method, path, body)
+        .requestJson<Body & ErrorResponse>(method, path, body)
         .catch(() => null);
       if (!response || response.status === 503) {
         const code = response?.body.error.code ?? 'NETWORK_ERROR';

@@ -24,7 +24,7 @@ export class ShoppingLoad {
     });
   }
 
-  /** Completes every journey once on each replica, without the help of the others. */
+  /** Completes every journey once on each replica, without failover. */
   async probeReplicas(): Promise<void> {
     const runners = this.createRunners(
       this.createClients({ canFailOver: false }),

@@ -2,7 +2,7 @@ import type { CartCode } from '@avdar/domain';
 
 import { api } from '@app/api';
 
-interface StoreCode {
+interface ExpiringCartCode {
   code: string;
   /** Epoch milliseconds on this device's clock. */
   expiresAt: number;
@@ -12,7 +12,7 @@ const CODE_CACHE_SECONDS = 600;
 
 const cartApi = api.injectEndpoints({
   endpoints: build => ({
-    getStoreCode: build.query<StoreCode, void>({
+    getCartCode: build.query<ExpiringCartCode, void>({
       query: () => ({ url: '/cart/code', method: 'POST', access: 'shopper' }),
       transformResponse: ({ code, expiresInSeconds }: CartCode) => ({
         code,
@@ -24,4 +24,4 @@ const cartApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetStoreCodeQuery } = cartApi;
+export const { useGetCartCodeQuery } = cartApi;

@@ -5,7 +5,7 @@ import type { AppThunk, RootState } from '@app/redux';
 
 export type QueryEntry = NonNullable<RootState['api']['queries'][string]>;
 
-// Features inject their endpoints, so the type of `api` knows no endpoint names; hence `never`.
+// Features inject their endpoints, so the type of `api` declares no endpoint names; hence `never`.
 
 /** Writes each entry's data without disturbing a request in flight. */
 export function restoreEntries(entries: QueryEntry[]): UnknownAction {

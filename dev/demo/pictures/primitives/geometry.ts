@@ -146,9 +146,9 @@ export function smoothPoints<Coordinates extends Point | Vector>(
     .slice(1)
     .flatMap((end, index) =>
       [0.25, 0.75].map(
-        share =>
+        fraction =>
           points[index]!.map(
-            (start, axis) => start + (end[axis]! - start) * share,
+            (start, axis) => start + (end[axis]! - start) * fraction,
           ) as Coordinates,
       ),
     );

@@ -150,19 +150,19 @@ type BoxFunction = (
 
 function createBoxFunction(face: Face): BoxFunction {
   return (bottomCenter, size, color, radius = 0.2, decals = {}) => {
-    const measureAlong = (direction: Vector): number =>
+    const measureAlongAxis = (direction: Vector): number =>
       size[direction.findIndex(Boolean)]!;
     const { right, down, normal } = FACES[face];
     const outline = createRoundedOutline(
-      measureAlong(right),
-      measureAlong(down),
+      measureAlongAxis(right),
+      measureAlongAxis(down),
       radius,
     );
     const prism = drawPrism(
       face,
       addVectors(bottomCenter, [0, size[1] / 2, 0]),
       outline,
-      measureAlong(normal),
+      measureAlongAxis(normal),
       color,
     );
     return project => {

@@ -1,5 +1,5 @@
 export * from './adjustment';
 export * from './cart';
+export * from './cartCode';
 export * from './operation';
-export * from './storeCode';
 export * from './supply';

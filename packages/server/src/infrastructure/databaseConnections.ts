@@ -5,7 +5,7 @@ import type { Pool, PoolConfig } from 'pg';
 import { createPool } from '@avdar/database';
 
 const PROBE_TIMEOUT_MS = 4000;
-// PostgreSQL would otherwise keep the row locks of a replica whose host has vanished.
+// PostgreSQL would otherwise keep the row locks of a replica whose host is unreachable.
 const IDLE_TRANSACTION_TIMEOUT_MS = 8000;
 
 /** Every connection of one replica. */
@@ -37,10 +37,10 @@ export function createDatabaseConnections(
         ...options,
       }),
     async monitorProbe(probe) {
-      let destruction: NodeJS.Immediate | undefined;
+      let destroyImmediate: NodeJS.Immediate | undefined;
       const timer = setTimeout(() => {
         // Timers run before I/O, so after a blocked event loop the answer may be waiting unread.
-        destruction = setImmediate(() =>
+        destroyImmediate = setImmediate(() =>
           sockets.forEach(socket => socket.destroy()),
         );
       }, PROBE_TIMEOUT_MS);
@@ -48,7 +48,7 @@ export function createDatabaseConnections(
         await probe;
       } finally {
         clearTimeout(timer);
-        clearImmediate(destruction);
+        clearImmediate(destroyImmediate);
       }
     },
   };

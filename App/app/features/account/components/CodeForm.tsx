@@ -40,7 +40,7 @@ export default function CodeForm({
   const showToast = useToast();
   const { hapticService } = useServices();
   const [verifyCode, verification] = useVerifyCodeMutation();
-  const [requestCode, resending] = useRequestCodeMutation();
+  const [requestCode, resendState] = useRequestCodeMutation();
   const [sentAt, setSentAt] = useState(Date.now);
   const resendSeconds = useCountdown(sentAt + CODE_RESEND_DELAY_SECONDS * 1000);
   const { control, handleSubmit, reset } = useForm({
@@ -62,7 +62,7 @@ export default function CodeForm({
 
   const submitCode = handleSubmit(async values => {
     if (verification.isLoading) return;
-    resending.reset();
+    resendState.reset();
     const { data } = await verifyCode(values);
     hapticService.trigger(data ? 'success' : 'error');
     if (!data) return;
@@ -98,7 +98,7 @@ export default function CodeForm({
         }}
         onSubmitEditing={() => void submitCode()}
       />
-      <RequestErrorNotice error={resending.error ?? error} />
+      <RequestErrorNotice error={resendState.error ?? error} />
       <Button
         label={t('signIn.verify')}
         isLoading={verification.isLoading}
@@ -109,7 +109,7 @@ export default function CodeForm({
           variant="neutral"
           size="small"
           label={t('signIn.resend')}
-          isLoading={resending.isLoading}
+          isLoading={resendState.isLoading}
           onPress={resendCode}
         />
       ) : (

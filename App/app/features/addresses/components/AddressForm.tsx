@@ -45,7 +45,7 @@ export default function AddressForm({
   const [id] = useState(() => address?.id ?? generateUuid());
   const creation = useCreateAddressMutation();
   const update = useUpdateAddressMutation();
-  const [saveAddress, saving] = address ? update : creation;
+  const [saveAddress, saveState] = address ? update : creation;
   const [deleteAddress, deletion] = useDeleteAddressMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(addressInputSchema),
@@ -61,7 +61,7 @@ export default function AddressForm({
 
   useFormDismissal({
     isDirty: formState.isDirty,
-    isFinished: saving.isSuccess || deletion.isSuccess,
+    isFinished: saveState.isSuccess || deletion.isSuccess,
   });
 
   const submitAddress = (): void =>
@@ -81,10 +81,10 @@ export default function AddressForm({
     <Screen
       footer={
         <>
-          <RequestErrorNotice error={saving.error ?? deletion.error} />
+          <RequestErrorNotice error={saveState.error ?? deletion.error} />
           <Button
             label={t('common:actions.save')}
-            isLoading={saving.isLoading}
+            isLoading={saveState.isLoading}
             onPress={submitAddress}
           />
         </>

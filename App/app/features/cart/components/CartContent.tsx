@@ -9,30 +9,30 @@ import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { SPACING } from '@app/theme';
 
 import type { DisplayedLine } from '../sync/applyPendingOperations';
+import CartCodeRow from './CartCodeRow';
 import CartLineRow from './CartLineRow';
 import CartNotices from './CartNotices';
 import CheckoutSummary from './CheckoutSummary';
 import FulfilmentSection from './FulfilmentSection';
-import StoreCodeRow from './StoreCodeRow';
 
 interface CartContentProps {
   lines: DisplayedLine[];
   onRefresh: () => unknown;
-  onShowStoreCode: () => void;
+  onShowCartCode: () => void;
 }
 
 /** The lines, newest first. In a wide window the summary stays beside them while they scroll. */
 export default function CartContent({
   lines,
   onRefresh,
-  onShowStoreCode,
+  onShowCartCode,
 }: CartContentProps): ReactElement {
   const { isWide } = useBreakpoint();
   const { gutter } = useContentFrame('wide');
   const refreshProps = usePullToRefresh(onRefresh);
   const sections = (
     <>
-      <StoreCodeRow onPress={onShowStoreCode} />
+      <CartCodeRow onPress={onShowCartCode} />
       <FulfilmentSection />
     </>
   );

@@ -15,11 +15,11 @@ import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { type ScreenProps, useOpenTab } from '@app/navigation';
 import { useAppDispatch } from '@app/redux';
 
+import CartCodeRow from '../components/CartCodeRow';
+import CartCodeSheet from '../components/CartCodeSheet';
 import CartContent from '../components/CartContent';
 import CartNotices from '../components/CartNotices';
 import CheckoutSummary from '../components/CheckoutSummary';
-import StoreCodeRow from '../components/StoreCodeRow';
-import StoreCodeSheet from '../components/StoreCodeSheet';
 import { useLiveCart } from '../hooks/useLiveCart';
 import { syncCart } from '../sync/startCartSync';
 
@@ -32,7 +32,7 @@ export default function CartScreen({
   const { isWide } = useBreakpoint();
   const { lines, isLoading, error } = useLiveCart();
   const [isCodeOpen, setIsCodeOpen] = useState(false);
-  const showStoreCode = useCallback(() => setIsCodeOpen(true), []);
+  const showCartCode = useCallback(() => setIsCodeOpen(true), []);
   const refreshCart = (): unknown => dispatch(syncCart());
 
   useLayoutEffect(() => {
@@ -40,12 +40,12 @@ export default function CartScreen({
       headerRight: () => (
         <IconButton
           icon="qrcode"
-          label={t('storeCode.title')}
-          onPress={showStoreCode}
+          label={t('cartCode.title')}
+          onPress={showCartCode}
         />
       ),
     });
-  }, [navigation, showStoreCode, t]);
+  }, [navigation, showCartCode, t]);
 
   function renderPlaceholder(): ReactElement {
     if (isLoading) return <ListSkeleton rowCount={3} hasImages />;
@@ -59,7 +59,7 @@ export default function CartScreen({
           message={t('empty.message')}
           action={{ label: t('empty.browse'), onPress: () => openTab('Home') }}
         />
-        <StoreCodeRow onPress={showStoreCode} />
+        <CartCodeRow onPress={showCartCode} />
       </>
     );
   }
@@ -75,13 +75,13 @@ export default function CartScreen({
           <CartContent
             lines={lines}
             onRefresh={refreshCart}
-            onShowStoreCode={showStoreCode}
+            onShowCartCode={showCartCode}
           />
         </Screen>
       ) : (
         <Screen onRefresh={refreshCart}>{renderPlaceholder()}</Screen>
       )}
-      <StoreCodeSheet isOpen={isCodeOpen} setIsOpen={setIsCodeOpen} />
+      <CartCodeSheet isOpen={isCodeOpen} setIsOpen={setIsCodeOpen} />
     </>
   );
 }

@@ -51,7 +51,7 @@ export default {
     some: '{{suppliedCount}} of {{lineCount}} items in stock',
     none: 'Not enough in stock',
   },
-  storeCode: {
+  cartCode: {
     title: 'Cart code',
     prompt: 'Shopping in a store?',
     hint: 'Show the cashier your code',

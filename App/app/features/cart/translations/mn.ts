@@ -48,7 +48,7 @@ export default {
     some: '{{lineCount}} бараанаас {{suppliedCount}} нь бэлэн байна',
     none: 'Үлдэгдэл хүрэлцэхгүй байна',
   },
-  storeCode: {
+  cartCode: {
     title: 'Сагсны код',
     prompt: 'Салбарт ирсэн үү?',
     hint: 'Кассанд кодоо үзүүлээрэй',

@@ -79,7 +79,7 @@ export default memo(ProductCard);
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    // Absorbs the width of a desktop scroll bar, which the grid does not know.
+    // Absorbs the width of a desktop scroll bar, which `cellWidth` does not account for.
     flexShrink: 1,
     padding: SPACING.xs,
     borderRadius: RADIUS.md,

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '@app/redux';
 import { NEW_ADDRESS_ID, selectionChanged, selectSelection } from '../slice';
 import { listStoreOptions, type StoreOption } from '../utils/listStoreOptions';
 
-interface Choices<Option> {
+interface OptionsQuery<Option> {
   data: Option[] | undefined;
   error?: unknown;
   refetch(): unknown;
@@ -30,8 +30,8 @@ export interface Destination {
   /** The stock location that supplies the order. */
   locationId: string | null;
   isNewAddress: boolean;
-  addresses: Choices<Address>;
-  stores: Choices<StoreOption>;
+  addresses: OptionsQuery<Address>;
+  stores: OptionsQuery<StoreOption>;
 }
 
 function findSelectedAddress(
@@ -61,7 +61,7 @@ export function useDestination(
   const storeOptions =
     storesQuery.data &&
     listStoreOptions(storesQuery.data, lines, { region, selectedId: storeId });
-  const choices = {
+  const optionQueries = {
     addresses: { ...addressesQuery, data: addresses },
     stores: { ...storesQuery, data: storeOptions },
   };
@@ -78,7 +78,7 @@ export function useDestination(
   if (fulfilment === 'pickup') {
     const isOpen = storeOptions?.some(({ store }) => store.id === storeId);
     return {
-      ...choices,
+      ...optionQueries,
       request: isOpen ? { fulfilment, storeId } : null,
       locationId: isOpen ? storeId : null,
       isNewAddress: false,
@@ -87,7 +87,7 @@ export function useDestination(
 
   const address = addresses && findSelectedAddress(addresses, addressId);
   return {
-    ...choices,
+    ...optionQueries,
     request: addresses
       ? {
           fulfilment,

@@ -11,7 +11,7 @@ import Animated, {
 import Icon from '@app/components/Icon';
 
 export const LIKED_HEART_STYLE = { color: '#FF3B5C' };
-const SIZE = 104;
+const HEART_SIZE = 104;
 
 /** Plays once, centred on the given point. */
 export default function HeartAnimation({
@@ -31,7 +31,7 @@ export default function HeartAnimation({
     return {
       opacity: interpolate(time, [0, 0.1, 0.6, 1], [0, 1, 1, 0]),
       transform: [
-        { translateY: interpolate(time, [0, 0.55, 1], [0, 0, -SIZE]) },
+        { translateY: interpolate(time, [0, 0.55, 1], [0, 0, -HEART_SIZE]) },
         {
           scale: interpolate(
             time,
@@ -49,11 +49,11 @@ export default function HeartAnimation({
       testID="heart-animation"
       style={[
         styles.heart,
-        { left: x - SIZE / 2, top: y - SIZE / 2 },
+        { left: x - HEART_SIZE / 2, top: y - HEART_SIZE / 2 },
         animatedStyle,
       ]}
     >
-      <Icon name="heart" size={SIZE} style={LIKED_HEART_STYLE} />
+      <Icon name="heart" size={HEART_SIZE} style={LIKED_HEART_STYLE} />
     </Animated.View>
   );
 }

@@ -12,13 +12,13 @@ import { useWheelPaging } from '../browser/useWheelPaging';
 import Pager, { type PageState } from '../pager/Pager';
 import PagerButton from '../pager/PagerButton';
 import { usePager } from '../pager/usePager';
-import type { Stage } from '../utils/layout';
+import type { PostViewport } from '../utils/layout';
 import OverlayLabel from './OverlayLabel';
 
 interface MediaCarouselProps {
   items: PostMedia[];
   index: number;
-  stage: Stage;
+  viewport: PostViewport;
   isVisible: boolean;
   onIndexChange: (index: number) => void;
   renderItem: (item: PostMedia, state: PageState) => ReactElement;
@@ -27,7 +27,7 @@ interface MediaCarouselProps {
 export default function MediaCarousel({
   items,
   index,
-  stage,
+  viewport,
   isVisible,
   onIndexChange,
   renderItem,
@@ -36,7 +36,7 @@ export default function MediaCarousel({
   const { top } = useSafeAreaInsets();
   const pager = usePager({
     axis: 'x',
-    pageSize: stage.width,
+    pageSize: viewport.width,
     pageCount: items.length,
     index,
     onIndexChange,
@@ -65,14 +65,14 @@ export default function MediaCarousel({
       >
         {`${index + 1} / ${items.length}`}
       </OverlayLabel>
-      {stage.isColumn && index > 0 && (
+      {viewport.isColumn && index > 0 && (
         <PagerButton
           pager={pager}
           step={-1}
           style={[styles.button, styles.previous]}
         />
       )}
-      {stage.isColumn && index < items.length - 1 && (
+      {viewport.isColumn && index < items.length - 1 && (
         <PagerButton
           pager={pager}
           step={1}

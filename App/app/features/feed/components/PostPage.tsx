@@ -7,7 +7,7 @@ import { useLike } from '../hooks/useLike';
 import type { PageState } from '../pager/Pager';
 import { getVisibility } from '../playback/getVisibility';
 import VideoItem from '../playback/VideoItem';
-import { getMediaFit, type Stage } from '../utils/layout';
+import { getMediaFit, type PostViewport } from '../utils/layout';
 import ImageItem from './ImageItem';
 import MediaCarousel from './MediaCarousel';
 import PostActions from './PostActions';
@@ -17,7 +17,7 @@ import TextItem from './TextItem';
 
 interface PostPageProps {
   post: Post;
-  stage: Stage;
+  viewport: PostViewport;
   state: PageState;
   itemIndex: number;
   adjacentUrls: string[];
@@ -26,7 +26,7 @@ interface PostPageProps {
 
 export default function PostPage({
   post,
-  stage,
+  viewport,
   state,
   itemIndex,
   adjacentUrls,
@@ -36,7 +36,10 @@ export default function PostPage({
   const likePost = (): void => setIsLiked(true);
 
   function renderItem(media: PostMedia, itemState: PageState): ReactElement {
-    const itemProps = { fit: getMediaFit(media, stage), onDoubleTap: likePost };
+    const itemProps = {
+      fit: getMediaFit(media, viewport),
+      onDoubleTap: likePost,
+    };
     if (post.status !== 'ready') {
       const overlay = <ProcessingStatus post={post} />;
       return (
@@ -59,13 +62,15 @@ export default function PostPage({
   function renderContent(): ReactElement {
     const [firstItem, secondItem] = post.media;
     if (!firstItem)
-      return <TextItem post={post} stage={stage} onDoubleTap={likePost} />;
+      return (
+        <TextItem post={post} viewport={viewport} onDoubleTap={likePost} />
+      );
     if (!secondItem) return renderItem(firstItem, 'visible');
     return (
       <MediaCarousel
         items={post.media}
         index={itemIndex}
-        stage={stage}
+        viewport={viewport}
         isVisible={state === 'visible'}
         onIndexChange={onItemIndexChange}
         renderItem={renderItem}
@@ -79,7 +84,7 @@ export default function PostPage({
       <PostDetails
         post={post}
         itemIndex={itemIndex}
-        maxCaptionHeight={stage.height * 0.45}
+        maxCaptionHeight={viewport.height * 0.45}
       />
       <PostActions post={post} />
     </View>

@@ -20,7 +20,7 @@ import {
   type ItemIndexes,
   selectAdjacentUrls,
 } from '../playback/selectAdjacentUrls';
-import { getStage, type Size } from '../utils/layout';
+import { getPostViewport, type Size } from '../utils/layout';
 import FeedEnd from './FeedEnd';
 import FeedHeader from './FeedHeader';
 import PostPage from './PostPage';
@@ -39,12 +39,12 @@ export default function PostPager({
   const styles = useStyles();
   const [screenSize, setScreenSize] = useState<Size>(useWindowDimensions());
   const [itemIndexes, setItemIndexes] = useState<ItemIndexes>({});
-  const stage = getStage(screenSize);
+  const viewport = getPostViewport(screenSize);
   const adjacentUrls = selectAdjacentUrls(posts, index, itemIndexes);
 
   const pager = usePager({
     axis: 'y',
-    pageSize: stage.height,
+    pageSize: viewport.height,
     pageCount: posts.length,
     index,
     onIndexChange: feed.setIndex,
@@ -71,8 +71,8 @@ export default function PostPager({
       }}
       style={styles.screen}
     >
-      <View style={{ width: stage.width, height: stage.height }}>
-        <View style={[styles.stage, stage.isColumn && styles.column]}>
+      <View style={{ width: viewport.width, height: viewport.height }}>
+        <View style={[styles.viewport, viewport.isColumn && styles.column]}>
           <Pager
             pager={pager}
             items={posts}
@@ -80,7 +80,7 @@ export default function PostPager({
             renderItem={(post, state) => (
               <PostPage
                 post={post}
-                stage={stage}
+                viewport={viewport}
                 state={state}
                 itemIndex={itemIndexes[post.id] ?? 0}
                 adjacentUrls={adjacentUrls}
@@ -96,7 +96,9 @@ export default function PostPager({
           </FeedHeader>
         </View>
         <View
-          style={stage.isColumn ? styles.sideButtons : styles.screenReaderOnly}
+          style={
+            viewport.isColumn ? styles.sideButtons : styles.screenReaderOnly
+          }
         >
           <PagerButton pager={pager} step={-1} />
           <PagerButton pager={pager} step={1} />
@@ -113,7 +115,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  stage: { flex: 1, backgroundColor: colors.page },
+  viewport: { flex: 1, backgroundColor: colors.page },
   column: {
     borderRadius: RADIUS.lg,
     overflow: 'hidden',

@@ -15,20 +15,20 @@ const MARGIN = 60;
 
 interface TextItemProps {
   post: Post;
-  stage: Size;
+  viewport: Size;
   onDoubleTap: () => void;
 }
 
 export default function TextItem({
   post,
-  stage,
+  viewport,
   onDoubleTap,
 }: TextItemProps): ReactElement {
   const paddingTop = useSafeAreaInsets().top + MARGIN;
   const backgroundColor = post.bgColor ?? POST_BACKGROUND_COLORS.charcoal;
   const { text, ...fontStyle } = fitText(post.caption, {
-    width: stage.width - 2 * MARGIN,
-    height: stage.height - paddingTop - MARGIN,
+    width: viewport.width - 2 * MARGIN,
+    height: viewport.height - paddingTop - MARGIN,
   });
 
   return (

@@ -50,7 +50,7 @@ export function decidePlayback({
     return { player: 'released', rendition, playButton: 'download' };
 
   const playButton = isCurrent && isPausedByUser ? 'resume' : 'none';
-  // A suspended app is not told that Wi-Fi ended, so it may not keep even a paused player.
+  // A suspended app receives no connection events, so it may not keep even a paused player.
   if (!isAppActive || !isScreenFocused)
     return { player: 'released', rendition, playButton };
   const isPreloaded = visibility !== 'distant' && !isMetered;

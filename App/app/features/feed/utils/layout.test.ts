@@ -1,4 +1,4 @@
-import { getMediaFit, getStage } from './layout';
+import { getMediaFit, getPostViewport } from './layout';
 import { fitText, getTextColor } from './textPost';
 
 const PHONE = { width: 390, height: 790 };
@@ -7,14 +7,14 @@ test('only portrait media fills a portrait screen', () => {
   expect(getMediaFit({ width: 720, height: 1280 }, PHONE)).toBe('cover');
   expect(getMediaFit({ width: 1080, height: 1080 }, PHONE)).toBe('contain');
   expect(getMediaFit({ width: 1280, height: 720 }, PHONE)).toBe('contain');
-  expect(getMediaFit(PHONE, getStage({ width: 844, height: 340 }))).toBe(
+  expect(getMediaFit(PHONE, getPostViewport({ width: 844, height: 340 }))).toBe(
     'contain',
   );
 });
 
 test('a phone uses its whole screen, and a desktop a 9:16 column', () => {
-  expect(getStage(PHONE)).toEqual({ ...PHONE, isColumn: false });
-  expect(getStage({ width: 1280, height: 832 })).toEqual({
+  expect(getPostViewport(PHONE)).toEqual({ ...PHONE, isColumn: false });
+  expect(getPostViewport({ width: 1280, height: 832 })).toEqual({
     width: 450,
     height: 800,
     isColumn: true,

@@ -3,7 +3,7 @@ export interface Size {
   height: number;
 }
 
-export interface Stage extends Size {
+export interface PostViewport extends Size {
   /** A centred 9:16 column with room for buttons beside it, instead of the whole screen. */
   isColumn: boolean;
 }
@@ -17,7 +17,7 @@ const SIDE_CONTROLS_WIDTH = 80;
 const MAX_PORTRAIT_RATIO = 0.76;
 
 /** Returns the area in which posts are shown. */
-export function getStage(screen: Size): Stage {
+export function getPostViewport(screen: Size): PostViewport {
   const height = screen.height - 2 * COLUMN_MARGIN;
   const width = Math.max(MIN_COLUMN_WIDTH, Math.round((height * 9) / 16));
   return screen.width >= width + 2 * SIDE_CONTROLS_WIDTH
@@ -25,9 +25,9 @@ export function getStage(screen: Size): Stage {
     : { width: screen.width, height: screen.height, isColumn: false };
 }
 
-/** Portrait media fills a portrait stage; everything else is letterboxed. */
-export function getMediaFit(media: Size, stage: Size): MediaFit {
+/** Portrait media fills a portrait viewport; everything else is letterboxed. */
+export function getMediaFit(media: Size, viewport: Size): MediaFit {
   const isPortrait = ({ width, height }: Size): boolean =>
     width / height <= MAX_PORTRAIT_RATIO;
-  return isPortrait(media) && isPortrait(stage) ? 'cover' : 'contain';
+  return isPortrait(media) && isPortrait(viewport) ? 'cover' : 'contain';
 }

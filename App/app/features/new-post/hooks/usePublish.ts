@@ -9,12 +9,12 @@ import { useServices } from '@app/services';
 
 import { publishDraft } from '../publishDraft';
 
-interface Publishing {
+interface PublishController {
   publishPost: () => Promise<void>;
   error: ApiError | undefined;
 }
 
-export function usePublish(): Publishing {
+export function usePublish(): PublishController {
   const { t } = useTranslation('newPost');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

@@ -6,7 +6,7 @@ import { useAppStore } from '@app/redux';
 
 import { selectUserId } from '../slice';
 
-// iOS refuses to present a modal while it dismisses another, and does not tell this screen when it has.
+// iOS cannot present a modal while it dismisses another, and this screen receives no completion event.
 const RESUME_DELAY_MS = Platform.OS === 'ios' ? 600 : 0;
 
 /**

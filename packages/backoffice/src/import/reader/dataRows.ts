@@ -40,7 +40,7 @@ function selectAlignedRows(
   const truncatedRow =
     firstShortRow === rows.at(-1) ? firstShortRow : undefined;
 
-  function findAdvice(row: DataRow): string | undefined {
+  function getErrorHint(row: DataRow): string | undefined {
     if (row.cells.length === 1) return 'remove the row if it is a note';
     if (row === truncatedRow) return 'check that the file is complete';
     // An unquoted 1,299,900 shifts the cells after it, and would otherwise be read as 1.
@@ -50,7 +50,7 @@ function selectAlignedRows(
   }
 
   function findIssue(row: DataRow): string | undefined {
-    const advice = findAdvice(row);
+    const advice = getErrorHint(row);
     if (advice)
       return `the header has ${columnCount} cells and the row has ${row.cells.length}; ${advice}`;
     // Where rows omit trailing cells, a row with shifted cells need not be too long.

@@ -92,15 +92,17 @@ test('a repeated request with an id saves one address', async () => {
 });
 
 test("a customer cannot read, replace or delete another's address", async () => {
-  const [owner, stranger] = [await server.signIn(), await server.signIn()];
+  const [owner, otherCustomer] = [await server.signIn(), await server.signIn()];
   const address = await createAddress(owner, { label: 'home' });
 
-  expect(await listAddresses(stranger)).toEqual([]);
+  expect(await listAddresses(otherCustomer)).toEqual([]);
   expect(
-    (await stranger.put(`/addresses/${address.id}`, TEST_ADDRESS)).status,
+    (await otherCustomer.put(`/addresses/${address.id}`, TEST_ADDRESS)).status,
   ).toBe(404);
-  expect((await stranger.delete(`/addresses/${address.id}`)).status).toBe(404);
-  await createAddress(stranger, {
+  expect((await otherCustomer.delete(`/addresses/${address.id}`)).status).toBe(
+    404,
+  );
+  await createAddress(otherCustomer, {
     id: address.id,
     userId: owner.ownerKey,
     label: 'replaced',

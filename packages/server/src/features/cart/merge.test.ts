@@ -41,7 +41,7 @@ async function prepareSignIn() {
 
 test('quantities are summed and capped at the largest stock of one location', async () => {
   const storeId = await insertStore(shop.database);
-  const scarceId = await insertProduct(shop.database, {
+  const lowStockProductId = await insertProduct(shop.database, {
     stock: { warehouse: 3, [storeId]: 4 },
   });
   const soldOutId = await insertProduct(shop.database, { stock: {} });
@@ -51,14 +51,14 @@ test('quantities are summed and capped at the largest stock of one location', as
   await sendCartOperations(
     user,
     createAddOperation('tv', 2),
-    createAddOperation(scarceId, 3),
+    createAddOperation(lowStockProductId, 3),
     createAddOperation(userOnlyId, 5),
     createAddOperation('cable', 600),
   );
   await sendCartOperations(
     guest,
     createAddOperation('tv'),
-    createAddOperation(scarceId, 3),
+    createAddOperation(lowStockProductId, 3),
     createAddOperation(soldOutId, 2),
     createAddOperation('cable', 600),
   );
@@ -66,15 +66,15 @@ test('quantities are summed and capped at the largest stock of one location', as
   const { cartAdjustments } = await (await prepareSignIn())();
   expect(getQuantities(await fetchCart(user))).toEqual({
     tv: 3,
-    [scarceId]: 4,
+    [lowStockProductId]: 4,
     [soldOutId]: 2,
     [userOnlyId]: 5,
     cable: MAX_LINE_QTY,
   });
   expect(cartAdjustments).toMatchObject([
     {
-      productId: scarceId,
-      name: { en: `Product ${scarceId}` },
+      productId: lowStockProductId,
+      name: { en: `Product ${lowStockProductId}` },
       requestedQty: 6,
       qty: 4,
     },
@@ -83,13 +83,13 @@ test('quantities are summed and capped at the largest stock of one location', as
 });
 
 test('a repeated sign-in merges once and reports the same adjustments', async () => {
-  const scarceId = await insertProduct(shop.database, {
+  const lowStockProductId = await insertProduct(shop.database, {
     stock: { warehouse: 1 },
   });
   await sendCartOperations(
     guest,
     createAddOperation('tv'),
-    createAddOperation(scarceId, 2),
+    createAddOperation(lowStockProductId, 2),
   );
   const sendSignIn = await prepareSignIn();
   for (const { cartAdjustments } of await Promise.all([
@@ -97,24 +97,26 @@ test('a repeated sign-in merges once and reports the same adjustments', async ()
     sendSignIn(),
     sendSignIn(),
   ])) {
-    expect(cartAdjustments).toMatchObject([{ productId: scarceId, qty: 1 }]);
+    expect(cartAdjustments).toMatchObject([
+      { productId: lowStockProductId, qty: 1 },
+    ]);
   }
   expect(getQuantities(await fetchCart(user))).toEqual({
     tv: 1,
-    [scarceId]: 1,
+    [lowStockProductId]: 1,
   });
 });
 
 test('adds that race with the merge all reach the account', async () => {
   const sendSignIn = await prepareSignIn();
-  async function addRepeatedly(client) {
+  async function sendAddOperations(client) {
     for (let index = 0; index < 15; index++)
       await sendCartOperations(client, createAddOperation('tv'));
   }
   await Promise.all([
-    addRepeatedly(guest),
-    addRepeatedly(guest),
-    addRepeatedly(user),
+    sendAddOperations(guest),
+    sendAddOperations(guest),
+    sendAddOperations(user),
     sendSignIn(),
   ]);
   expect(getQuantities(await fetchCart(user))).toEqual({ tv: 45 });

@@ -113,7 +113,7 @@ test("a product's web page has escaped link preview tags", async () => {
   );
 });
 
-test('the best rated products stand in until staff promote some', async () => {
+test('the best rated products are the fallback until staff promote some', async () => {
   expect((await getIds('/promoted-products'))[0]).toBe('close');
   await server.queryAsBackoffice(
     `UPDATE products SET promoted = true WHERE id = 'bed'`,

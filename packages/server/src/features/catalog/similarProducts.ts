@@ -14,7 +14,7 @@ const PRICE_WEIGHT = 2;
 const IN_STOCK_WEIGHT = 1;
 
 /** 1 for equal amounts, falling towards 0 as their ratio grows. */
-function measureCloseness(a: number, b: number): number {
+function calculateSimilarity(a: number, b: number): number {
   return a === b ? 1 : 1 - Math.abs(a - b) / (Math.abs(a) + Math.abs(b));
 }
 
@@ -33,7 +33,8 @@ function computeSimilarProducts(
     const attribute = attributes.list[attributeId]!;
     const spec = specsByFacet.get(attribute.facet);
     return spec?.quantity && attribute.quantity
-      ? measureCloseness(spec.quantity.amount, attribute.quantity.amount) ** 4
+      ? calculateSimilarity(spec.quantity.amount, attribute.quantity.amount) **
+          4
       : Number(spec === attribute);
   }
 
@@ -52,7 +53,8 @@ function computeSimilarProducts(
     }
     return (
       (SPECS_WEIGHT * specScore) / Math.max(specs.length, 1) +
-      PRICE_WEIGHT * measureCloseness(product.price, prices[document]!) ** 2 +
+      PRICE_WEIGHT *
+        calculateSimilarity(product.price, prices[document]!) ** 2 +
       IN_STOCK_WEIGHT * Number(documents.isInStock(document))
     );
   }

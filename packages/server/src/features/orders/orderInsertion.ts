@@ -51,7 +51,7 @@ function getGuestContact({ guestName, guestPhone }: OrderRequest): {
 
 /**
  * Inserts the order in place of the cart's pending one. `replacedOrderId` is the pending order that
- * this request has already met; any other was placed concurrently.
+ * this request found in an earlier attempt; any other was placed concurrently.
  */
 export async function insertOrder(
   transaction: Database,

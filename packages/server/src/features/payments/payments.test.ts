@@ -68,11 +68,11 @@ async function createCompetingOrders() {
   const { buyer, productId } = await prepareBuyer(shop, {
     stock: { warehouse: 1 },
   });
-  const competitor = await shop.createGuest();
-  await sendCartOperations(competitor, createAddOperation(productId));
+  const competingOrder = await shop.createGuest();
+  await sendCartOperations(competingOrder, createAddOperation(productId));
   return [
     await createPendingOrder(buyer),
-    await createPendingOrder(competitor),
+    await createPendingOrder(competingOrder),
   ] as const;
 }
 
@@ -376,12 +376,12 @@ describe('refunds', () => {
   });
 
   it('avoids a refund by closing competing invoices when the last unit goes', async () => {
-    const [winner, competitor] = await createCompetingOrders();
-    await shop.qpay.payInvoice(winner.invoiceId);
+    const [paidOrder, competingOrder] = await createCompetingOrders();
+    await shop.qpay.payInvoice(paidOrder.invoiceId);
     await expect
-      .poll(competitor.listGatewayInvoices)
+      .poll(competingOrder.listGatewayInvoices)
       .toMatchObject([{ status: 'CANCELED' }]);
-    expect(await competitor.fetch()).toMatchObject({
+    expect(await competingOrder.fetch()).toMatchObject({
       status: 'expired',
       expiryReason: 'out_of_stock',
       refunds: [],

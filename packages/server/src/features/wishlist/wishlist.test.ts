@@ -18,14 +18,17 @@ const listProducts = async customer =>
   (await customer.get('/wishlist')).body.items.map(item => item.product);
 
 test('adding and removing are idempotent and affect only the caller', async () => {
-  const [customer, stranger] = [await server.signIn(), await server.signIn()];
+  const [customer, otherCustomer] = [
+    await server.signIn(),
+    await server.signIn(),
+  ];
   const id = await insertProduct(server.database, { id: 'TV/55 №1' });
   const path = `/wishlist/${encodeURIComponent(id)}`;
 
   await Promise.all([customer.put(path), customer.put(path)]);
-  await stranger.delete(path);
+  await otherCustomer.delete(path);
   await expect.poll(() => listProducts(customer)).toMatchObject([{ id }]);
-  expect(await listProducts(stranger)).toEqual([]);
+  expect(await listProducts(otherCustomer)).toEqual([]);
 
   await customer.delete(path);
   expect((await customer.delete(path)).status).toBe(200);

@@ -11,7 +11,7 @@ export type FfmpegPaths = Pick<Settings, 'ffmpegPath' | 'ffprobePath'>;
 export const THREAD_COUNT = '2';
 const DEFAULT_TIMEOUT_MS = 30_000;
 // At the lowest priority, a busy server would starve a transcode past its timeout.
-const PRIORITY = constants.priority.PRIORITY_BELOW_NORMAL;
+const PROCESS_PRIORITY = constants.priority.PRIORITY_BELOW_NORMAL;
 // FFmpeg exits with this code after SIGINT or SIGTERM.
 const INTERRUPTED_EXIT_CODE = 255;
 const INTERRUPTING_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGKILL'];
@@ -47,7 +47,7 @@ export async function runFfmpegTool(
     reject: false,
   });
   try {
-    if (subprocess.pid) setPriority(subprocess.pid, PRIORITY);
+    if (subprocess.pid) setPriority(subprocess.pid, PROCESS_PRIORITY);
   } catch {
     // The process has exited, or inherited a lower priority than this.
   }

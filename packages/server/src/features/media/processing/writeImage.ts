@@ -13,7 +13,7 @@ const MAX_EDGE_LENGTH = 1920;
 // Each upload is read once, and libvips' cache would keep deleted originals open.
 sharp.cache(false);
 
-function throwUnreadable(): never {
+function throwUnreadableImageError(): never {
   throw new ApiError('MEDIA_UNREADABLE', 'the image is damaged or incomplete');
 }
 
@@ -25,7 +25,7 @@ export async function writeImage(
   // Some phones write JPEGs that decode correctly but raise warnings.
   const image = sharp(input, { failOn: 'error', limitInputPixels: false });
   checkPixelCount(
-    await image.metadata().catch(throwUnreadable),
+    await image.metadata().catch(throwUnreadableImageError),
     MAX_IMAGE_PIXELS,
   );
   const { data, info } = await image
@@ -37,7 +37,7 @@ export async function writeImage(
     .flatten({ background: 'white' })
     .jpeg({ quality: 80, progressive: true })
     .toBuffer({ resolveWithObject: true })
-    .catch(throwUnreadable);
+    .catch(throwUnreadableImageError);
   await writeFile(path.join(outputDirectory, MEDIA_FILE_NAMES.image), data, {
     flush: true,
   });

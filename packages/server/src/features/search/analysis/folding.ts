@@ -104,7 +104,7 @@ export function listAmbiguousSpellings(word: string): string[] {
   return [...spellings];
 }
 
-/** Returns the key of an English word as Cyrillic would spell it: `galaxy` meets `галакси`. */
+/** Returns the key of an English word as Cyrillic would spell it: `galaxy` has the key of `галакси`. */
 export function foldEnglishPronunciation(word: string): string {
   return foldWord(
     ENGLISH_PRONUNCIATIONS.reduce(

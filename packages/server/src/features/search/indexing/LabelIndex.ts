@@ -29,7 +29,7 @@ export class LabelIndex {
   /** The labels' words. Most typos are of these few. */
   readonly spellingTree: SpellingTree = new SearchableMap();
   /** For each word, the words next to it in any label. */
-  readonly companionTrees = new Map<Term, SpellingTree>();
+  readonly adjacentTermTrees = new Map<Term, SpellingTree>();
 
   constructor(vocabulary: Vocabulary, definitions: Definitions) {
     for (const category of definitions.categories.values()) {
@@ -48,11 +48,11 @@ export class LabelIndex {
   private addWords(words: Term[]): void {
     words.forEach((word, index) => {
       addSpellings(this.spellingTree, word);
-      for (const companion of [words[index - 1], words[index + 1]]) {
-        if (!companion) continue;
-        if (!this.companionTrees.has(word))
-          this.companionTrees.set(word, new SearchableMap());
-        addSpellings(this.companionTrees.get(word)!, companion);
+      for (const adjacentTerm of [words[index - 1], words[index + 1]]) {
+        if (!adjacentTerm) continue;
+        if (!this.adjacentTermTrees.has(word))
+          this.adjacentTermTrees.set(word, new SearchableMap());
+        addSpellings(this.adjacentTermTrees.get(word)!, adjacentTerm);
       }
     });
   }

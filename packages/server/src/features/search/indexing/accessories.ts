@@ -11,7 +11,7 @@ const ACCESSORY_NOUNS = new Set([
   ),
 ]);
 
-function namesAccessory(productType: string): boolean {
+function isAccessoryType(productType: string): boolean {
   const words = productType.toLowerCase().split(' ');
   return (
     words.includes('дагалдах') ||
@@ -23,5 +23,7 @@ function namesAccessory(productType: string): boolean {
 export function isAccessoryCategory(category: CategoryNode): boolean {
   return getCategoryPath(category)
     .flatMap(({ name }) => [name.mn, name.en])
-    .some(name => name !== '' && splitCategoryName(name).every(namesAccessory));
+    .some(
+      name => name !== '' && splitCategoryName(name).every(isAccessoryType),
+    );
 }

@@ -14,7 +14,7 @@ export const BASE_WEIGHT = 100;
 const HEAD_WORD_WEIGHT = 125;
 const PREPOSITIONAL_WEIGHT = 75;
 /** The share of its weight that a term gains from each further field, which saturates like BM25. */
-const REPEAT_SHARE = 0.3;
+const REPEAT_FACTOR = 0.3;
 /** Bounds the cost of a very long specification value. No product name has more words. */
 const MAX_FIELD_WORDS = 500;
 
@@ -99,5 +99,5 @@ export function analyzeField(
 
 /** Returns the weight of a term that occurs in two fields. */
 export function combineWeights(a: number, b: number): number {
-  return Math.max(a, b) + Math.round(Math.min(a, b) * REPEAT_SHARE);
+  return Math.max(a, b) + Math.round(Math.min(a, b) * REPEAT_FACTOR);
 }

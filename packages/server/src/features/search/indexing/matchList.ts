@@ -12,6 +12,8 @@ export interface MatchList {
 export const MATCH_SIZE = 3;
 export const POSITIONS_OFFSET = 1;
 export const SCORE_OFFSET = 2;
+// Above every document number, and still a small integer in V8.
+const END_OF_LIST = 0x3fffffff;
 
 export const NO_MATCHES: MatchList = {
   data: new Int32Array(0),
@@ -113,15 +115,15 @@ export function intersectMatches(
         leftDocument,
       );
     } else {
-      const leftPositions = leftData[leftOffset + 1]!;
-      const rightPositions = rightData[rightOffset + 1]!;
+      const leftPositions = leftData[leftOffset + POSITIONS_OFFSET]!;
+      const rightPositions = rightData[rightOffset + POSITIONS_OFFSET]!;
       const isAdjacent = ((leftPositions << 1) & rightPositions) !== 0;
       if (isAdjacent || !isPhrase) {
         data[end++] = leftDocument;
         data[end++] = leftPositions | rightPositions;
         data[end++] =
-          ((leftData[leftOffset + 2]! * leftScale) | 0) +
-          ((rightData[rightOffset + 2]! * rightScale) | 0) +
+          ((leftData[leftOffset + SCORE_OFFSET]! * leftScale) | 0) +
+          ((rightData[rightOffset + SCORE_OFFSET]! * rightScale) | 0) +
           (isAdjacent ? bonus : 0);
       }
       leftOffset += MATCH_SIZE;
@@ -135,7 +137,7 @@ export function intersectMatches(
  * Returns the documents of either list. One in both keeps its higher score or, given an
  * `adjacencyBonus`, is scored as in `intersectMatches`.
  */
-export function unitePair(
+export function unionMatchPair(
   left: MatchList,
   right: MatchList,
   adjacencyBonus?: number,
@@ -150,19 +152,20 @@ export function unitePair(
 
   while (leftOffset < leftEnd || rightOffset < rightEnd) {
     const leftDocument =
-      leftOffset < leftEnd ? leftData[leftOffset]! : 0x3fffffff;
+      leftOffset < leftEnd ? leftData[leftOffset]! : END_OF_LIST;
     const rightDocument =
-      rightOffset < rightEnd ? rightData[rightOffset]! : 0x3fffffff;
+      rightOffset < rightEnd ? rightData[rightOffset]! : END_OF_LIST;
     let positions = 0;
     let score = 0;
     if (leftDocument <= rightDocument) {
-      positions = leftData[leftOffset + 1]!;
-      score = (leftData[leftOffset + 2]! * leftScale) | 0;
+      positions = leftData[leftOffset + POSITIONS_OFFSET]!;
+      score = (leftData[leftOffset + SCORE_OFFSET]! * leftScale) | 0;
       leftOffset += MATCH_SIZE;
     }
     if (rightDocument <= leftDocument) {
-      const rightPositions = rightData[rightOffset + 1]!;
-      const rightScore = (rightData[rightOffset + 2]! * rightScale) | 0;
+      const rightPositions = rightData[rightOffset + POSITIONS_OFFSET]!;
+      const rightScore =
+        (rightData[rightOffset + SCORE_OFFSET]! * rightScale) | 0;
       if (adjacencyBonus === undefined) score = Math.max(score, rightScore);
       else
         score +=
@@ -178,13 +181,13 @@ export function unitePair(
 }
 
 /** Returns the documents of any list, each with its highest score. */
-export function uniteMatches(lists: MatchList[]): MatchList {
+export function unionMatches(lists: MatchList[]): MatchList {
   if (lists.length === 1) return lists[0]!;
   const queue = lists.filter(hasMatches);
   // Merging the two shortest lists first copies each match the fewest times.
   if (queue.length > 2) queue.sort((a, b) => countMatches(b) - countMatches(a));
   while (queue.length > 1) {
-    const union = unitePair(queue.pop()!, queue.pop()!);
+    const union = unionMatchPair(queue.pop()!, queue.pop()!);
     let index = queue.length;
     for (
       ;
@@ -211,8 +214,8 @@ export function subtractMatches(
     cursor = seekDocument(excluded.data, cursor, excluded.end, document);
     if (cursor < excluded.end && excluded.data[cursor] === document) continue;
     result.data[end++] = document;
-    result.data[end++] = list.data[offset + 1]!;
-    result.data[end++] = list.data[offset + 2]!;
+    result.data[end++] = list.data[offset + POSITIONS_OFFSET]!;
+    result.data[end++] = list.data[offset + SCORE_OFFSET]!;
   }
   return commitList(result, end);
 }

@@ -84,10 +84,10 @@ export class Interpreter {
       clauses.filter(isMatched),
       options.fixedWeights,
     );
-    const isMeaningful =
+    const hasSignificantMatch =
       matchedClauses.length === clauses.length ||
       matchedClauses.some(({ clause }) => isSignificant(index, clause));
-    const fullMatches = isMeaningful
+    const fullMatches = hasSignificantMatch
       ? findFullMatches(matchedClauses)
       : NO_MATCHES;
     return { text, clauses, matchedClauses, excessTokens, fullMatches };

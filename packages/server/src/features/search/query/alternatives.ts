@@ -5,11 +5,11 @@ import {
   type MatchList,
   NO_MATCHES,
   scaleMatches,
-  uniteMatches,
+  unionMatches,
 } from '../indexing/matchList';
 import type { SynonymGroup } from '../indexing/synonyms';
 import type { Term, Vocabulary } from '../indexing/Vocabulary';
-import { matchWord, QUALITY } from './wordMatching';
+import { MATCH_QUALITY, matchWord } from './wordMatching';
 
 const MAX_CODE_COMPLETIONS = 128;
 
@@ -31,7 +31,7 @@ function matchTerm(
       if (lists.push(postings.getMatches(completion)) === MAX_CODE_COMPLETIONS)
         break;
     }
-    return uniteMatches(lists);
+    return unionMatches(lists);
   });
 }
 
@@ -53,11 +53,11 @@ function matchInflections(
   term: Term,
 ): MatchList {
   if (term.kind !== 'word') return postings.getMatches(term);
-  return uniteMatches(
+  return unionMatches(
     [...matchWord(vocabulary, term.text)]
       .filter(
         ([form, quality]) =>
-          quality >= QUALITY.inflected &&
+          quality >= MATCH_QUALITY.inflected &&
           form.text.startsWith(term.text.slice(0, 2)),
       )
       .map(([form, quality]) =>
@@ -77,7 +77,7 @@ function matchTarget(
       target.map(term => matchTerm(postings, vocabulary, term)),
     );
   return postings.cache.getMatches(target, () =>
-    uniteMatches(
+    unionMatches(
       target.phrases.map(terms =>
         matchPhrase(
           terms.map(term => matchInflections(postings, vocabulary, term)),

@@ -5,12 +5,12 @@ import type { LabelMatch } from './labelMatching';
 import type { WeightedClause } from './scoring';
 
 // Bonuses for the product type that a query names, as shares of the text score.
-const HEAD_SHARE = 0.35;
-const COVERAGE_SHARE = 0.4;
+const HEAD_FACTOR = 0.35;
+const COVERAGE_FACTOR = 0.4;
 /** Applies when the type's noun is only a modifier in the query: "desk" in "desk chair". */
 const MODIFIER_FACTOR = 0.4;
 /** Applies to accessories that the query does not ask for: "iphone" means the phone, not its case. */
-const ACCESSORY_SHARE = -0.3;
+const ACCESSORY_FACTOR = -0.3;
 
 /** Returns the score bonus of the category with this attribute id. */
 export type CategoryBonus = (attributeId: number) => number;
@@ -54,17 +54,17 @@ export function createCategoryBonus(
   const bonuses = new Map<string, number>();
   labelMatches.forEach((match, { subject, wordCount }) => {
     if (typeof subject === 'string' || match.headClauseBits === 0) return;
-    const share =
-      (HEAD_SHARE +
-        COVERAGE_SHARE * (countBits(match.positions) / wordCount) ** 2) *
+    const factor =
+      (HEAD_FACTOR +
+        COVERAGE_FACTOR * (countBits(match.positions) / wordCount) ** 2) *
       (match.headClauseBits & (1 << queryHeadIndex) ? 1 : MODIFIER_FACTOR) *
       match.headQuality;
     const bonus =
-      share * sumTextScore(clauses, match.clauseBits | scoredClauseBits);
+      factor * sumTextScore(clauses, match.clauseBits | scoredClauseBits);
     bonuses.set(subject.id, Math.max(bonuses.get(subject.id) ?? 0, bonus));
   });
   const accessoryBonus =
-    ACCESSORY_SHARE * sumTextScore(clauses, scoredClauseBits);
+    ACCESSORY_FACTOR * sumTextScore(clauses, scoredClauseBits);
 
   return attributeId => {
     const categoryId = attributes.list[attributeId]!.value;

@@ -3,7 +3,7 @@ import type { Token } from '../analysis/tokenizer';
 import {
   countMatches,
   type MatchList,
-  uniteMatches,
+  unionMatches,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term } from '../indexing/Vocabulary';
@@ -15,7 +15,7 @@ import {
   type TokenExpansion,
 } from './tokenExpansion';
 import { findCodeParts } from './tokenMatching';
-import { matchWord, QUALITY } from './wordMatching';
+import { MATCH_QUALITY, matchWord } from './wordMatching';
 
 const MIN_JOINED_LENGTH = 4;
 
@@ -49,14 +49,11 @@ function addSpan(
   end: number,
   span: Alternative,
 ): void {
-  const isAtLeastAsGood = ({ target, quality }: Alternative): boolean =>
+  const subsumesSpan = ({ target, quality }: Alternative): boolean =>
     target === span.target && quality >= span.quality;
   for (let index = start; index < end; index++) {
     const { expansion, spans } = clauses[index]!;
-    if (
-      !spans.some(isAtLeastAsGood) &&
-      !expansion.alternatives.some(isAtLeastAsGood)
-    )
+    if (!spans.some(subsumesSpan) && !expansion.alternatives.some(subsumesSpan))
       spans.push(span);
   }
 }
@@ -69,7 +66,7 @@ function getContinuationQuality(
   const { terms, prefixKey } = clause.expansion;
   const isCompletion =
     prefixKey !== undefined && term.shape?.foldedKey.startsWith(prefixKey);
-  return terms.get(term) ?? (isCompletion ? QUALITY.prefix : 0);
+  return terms.get(term) ?? (isCompletion ? MATCH_QUALITY.prefix : 0);
 }
 
 /** Adds the synonym phrases that the clauses from `start` to `end` begin and the following clauses continue. */
@@ -98,7 +95,7 @@ function addSynonymPhrases(
     addSpan(clauses, start, end + phrase.terms.length - 1, {
       type: 'synonyms',
       target: phrase.group,
-      quality: quality * QUALITY.synonym,
+      quality: quality * MATCH_QUALITY.synonym,
     });
   }
 }
@@ -149,7 +146,9 @@ function addModelCodes(
   for (const left of listCodeTerms(index, clauses[start]!)) {
     for (const right of listCodeTerms(index, clauses[start + 1]!)) {
       const quality =
-        left.isPrefix || right.isPrefix ? QUALITY.prefix : QUALITY.exact;
+        left.isPrefix || right.isPrefix
+          ? MATCH_QUALITY.prefix
+          : MATCH_QUALITY.exact;
       addSpan(clauses, start, start + 2, {
         type: 'phrase',
         target: [left, right],
@@ -180,7 +179,7 @@ function matchSpans(
     cacheKey += ` ${target.id}:${Math.round(quality * 100)}`;
   }
   clause.matchLists = [
-    postings.cache.getMatches(cacheKey, () => uniteMatches(lists)),
+    postings.cache.getMatches(cacheKey, () => unionMatches(lists)),
   ];
 }
 
@@ -221,7 +220,7 @@ export function buildClauses(
   const expandLoosely = (tokenIndex: number): TokenExpansion =>
     expandToken(index, tokens[tokenIndex]!, {
       isUnfinished: tokenIndex === unfinishedIndex,
-      isAlone: tokens.length === 1,
+      isOnlyToken: tokens.length === 1,
       isLast: tokenIndex === tokens.length - 1,
     });
   const strictClauses = createClauses(

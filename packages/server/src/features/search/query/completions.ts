@@ -9,7 +9,7 @@ const LABEL_IMPORTANCE_FACTOR = 20;
 const SYNONYM_IMPORTANCE = 0.5;
 
 /** How likely a shopper is to mean `term`: frequent words first, above all those of categories and brands. */
-function measureImportance(index: SearchIndex, term: Term): number {
+function scoreTerm(index: SearchIndex, term: Term): number {
   const documentCount = index.postings.countDocuments(term);
   if (index.isLabelTerm(term))
     return (documentCount + 1) * LABEL_IMPORTANCE_FACTOR;
@@ -19,14 +19,14 @@ function measureImportance(index: SearchIndex, term: Term): number {
 }
 
 /** Returns the terms that are in use, most important first. */
-export function sortByImportance(
+export function sortTermsByScore(
   index: SearchIndex,
   terms: Iterable<Term>,
   getLikelihood: (term: Term) => number = () => 1,
 ): Term[] {
   return Array.from(terms, term => ({
     term,
-    importance: measureImportance(index, term) * getLikelihood(term),
+    importance: scoreTerm(index, term) * getLikelihood(term),
   }))
     .filter(({ importance }) => importance > 0)
     .sort(
@@ -75,9 +75,9 @@ function rankCompletions(index: SearchIndex, prefix: string): Term[] {
       }
     }
   }
-  const completions = sortByImportance(index, terms);
+  const completions = sortTermsByScore(index, terms);
   const catalogWords = completions.filter(
-    term => measureImportance(index, term) > SYNONYM_IMPORTANCE,
+    term => scoreTerm(index, term) > SYNONYM_IMPORTANCE,
   );
   return (catalogWords.length > 0 ? catalogWords : completions).slice(
     0,

@@ -11,20 +11,20 @@ import {
 import { isKnownWord } from './spelling';
 
 /** Finds a word that is one edit from `word` and is next to the best match of `neighbour` in a label. */
-function findCompanion(
+function findAdjacentTerm(
   { labelIndex }: SearchIndex,
   word: string,
   neighbour: Clause | undefined,
 ): Term | undefined {
-  let bestCompanion: Term | undefined;
+  let bestAdjacentTerm: Term | undefined;
   let bestQuality = 0;
   neighbour?.expansion.terms.forEach((quality, term) => {
-    const tree = labelIndex.companionTrees.get(term);
-    const [companion] =
+    const tree = labelIndex.adjacentTermTrees.get(term);
+    const [adjacentTerm] =
       tree && quality > bestQuality ? findCloseSpellings(tree, word) : [];
-    if (companion) [bestCompanion, bestQuality] = [companion, quality];
+    if (adjacentTerm) [bestAdjacentTerm, bestQuality] = [adjacentTerm, quality];
   });
-  return bestCompanion;
+  return bestAdjacentTerm;
 }
 
 /**
@@ -52,18 +52,19 @@ export function correctLabelTypo(
     )
       continue;
 
-    const companion =
-      findCompanion(index, token.text, clauses[clauseIndex - 1]) ??
-      findCompanion(index, token.text, clauses[clauseIndex + 1]);
+    const adjacentTerm =
+      findAdjacentTerm(index, token.text, clauses[clauseIndex - 1]) ??
+      findAdjacentTerm(index, token.text, clauses[clauseIndex + 1]);
     if (
-      !companion ||
+      !adjacentTerm ||
       isKnownWord(index, token.text) ||
       !interpreter.hasBudget()
     )
       continue;
-    if (clause.isStrictMatch && clause.expansion.terms.has(companion)) continue;
+    if (clause.isStrictMatch && clause.expansion.terms.has(adjacentTerm))
+      continue;
     const candidate = interpreter.interpretText(
-      replaceToken(text, token, companion.text),
+      replaceToken(text, token, adjacentTerm.text),
     );
     if (isComplete(candidate)) return candidate;
   }

@@ -4,7 +4,7 @@ import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Clause } from './clauses';
 import type { Interpretation } from './Interpreter';
 import { isKnownWord } from './spelling';
-import { matchWord, matchWordLoosely, QUALITY } from './wordMatching';
+import { MATCH_QUALITY, matchWord, matchWordLoosely } from './wordMatching';
 
 const MIN_PREFIX_LENGTH = 3;
 const MIN_APPROXIMATE_LENGTH = 6;
@@ -19,7 +19,7 @@ export const isExactWord: WordTest = (index, word) => {
         ? word === term.text
         : word.startsWith(term.text.slice(0, MIN_PREFIX_LENGTH));
     const isLatinName =
-      quality === QUALITY.folded &&
+      quality === MATCH_QUALITY.folded &&
       word.length >= MIN_PREFIX_LENGTH &&
       !term.shape?.isCyrillic;
     if (
@@ -55,7 +55,7 @@ function isRecognized(
   return !token.isNumber && isWord(index, token.text);
 }
 
-function isSuspect(
+function isConversionCandidate(
   index: SearchIndex,
   { token, isStrictMatch }: Clause,
 ): boolean {
@@ -73,12 +73,16 @@ export function correctLayout(
   { text, clauses }: Interpretation,
   isWord: WordTest,
 ): string {
-  const suspects = clauses.filter(clause => isSuspect(index, clause));
-  if (suspects.length === 0) return text;
+  const candidateClauses = clauses.filter(clause =>
+    isConversionCandidate(index, clause),
+  );
+  if (candidateClauses.length === 0) return text;
   return text.replace(/\S+/g, (chunk, start: number) => {
     const end = start + chunk.length;
     if (
-      !suspects.some(({ token }) => token.start >= start && token.start < end)
+      !candidateClauses.some(
+        ({ token }) => token.start >= start && token.start < end,
+      )
     )
       return chunk;
     const conversion = convertKeyboardLayouts(chunk).find(candidate => {

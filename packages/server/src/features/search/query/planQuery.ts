@@ -14,7 +14,7 @@ import {
   isApproximateWord,
   isExactWord,
 } from './layoutCorrection';
-import { correctUnknownWords, relaxKnownWord } from './wordCorrection';
+import { correctUnknownWords, reinterpretKnownWord } from './wordCorrection';
 
 function applyLayout(
   interpreter: Interpreter,
@@ -55,10 +55,12 @@ export function planQuery(
     const candidate = correctUnknownWords(interpreter, converted);
     if (isComplete(candidate)) return candidate;
   }
-  // In a query of unknown words only, one of them being near some rare word is chance.
-  const isChance =
+  // In a query of unknown words only, a correction of one to a rare word is a false positive.
+  const isSpuriousCorrection =
     current.matchedClauses.length === 0 &&
     countUnmatched(respelled) > 0 &&
     matchLabels(index, respelled.clauses).size === 0;
-  return isChance ? current : relaxKnownWord(interpreter, respelled);
+  return isSpuriousCorrection
+    ? current
+    : reinterpretKnownWord(interpreter, respelled);
 }

@@ -1,6 +1,6 @@
 import { isCyrillic } from '../analysis/letters';
 import type { Clause } from './clauses';
-import { QUALITY } from './wordMatching';
+import { MATCH_QUALITY } from './wordMatching';
 
 /**
  * A product type, and the narrower or neighbouring words that it stands in for. Unlike a synonym,
@@ -56,7 +56,7 @@ export function findRelatedType({
       type === 'term' ? target.text : target.name,
     );
     const minQuality =
-      QUALITY.inflected * (type === 'term' ? 1 : QUALITY.synonym);
+      MATCH_QUALITY.inflected * (type === 'term' ? 1 : MATCH_QUALITY.synonym);
     if (relatedType && quality >= minQuality)
       return relatedType[isCyrillic(token.text) ? 'mn' : 'en'];
   }

@@ -7,19 +7,19 @@ import {
   NO_MATCHES,
   scaleMatches,
   subtractMatches,
-  uniteMatches,
-  unitePair,
+  unionMatches,
+  unionMatchPair,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import { type Clause, listAlternatives } from './clauses';
 
 const IDF_SCALE = 10;
-/** What any word is worth, so that two ordinary words outweigh one rare word. */
+/** Makes two common words outweigh one rare word. */
 const MIN_CLAUSE_WEIGHT = 35;
 export const MAX_CLAUSE_WEIGHT = 300;
-/** The bonus for two adjacent words, as a share of their average score. */
-const ADJACENCY_SHARE = 0.3;
-/** The commonest words of a longer query cost the most and tell the least. */
+/** The bonus for two adjacent words, as a fraction of their average score. */
+const ADJACENCY_FACTOR = 0.3;
+/** The most frequent words of a longer query have the longest posting lists and the lowest IDF. */
 const MAX_PARTIAL_CLAUSES = 8;
 
 /** A clause that matches some product. */
@@ -57,7 +57,7 @@ function getAdjacencyBonus(
   right: WeightedClause,
 ): number {
   return Math.round(
-    (ADJACENCY_SHARE * BASE_WEIGHT * (left.weight + right.weight)) / 2,
+    (ADJACENCY_FACTOR * BASE_WEIGHT * (left.weight + right.weight)) / 2,
   );
 }
 
@@ -74,10 +74,10 @@ export function findFullMatches(clauses: WeightedClause[]): MatchList {
   // Growing outwards from the rarest clause keeps each intermediate list short and word order intact.
   const costs = clauses.map(estimateUnionCost);
   const rarestIndex = costs.indexOf(Math.min(...costs));
-  let matches = uniteMatches(getWeightedLists(clauses[rarestIndex]!));
+  let matches = unionMatches(getWeightedLists(clauses[rarestIndex]!));
   for (let index = rarestIndex + 1; index < clauses.length; index++) {
     const bonus = getAdjacencyBonus(clauses[index - 1]!, clauses[index]!);
-    matches = uniteMatches(
+    matches = unionMatches(
       getWeightedLists(clauses[index]!).map(list =>
         intersectMatches(matches, list, bonus),
       ),
@@ -85,7 +85,7 @@ export function findFullMatches(clauses: WeightedClause[]): MatchList {
   }
   for (let index = rarestIndex - 1; index >= 0; index--) {
     const bonus = getAdjacencyBonus(clauses[index]!, clauses[index + 1]!);
-    matches = uniteMatches(
+    matches = unionMatches(
       getWeightedLists(clauses[index]!).map(list =>
         intersectMatches(list, matches, bonus),
       ),
@@ -94,7 +94,7 @@ export function findFullMatches(clauses: WeightedClause[]): MatchList {
   return matches;
 }
 
-/** A number or a part of a model code says nothing without the rest of the query. */
+/** A number or a part of a model code is not selective without the rest of the query. */
 export function isSignificant(index: SearchIndex, clause: Clause): boolean {
   const { token } = clause;
   return (
@@ -131,15 +131,15 @@ export function findPartialMatches(
   const excludedLists = [fullMatches];
   clauses.forEach((weightedClause, clauseIndex) => {
     const { clause } = weightedClause;
-    const list = uniteMatches(getWeightedLists(weightedClause));
+    const list = unionMatches(getWeightedLists(weightedClause));
     const bonus = getAdjacencyBonus(
       clauses[clauseIndex - 1] ?? weightedClause,
       weightedClause,
     );
-    matches = unitePair(matches, list, bonus);
+    matches = unionMatchPair(matches, list, bonus);
     if (significantClauses.includes(weightedClause))
       significantLists.push(scaleMatches(list, 0));
-    // Once the requested size exists, a product of another size is no near miss.
+    // Once the requested size exists, a product of another size is not a partial match.
     if (clause.token.unit && hasMatches(fullMatches)) {
       const sameDimension = index.postings.getMatches(
         clause.token.unit.baseSymbol,
@@ -148,6 +148,6 @@ export function findPartialMatches(
     }
   });
   if (significantClauses.length < clauses.length)
-    matches = intersectMatches(matches, uniteMatches(significantLists), 0);
+    matches = intersectMatches(matches, unionMatches(significantLists), 0);
   return excludedLists.filter(hasMatches).reduce(subtractMatches, matches);
 }

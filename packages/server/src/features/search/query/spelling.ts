@@ -9,8 +9,8 @@ import {
   listTranspositions,
 } from '../indexing/spellingTree';
 import type { Term } from '../indexing/Vocabulary';
-import { findCompletions, sortByImportance } from './completions';
-import { matchWord, QUALITY } from './wordMatching';
+import { findCompletions, sortTermsByScore } from './completions';
+import { MATCH_QUALITY, matchWord } from './wordMatching';
 
 export const MIN_CORRECTED_LENGTH = 3;
 const MIN_FOLDED_EDIT_LENGTH = 5;
@@ -25,7 +25,7 @@ const COMMON_TYPO_FACTOR = 10;
 export function isKnownWord(
   index: SearchIndex,
   word: string,
-  minQuality = QUALITY.folded,
+  minQuality = MATCH_QUALITY.folded,
 ): boolean {
   for (const [term, quality] of matchWord(index.vocabulary, word)) {
     if (quality >= minQuality && index.isInUse(term)) return true;
@@ -49,7 +49,7 @@ function splitWord(
       : (wordsByText.has(head) || wordsByFoldedKey.has(foldWord(head))) &&
         isKnownWord(index, head);
     if (!isValidHead || isStopWord(tail)) continue;
-    if (isKnownWord(index, tail, QUALITY.inflected))
+    if (isKnownWord(index, tail, MATCH_QUALITY.inflected))
       splits.push(`${head} ${tail}`);
     else if (partCount > 2) {
       splits.push(
@@ -63,17 +63,17 @@ function splitWord(
 /** Finds the likely words that begin with `prefix` after one edit, which must spare its first letters. */
 function findFuzzyCompletions(index: SearchIndex, prefix: string): Term[] {
   const key = foldWord(prefix);
-  const beginnings = new SearchableMap<Term>();
+  const prefixes = new SearchableMap<Term>();
   // In reverse, a more important word overwrites others with the same beginning.
   for (const term of findCompletions(
     index,
     prefix.slice(0, MIN_PART_LENGTH),
   ).toReversed()) {
     for (let length = key.length - 1; length <= key.length + 1; length++) {
-      beginnings.set(term.shape!.foldedKey.slice(0, length), term);
+      prefixes.set(term.shape!.foldedKey.slice(0, length), term);
     }
   }
-  return [...beginnings.fuzzyGet(key, 1).values()].map(([term]) => term);
+  return [...prefixes.fuzzyGet(key, 1).values()].map(([term]) => term);
 }
 
 /** Yields what `word` may be a misspelling of, closest first. Costlier lookups run only when reached. */
@@ -91,13 +91,13 @@ export function* generateCorrections(
   const seenTexts = new Set([word]);
 
   // Most three-letter strings are one edit from some word, so only category and brand words qualify.
-  const isPlausible = (term: Term): boolean =>
+  const isEligibleCorrection = (term: Term): boolean =>
     word.length > MIN_CORRECTED_LENGTH ||
     ((term.shape!.foldedKey[0] === key[0] ||
       transpositions.includes(term.text)) &&
       index.isLabelTerm(term));
   const rankTerms = (terms: Term[]): string[] =>
-    sortByImportance(index, terms.filter(isPlausible), ({ text }) =>
+    sortTermsByScore(index, terms.filter(isEligibleCorrection), ({ text }) =>
       text.length > word.length || transpositions.includes(text)
         ? COMMON_TYPO_FACTOR
         : 1,

@@ -4,7 +4,7 @@ import {
   copyMatches,
   countMatches,
   type MatchList,
-  uniteMatches,
+  unionMatches,
 } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { SynonymPhrase } from '../indexing/synonyms';
@@ -14,7 +14,7 @@ import {
   matchToken,
   matchTokenLoosely,
 } from './tokenMatching';
-import { QUALITY, type TermMatches } from './wordMatching';
+import { MATCH_QUALITY, type TermMatches } from './wordMatching';
 
 /** Prefixes and numbers are too many to keep a long merged list for each. */
 const MAX_MERGED_MATCHES = 1000;
@@ -53,7 +53,7 @@ export function expandTerms(
         phraseStarts.push({ phrase, quality });
         continue;
       }
-      const groupQuality = quality * QUALITY.synonym;
+      const groupQuality = quality * MATCH_QUALITY.synonym;
       const previous = alternatives.find(
         ({ target }) => target === phrase.group,
       );
@@ -76,7 +76,7 @@ function formatCacheKey(
   const flags = [
     isCodePart,
     context,
-    context?.isAlone,
+    context?.isOnlyToken,
     context?.isLast,
     context?.isUnfinished,
   ];
@@ -105,7 +105,7 @@ export function expandToken(
     const matchCount = lists.reduce((sum, list) => sum + countMatches(list), 0);
     const shouldMerge =
       lists.length > 1 && (isWholeWord || matchCount <= MAX_MERGED_MATCHES);
-    const union = shouldMerge ? copyMatches(uniteMatches(lists)) : undefined;
+    const union = shouldMerge ? copyMatches(unionMatches(lists)) : undefined;
     const expansion: TokenExpansion = {
       cacheKey,
       terms,

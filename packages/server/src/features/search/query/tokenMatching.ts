@@ -5,19 +5,19 @@ import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Term, Vocabulary } from '../indexing/Vocabulary';
 import { findCompletions } from './completions';
 import {
+  MATCH_QUALITY,
   matchWord,
   matchWordLoosely,
-  QUALITY,
   type TermMatches,
 } from './wordMatching';
 
 /** A lone prefix has no other word to narrow its completions, so suggestions search only the likeliest. */
-const MAX_LONE_COMPLETIONS = 4;
+const MAX_SINGLE_TOKEN_COMPLETIONS = 4;
 
 const MIN_INNER_PREFIX_LENGTH = 3;
 
 export interface LooseContext {
-  isAlone: boolean;
+  isOnlyToken: boolean;
   isLast: boolean;
   /** Whether the shopper is still typing the token. */
   isUnfinished: boolean;
@@ -37,7 +37,7 @@ export function findCodeParts(
     .filter(term => term !== undefined);
 }
 
-/** Finds the terms that `token` plainly means. Digits are never approximate. */
+/** Finds the terms that `token` matches without a correction. Digits are never approximate. */
 export function matchToken(vocabulary: Vocabulary, token: Token): TermMatches {
   if (!token.isNumber && !token.isCodePart)
     return matchWord(vocabulary, token.text);
@@ -45,11 +45,14 @@ export function matchToken(vocabulary: Vocabulary, token: Token): TermMatches {
     token.isNumber
       ? vocabulary
           .findNumbers(token.text, token.unit)
-          .map(term => [term, QUALITY.exact])
+          .map(term => [term, MATCH_QUALITY.exact])
       : matchWord(vocabulary, token.text),
   );
   for (const term of token.unit ? [] : findCodeParts(vocabulary, token)) {
-    matches.set(term, token.isCodePart ? QUALITY.exact : QUALITY.codePart);
+    matches.set(
+      term,
+      token.isCodePart ? MATCH_QUALITY.exact : MATCH_QUALITY.codePart,
+    );
   }
   return matches;
 }
@@ -58,7 +61,7 @@ export function matchToken(vocabulary: Vocabulary, token: Token): TermMatches {
 export function matchTokenLoosely(
   index: SearchIndex,
   token: Token,
-  { isUnfinished, isAlone, isLast }: LooseContext,
+  { isUnfinished, isOnlyToken, isLast }: LooseContext,
 ): TermMatches {
   const { vocabulary } = index;
   const matches = new Map(matchToken(vocabulary, token));
@@ -68,33 +71,33 @@ export function matchTokenLoosely(
     }
   };
   if (token.isCodePart) {
-    addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
+    addTerms(findCodeParts(vocabulary, token), MATCH_QUALITY.loose);
     // Letters that read as a unit end the number before them, and one digit starts too many numbers.
     if (token.unit || (token.isNumber && token.text.length === 1))
       return matches;
     matches.set(
       { text: token.text, kind: 'code', shape: undefined, isPrefix: true },
-      QUALITY.loose,
+      MATCH_QUALITY.loose,
     );
   } else if (token.isNumber) {
     // While typing "wv 9496mg", its beginning "9496m" reads as a length.
     if (token.unit && isUnfinished)
-      addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
+      addTerms(findCodeParts(vocabulary, token), MATCH_QUALITY.loose);
   } else {
     const mayBePrefix = isLast || token.text.length >= MIN_INNER_PREFIX_LENGTH;
     const completions = mayBePrefix ? findCompletions(index, token.text) : [];
     addTerms(
-      isUnfinished && isAlone
-        ? completions.slice(0, MAX_LONE_COMPLETIONS)
+      isUnfinished && isOnlyToken
+        ? completions.slice(0, MAX_SINGLE_TOKEN_COMPLETIONS)
         : completions,
-      QUALITY.prefix,
+      MATCH_QUALITY.prefix,
     );
     // A word that is still being typed has no ending yet.
     if (!isUnfinished || completions.length === 0) {
-      addTerms(matchWordLoosely(vocabulary, token.text), QUALITY.loose);
+      addTerms(matchWordLoosely(vocabulary, token.text), MATCH_QUALITY.loose);
     }
-    if (!isAlone || completions.length === 0) {
-      addTerms(findCodeParts(vocabulary, token), QUALITY.loose);
+    if (!isOnlyToken || completions.length === 0) {
+      addTerms(findCodeParts(vocabulary, token), MATCH_QUALITY.loose);
     }
   }
   return matches;

@@ -58,7 +58,7 @@ function respellUnknownWord(
     current.clauses[clauseIndex]!.token,
   )) {
     const replacement = candidate.clauses[clauseIndex];
-    // A correction that in turn matches only loosely would be a second guess.
+    // A correction that in turn matches only loosely would compound two approximations.
     if (
       !replacement?.isStrictMatch ||
       countUnmatched(candidate) >= countUnmatched(current)
@@ -108,7 +108,7 @@ export function correctUnknownWords(
   return current;
 }
 
-function loosenKnownWord(
+function matchKnownWordLoosely(
   interpreter: Interpreter,
   { text, clauses }: Interpretation,
 ): Interpretation | undefined {
@@ -140,11 +140,11 @@ function respellKnownWord(
     .sort((a, b) => a.documentCount - b.documentCount);
   for (const clause of wordClauses) {
     const term = vocabulary.wordsByText.get(clause.token.text);
-    // Unknown words have had their turn. Of the correctly spelled ones, only the rarest is suspect.
-    const isSuspect = term
+    // `correctUnknownWords` has handled unknown words. Of the indexed ones, only the rarest is a candidate.
+    const isCorrectionCandidate = term
       ? clause === wordClauses[0]
       : isMatched(clause) || isKnownWord(interpreter.index, clause.token.text);
-    if (!isSuspect) continue;
+    if (!isCorrectionCandidate) continue;
     const minDocumentCount = term
       ? postings.countDocuments(term) * MIN_FREQUENCY_RATIO
       : 0;
@@ -166,14 +166,14 @@ function respellKnownWord(
 }
 
 /** Rereads one valid word as a prefix, a homophone or a typo, if that lets some product match every word. */
-export function relaxKnownWord(
+export function reinterpretKnownWord(
   interpreter: Interpreter,
   current: Interpretation,
 ): Interpretation {
   const wordCount = current.clauses.length;
   if (wordCount < 2 || wordCount > MAX_RELAXED_QUERY_WORDS) return current;
   return (
-    loosenKnownWord(interpreter, current) ??
+    matchKnownWordLoosely(interpreter, current) ??
     respellKnownWord(interpreter, current) ??
     current
   );

@@ -13,7 +13,7 @@ import {
 import type { Term, Vocabulary, WordTerm } from '../indexing/Vocabulary';
 
 /** The share of its score that a term keeps for each way of matching it. */
-export const QUALITY = {
+export const MATCH_QUALITY = {
   exact: 1,
   englishPlural: 0.97,
   folded: 0.88,
@@ -69,7 +69,9 @@ function findForms(vocabulary: Vocabulary, word: WordShape): Map<Term, number> {
       );
       forms.set(
         term,
-        isPlural ? QUALITY.englishPlural : QUALITY.englishParticiple,
+        isPlural
+          ? MATCH_QUALITY.englishPlural
+          : MATCH_QUALITY.englishParticiple,
       );
     }
   }
@@ -80,7 +82,7 @@ function findForms(vocabulary: Vocabulary, word: WordShape): Map<Term, number> {
     mongolianStems,
   )) {
     if (canInflectTo(term, word) && hasCompatibleRoot(word, term.shape)) {
-      forms.set(term, QUALITY.inflected);
+      forms.set(term, MATCH_QUALITY.inflected);
     }
   }
   for (const term of findFoldedForms(vocabulary, word)) {
@@ -88,7 +90,7 @@ function findForms(vocabulary: Vocabulary, word: WordShape): Map<Term, number> {
       word.foldedKey.length >= MIN_UNAMBIGUOUS_LENGTH ||
       hasCompatibleRoot(word, term.shape)
     ) {
-      forms.set(term, QUALITY.folded);
+      forms.set(term, MATCH_QUALITY.folded);
     }
   }
   return forms;
@@ -99,9 +101,9 @@ function findOwnForms(vocabulary: Vocabulary, term: WordTerm): TermMatches {
   const forms = findForms(vocabulary, term.shape);
   for (const form of forms.keys()) {
     if (form.shape?.isCyrillic !== term.shape.isCyrillic)
-      forms.set(form, QUALITY.loose);
+      forms.set(form, MATCH_QUALITY.loose);
   }
-  return forms.set(term, QUALITY.exact);
+  return forms.set(term, MATCH_QUALITY.exact);
 }
 
 /** A rare ending may share a stem only with another inflection: буйданыг reaches буйдан through буйдангийн. */
@@ -110,7 +112,7 @@ function addBaseForms(
   forms: Map<Term, number>,
 ): TermMatches {
   for (const [form, quality] of forms) {
-    if (quality !== QUALITY.inflected) continue;
+    if (quality !== MATCH_QUALITY.inflected) continue;
     for (const base of matchWord(vocabulary, form.text).keys()) {
       const isBase =
         base.text.length <= form.text.length &&

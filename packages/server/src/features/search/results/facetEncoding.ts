@@ -10,7 +10,7 @@ import { type EncodedJson, encodeJsonPrefix } from './encodedJson';
 
 const MAX_SPEC_VALUES = 50;
 /** A specification is numeric when at least this share of its products give a number in one unit. */
-const MIN_NUMERIC_SHARE = 0.8;
+const MIN_NUMERIC_FRACTION = 0.8;
 
 export interface ValueCount {
   /** A selected value that no product has is not an `Attribute`. */
@@ -104,7 +104,7 @@ export function encodeSpecFacet(
     max = Math.max(max, quantity.amount);
     numericCount += count;
   }
-  const isNumeric = numericCount >= sumCounts(values) * MIN_NUMERIC_SHARE;
+  const isNumeric = numericCount >= sumCounts(values) * MIN_NUMERIC_FRACTION;
   return (
     encodeSpecPrefix(
       definition,

@@ -2,7 +2,7 @@ import type { TextRange } from '@avdar/domain';
 
 import { foldWord } from '../analysis/folding';
 import { type Clause, isMatched, listAlternatives } from '../query/clauses';
-import { QUALITY } from '../query/wordMatching';
+import { MATCH_QUALITY } from '../query/wordMatching';
 
 type CharacterClass = 'letter' | 'digit' | 'other';
 
@@ -61,7 +61,7 @@ export function createHighlighter(
       if (type !== 'term') continue;
       if (target.isPrefix) codePrefix = typedText;
       const isCompletion =
-        quality === QUALITY.prefix || target.text.startsWith(typedText);
+        quality === MATCH_QUALITY.prefix || target.text.startsWith(typedText);
       prefixesByWord.set(target.text, isCompletion ? typedText : target.text);
     }
   }

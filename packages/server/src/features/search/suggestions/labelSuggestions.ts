@@ -11,7 +11,7 @@ const MAX_BRAND_SUGGESTIONS = 2;
 /** For each category or brand id, the clauses that its names match and how closely. */
 export type SubjectMatches = Map<
   Label['subject'] | undefined,
-  { clauseBits: number; closeness: number }
+  { clauseBits: number; matchScore: number }
 >;
 
 export function groupBySubject(
@@ -23,9 +23,9 @@ export function groupBySubject(
       const previous = subjects.get(subject);
       subjects.set(subject, {
         clauseBits: clauseBits | (previous?.clauseBits ?? 0),
-        closeness: Math.max(
+        matchScore: Math.max(
           headQuality * (1 + 1 / wordCount),
-          previous?.closeness ?? 0,
+          previous?.matchScore ?? 0,
         ),
       });
     },
@@ -44,7 +44,7 @@ export function suggestLabels(
     suggestion: Suggestion & { productCount: number };
     rank: number;
   }[] = [];
-  subjects.forEach(({ clauseBits, closeness }, subject) => {
+  subjects.forEach(({ clauseBits, matchScore }, subject) => {
     if (subject === undefined || clauseBits !== requiredBits) return;
     if (typeof subject === 'string') {
       const text = index.definitions.getBrandName(subject);
@@ -57,7 +57,7 @@ export function suggestLabels(
           brandId: subject,
           productCount,
         },
-        rank: closeness,
+        rank: matchScore,
       });
     } else {
       const text = localizeText(subject.name, language);
@@ -71,7 +71,7 @@ export function suggestLabels(
           productCount,
         },
         // A department such as "TV & audio" follows the category that the word names.
-        rank: subject.children.length > 0 ? closeness / 2 : closeness,
+        rank: subject.children.length > 0 ? matchScore / 2 : matchScore,
       });
     }
   });

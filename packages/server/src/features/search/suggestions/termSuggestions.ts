@@ -3,7 +3,7 @@ import { type Language, localizeText } from '@avdar/domain';
 import { hasMatches, intersectMatches } from '../indexing/matchList';
 import type { SearchIndex } from '../indexing/SearchIndex';
 import type { Interpretation } from '../query/Interpreter';
-import { QUALITY } from '../query/wordMatching';
+import { MATCH_QUALITY } from '../query/wordMatching';
 import type { SubjectMatches } from './labelSuggestions';
 import type { MatchGroup } from './matchSummary';
 
@@ -49,7 +49,7 @@ export function suggestCompletions(
   const texts: string[] = [];
   for (const [term, quality] of expansion.terms) {
     // Words of categories and brands have suggestions of their own.
-    if (quality !== QUALITY.prefix || index.isLabelTerm(term)) continue;
+    if (quality !== MATCH_QUALITY.prefix || index.isLabelTerm(term)) continue;
     if (
       !hasMatches(
         intersectMatches(fullMatches, index.postings.getMatches(term), 0),

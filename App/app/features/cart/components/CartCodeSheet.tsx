@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import Sheet from '@app/components/Sheet';
 
 import { useCartItemCount } from '../hooks/useCart';
-import StoreCode from './StoreCode';
+import CartCode from './CartCode';
 
-interface StoreCodeSheetProps {
+interface CartCodeSheetProps {
   isOpen: boolean;
   setIsOpen: (isOpen: boolean) => void;
 }
 
-export default function StoreCodeSheet({
+export default function CartCodeSheet({
   isOpen,
   setIsOpen,
-}: StoreCodeSheetProps): ReactElement {
+}: CartCodeSheetProps): ReactElement {
   const { t } = useTranslation('cart');
   const itemCount = useCartItemCount();
 
@@ -23,11 +23,11 @@ export default function StoreCodeSheet({
 
   return (
     <Sheet
-      title={t('storeCode.title')}
+      title={t('cartCode.title')}
       isOpen={isOpen}
       onClose={() => setIsOpen(false)}
     >
-      <StoreCode />
+      <CartCode />
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '@app/components/ListRow';
 import ListSection from '@app/components/ListSection';
 
-export default function StoreCodeRow({
+export default function CartCodeRow({
   onPress,
 }: {
   onPress: () => void;
@@ -14,8 +14,8 @@ export default function StoreCodeRow({
     <ListSection>
       <ListRow
         icon="qrcode"
-        title={t('storeCode.prompt')}
-        subtitle={t('storeCode.hint')}
+        title={t('cartCode.prompt')}
+        subtitle={t('cartCode.hint')}
         onPress={onPress}
       />
     </ListSection>

@@ -13,16 +13,16 @@ import { useCountdown } from '@app/hooks/useCountdown';
 import { SPACING } from '@app/theme';
 import { formatDuration } from '@app/utils/dates';
 
-import { useGetStoreCodeQuery } from '../api';
+import { useGetCartCodeQuery } from '../api';
 import { usePendingOperationCount } from '../hooks/useCart';
 
 const QR_SIZE = 220;
 const RENEWAL_MARGIN_SECONDS = 120;
 
-export default function StoreCode(): ReactElement {
+export default function CartCode(): ReactElement {
   const { t } = useTranslation('cart');
   const pendingCount = usePendingOperationCount();
-  const { data, error, isFetching, refetch } = useGetStoreCodeQuery();
+  const { data, error, isFetching, refetch } = useGetCartCodeQuery();
   const remainingSeconds = useCountdown(data?.expiresAt ?? null);
   const code = remainingSeconds > 0 ? data?.code : undefined;
   const needsRenewal =
@@ -38,16 +38,12 @@ export default function StoreCode(): ReactElement {
   return (
     <>
       {pendingCount > 0 && (
-        <Notice tone="warning" message={t('storeCode.pending')} />
+        <Notice tone="warning" message={t('cartCode.pending')} />
       )}
       <View style={styles.content}>
         {code ? (
           <>
-            <QrCode
-              value={code}
-              size={QR_SIZE}
-              label={t('storeCode.qrLabel')}
-            />
+            <QrCode value={code} size={QR_SIZE} label={t('cartCode.qrLabel')} />
             <Text variant="display" selectable style={styles.digits}>
               {formatCartCode(code)}
             </Text>
@@ -56,7 +52,7 @@ export default function StoreCode(): ReactElement {
               color="secondaryText"
               style={styles.digits}
             >
-              {t('storeCode.validity', {
+              {t('cartCode.validity', {
                 duration: formatDuration(remainingSeconds),
               })}
             </Text>
@@ -70,7 +66,7 @@ export default function StoreCode(): ReactElement {
         )}
       </View>
       <Text variant="callout" color="secondaryText" align="center">
-        {t('storeCode.explanation')}
+        {t('cartCode.explanation')}
       </Text>
     </>
   );
