@@ -75,7 +75,13 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
   },
   {
     files: ['App/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],

@@ -65,3 +65,22 @@ test('a guest signs in from a deep link and returns to its screen', async () => 
     'customer-token',
   );
 });
+
+test('a push message shows a notice that opens its order', async () => {
+  const { services } = await renderApp({ user: CUSTOMER });
+  await act(async () =>
+    services.pushService.deliverMessage({
+      orderId: 'order-1',
+      number: '123456789012',
+      status: 'shipped',
+    }),
+  );
+  expect(screen.getByText(/1234.5678.9012/)).toBeOnTheScreen();
+
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'View' })),
+  );
+  expect(navigationRef.getCurrentRoute().params).toEqual({
+    orderId: 'order-1',
+  });
+});

@@ -8,7 +8,7 @@ export function getDevDatabaseUrl(): string {
   return process.env.DATABASE_URL || 'postgresql://127.0.0.1:5432/avdar';
 }
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

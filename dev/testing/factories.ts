@@ -45,7 +45,7 @@ export async function setStock(
   }
 }
 
-/** Reads first, because even an INSERT that adds no row to these tables reloads the search index. */
+/** Reads first, because even an INSERT that adds no row to these tables makes the server reread them. */
 async function insertIfAbsent(
   database: Database,
   table: 'brands' | 'categories',

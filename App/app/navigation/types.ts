@@ -6,14 +6,14 @@ import type {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 /** The query parameters of `GET /products`, as they appear in the URL. */
-type ListingParams = Record<string, string | string[] | undefined>;
+export type ListingRouteParams = Record<string, string | string[] | undefined>;
 
 /** Every tab has this stack, so these screens open inside the current tab. */
 export type TabStackParamList = {
   Home: undefined;
   Categories: undefined;
-  Category: { categoryId: string } & ListingParams;
-  Search: ListingParams | undefined;
+  Category: { categoryId: string } & ListingRouteParams;
+  Search: ListingRouteParams | undefined;
   Product: { productId: string };
   Reviews: { productId: string };
   Feed: undefined;

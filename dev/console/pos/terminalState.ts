@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { type StoreCart, StoreClient } from '@avdar/backoffice';
-import type { Database } from '@avdar/database';
+import type { Database, DB } from '@avdar/database';
 import { formatInteger, type LocalizedText } from '@avdar/domain';
 
 import { describeRefusal } from './actions';
@@ -28,7 +28,10 @@ export interface TerminalState {
   recentSales: { number: string; total: number; isVoided: boolean }[];
 }
 
-function selectProducts(database: Database, storeId: string) {
+function selectProducts(
+  database: Database,
+  storeId: string,
+): SelectQueryBuilder<DB, 'storeProducts', PosProduct> {
   return database
     .selectFrom('storeProducts')
     .select([

@@ -1,4 +1,4 @@
-import { PRODUCT_IMAGE_WIDTHS } from '@avdar/domain';
+import { PRODUCT_IMAGE_WIDTHS, PRODUCT_MEDIA_PATH } from '@avdar/domain';
 
 import type { ColorId } from '../catalog/colors';
 import { CATEGORY_TEMPLATES } from '../catalog/departments';
@@ -23,7 +23,7 @@ export interface Rendition {
   width: number;
 }
 
-export const PICTURE_URL_PREFIX = '/media/products/demo_';
+export const PICTURE_URL_PREFIX = `${PRODUCT_MEDIA_PATH}/demo_`;
 const NAME_PATTERN = /^([a-z_]+)_([a-z]+)_(\d)(\d)_([a-z]+)-([1-9]\d+)\.webp$/;
 
 /** The URLs have the form of imported images, so clients select a width in the same way. */

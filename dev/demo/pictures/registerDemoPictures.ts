@@ -5,6 +5,8 @@ import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import writeFileAtomic from 'write-file-atomic';
 
+import { PRODUCT_MEDIA_DIRECTORY } from '@avdar/domain';
+
 import {
   parsePictureName,
   PICTURE_URL_PREFIX,
@@ -38,7 +40,7 @@ export function registerDemoPictures(
       if (!rendition) return reply.code(404).send();
       const filePath = path.join(
         mediaDirectory,
-        'products',
+        PRODUCT_MEDIA_DIRECTORY,
         path.basename(PICTURE_URL_PREFIX + name),
       );
       const image = await readFile(filePath).catch(() =>

@@ -6,7 +6,12 @@ import path from 'node:path';
 import sharp from 'sharp';
 import writeFileAtomic from 'write-file-atomic';
 
-import { MAX_IMAGE_PIXELS, PRODUCT_IMAGE_WIDTHS } from '@avdar/domain';
+import {
+  MAX_IMAGE_PIXELS,
+  PRODUCT_IMAGE_WIDTHS,
+  PRODUCT_MEDIA_DIRECTORY,
+  PRODUCT_MEDIA_PATH,
+} from '@avdar/domain';
 
 const LARGEST_WIDTH = Math.max(...PRODUCT_IMAGE_WIDTHS);
 
@@ -14,8 +19,8 @@ function getContentHash(image: Buffer): string {
   return hash('sha256', image).slice(0, 24);
 }
 
-function getRenditionPath(contentHash: string, width = LARGEST_WIDTH): string {
-  return `products/${contentHash}-${width}.webp`;
+function getRenditionName(contentHash: string, width = LARGEST_WIDTH): string {
+  return `${contentHash}-${width}.webp`;
 }
 
 function encodeRendition(image: Buffer, width: number): Promise<Buffer> {
@@ -28,7 +33,7 @@ function encodeRendition(image: Buffer, width: number): Promise<Buffer> {
 /** Decodes `image` without writing anything, and returns the URL that `storeProductImage` would return. */
 export async function validateProductImage(image: Buffer): Promise<string> {
   await encodeRendition(image, PRODUCT_IMAGE_WIDTHS[0]);
-  return `/media/${getRenditionPath(getContentHash(image))}`;
+  return `${PRODUCT_MEDIA_PATH}/${getRenditionName(getContentHash(image))}`;
 }
 
 /** Stores `image` upright, without metadata, at every width, and returns the URL of the largest rendition. */
@@ -40,7 +45,8 @@ export async function storeProductImage(
   for (const width of PRODUCT_IMAGE_WIDTHS) {
     const filePath = path.join(
       mediaDirectory,
-      getRenditionPath(contentHash, width),
+      PRODUCT_MEDIA_DIRECTORY,
+      getRenditionName(contentHash, width),
     );
     if (existsSync(filePath)) continue;
     const rendition = await encodeRendition(image, width);
@@ -48,5 +54,5 @@ export async function storeProductImage(
     // Clients cache these URLs indefinitely, so a partly written file must never be served.
     await writeFileAtomic(filePath, rendition);
   }
-  return `/media/${getRenditionPath(contentHash)}`;
+  return `${PRODUCT_MEDIA_PATH}/${getRenditionName(contentHash)}`;
 }

@@ -15,6 +15,9 @@ END $$;
 CREATE FUNCTION get_shop_date(instant timestamptz) RETURNS date
 LANGUAGE sql IMMUTABLE RETURN (instant AT TIME ZONE 'Asia/Ulaanbaatar')::date;
 
+-- Mirrors calculateMaxPoints in packages/domain; a test compares them.
+CREATE FUNCTION calculate_max_points(subtotal bigint) RETURNS bigint LANGUAGE sql IMMUTABLE RETURN subtotal / 2;
+
 CREATE TABLE orders (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   number text COLLATE "C" NOT NULL UNIQUE DEFAULT generate_order_number(),
@@ -37,7 +40,7 @@ CREATE TABLE orders (
   subtotal bigint NOT NULL CHECK (subtotal BETWEEN 0 AND 9000000000000000),
   delivery_fee bigint NOT NULL DEFAULT 0 CHECK (delivery_fee >= 0),
   points_used bigint NOT NULL DEFAULT 0
-    CONSTRAINT points_cover_at_most_half_of_subtotal CHECK (points_used BETWEEN 0 AND subtotal / 2),
+    CONSTRAINT points_cover_at_most_half_of_subtotal CHECK (points_used BETWEEN 0 AND calculate_max_points(subtotal)),
   total bigint NOT NULL GENERATED ALWAYS AS (subtotal + delivery_fee - points_used) STORED,
   -- Set when the order is delivered or picked up.
   points_earned bigint NOT NULL DEFAULT 0,
@@ -117,4 +120,6 @@ LEFT JOIN users ON users.id = orders.user_id;
 
 GRANT SELECT ON orders, order_lines, order_status_history, order_overview TO backoffice;
 GRANT UPDATE (status) ON orders TO backoffice;
+-- An UPDATE evaluates the table's constraints with the writer's privileges.
+GRANT EXECUTE ON FUNCTION calculate_max_points TO backoffice;
 GRANT UPDATE (serials) ON order_lines TO backoffice;

@@ -80,16 +80,18 @@ END $$;
 -- Anyone can say a phone number, so only the cart code of a signed-in customer authorizes spending points.
 CREATE FUNCTION validate_sale_points(points_used bigint, subtotal bigint, cart_user_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
+DECLARE
+  max_points bigint := calculate_max_points(subtotal);
 BEGIN
   IF (points_used >= 0) IS NOT TRUE THEN
     PERFORM raise_error('INVALID_REQUEST', 'points_used must be a non-negative integer');
   ELSIF points_used > 0 AND cart_user_id IS NULL THEN
     PERFORM raise_error('CART_CODE_REQUIRED', 'points_used requires the cart_code of a signed-in customer');
-  ELSIF points_used > subtotal / 2 THEN
+  ELSIF points_used > max_points THEN
     PERFORM raise_error(
       'POINTS_LIMIT_EXCEEDED',
-      format('points_used must be at most %s, half of the subtotal', subtotal / 2),
-      jsonb_build_object('maxPoints', subtotal / 2)
+      format('points_used must be at most %s, half of the subtotal', max_points),
+      jsonb_build_object('maxPoints', max_points)
     );
   END IF;
 END $$;

@@ -4,11 +4,8 @@ import { createServer } from './createServer';
 import { createSmsGatewayClient } from './features/auth';
 import { createDirectoryStorage } from './features/media';
 import { createQpayClient } from './features/payments';
-import { createLogger } from './infrastructure/logger';
-import {
-  closeOnSignal,
-  logUnhandledRejections,
-} from './infrastructure/shutdown';
+import { createLogger, logUnhandledRejections } from './infrastructure/logger';
+import { closeOnSignal } from './infrastructure/shutdown';
 import { parseSettings } from './settings';
 import { createBuiltWebsite } from './website/builtWebsite';
 

@@ -10,7 +10,7 @@ import { api, cursorPageOptions } from '@app/api';
 const getReviewsUrl = (productId: string): string =>
   `/products/${encodeURIComponent(productId)}/reviews`;
 
-export const reviewsApi = api
+const reviewsApi = api
   .enhanceEndpoints({ addTagTypes: ['Reviews', 'ReviewEligibility'] })
   .injectEndpoints({
     endpoints: build => ({

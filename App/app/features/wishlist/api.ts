@@ -2,7 +2,7 @@ import type { WishlistItem } from '@avdar/domain';
 
 import { api, getPageItems } from '@app/api';
 
-export const wishlistApi = api
+const wishlistApi = api
   .enhanceEndpoints({ addTagTypes: ['Wishlist'] })
   .injectEndpoints({
     endpoints: build => ({

@@ -81,31 +81,3 @@ export interface ProductQuery extends ProductFilters {
   limit?: number;
   cursor?: string;
 }
-
-/** Returns the query string of GET /products, without the question mark. */
-export function formatProductQuery({
-  brands,
-  specs = {},
-  ...scalarParams
-}: ProductQuery): string {
-  const params: [string, unknown][] = [
-    ...Object.entries(scalarParams),
-    ['brand', brands],
-    ...Object.entries(specs).flatMap(([key, filter]): [string, unknown][] => [
-      [SPEC_PARAM_PREFIXES.values + key, filter.values],
-      [SPEC_PARAM_PREFIXES.min + key, filter.min],
-      [SPEC_PARAM_PREFIXES.max + key, filter.max],
-    ]),
-  ];
-  return params
-    .flatMap(([name, values]) =>
-      [values]
-        .flat()
-        .filter(value => value !== undefined && value !== '' && value !== false)
-        .map(
-          value =>
-            `${encodeURIComponent(name)}=${encodeURIComponent(String(value))}`,
-        ),
-    )
-    .join('&');
-}

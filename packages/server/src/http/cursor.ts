@@ -38,3 +38,7 @@ export function createPage<Row>(
       lastRow === undefined ? null : encodeCursor(getSortKey(lastRow)),
   };
 }
+
+export function createSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import { destination, type DestinationStream, type Logger, pino } from 'pino';
 
 // Unbuffered, every request line is a write of its own. pino flushes the buffer on exit.
@@ -30,5 +31,12 @@ export function createLogger(
       hooks: { streamWrite: maskPhoneNumbers },
     },
     stream,
+  );
+}
+
+/** pg-boss 10 does not await the statement that completes a job, so a database outage would end the process. */
+export function logUnhandledRejections(logger: FastifyBaseLogger): void {
+  process.on('unhandledRejection', error =>
+    logger.error({ err: error }, 'unhandled rejection'),
   );
 }

@@ -21,13 +21,6 @@ export function registerConnectionDraining(root: Api): void {
   });
 }
 
-/** pg-boss 10 does not await the statement that completes a job, so a database outage would end the process. */
-export function logUnhandledRejections(logger: FastifyBaseLogger): void {
-  process.on('unhandledRejection', error =>
-    logger.error({ err: error }, 'unhandled rejection'),
-  );
-}
-
 export function closeOnSignal(
   close: () => Promise<unknown>,
   logger: FastifyBaseLogger,

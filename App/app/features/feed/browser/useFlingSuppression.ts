@@ -1,9 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
-import type { View } from 'react-native';
+import { Platform, type View } from 'react-native';
 
 import { isScrollable } from '@app/utils/isScrollable';
-
-import { IS_BROWSER } from './isBrowser';
 
 function consumeTouchMove(event: TouchEvent): void {
   // An expanded caption scrolls natively.
@@ -19,7 +17,7 @@ export function useFlingSuppression(): RefObject<View | null> {
   const viewportRef = useRef<View & HTMLElement>(null);
   useEffect(() => {
     const viewport = viewportRef.current;
-    if (!IS_BROWSER || !viewport) return;
+    if (Platform.OS !== 'web' || !viewport) return;
     viewport.addEventListener('touchmove', consumeTouchMove, {
       passive: false,
     });

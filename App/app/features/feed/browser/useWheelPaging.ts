@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import type { PagerController } from '../pager/usePager';
-import { IS_BROWSER } from './isBrowser';
 import { createWheelStepper } from './wheelStepper';
 
 /** Returns props with which a view turns the pages of `pager` by mouse wheel or trackpad. */
@@ -21,5 +21,5 @@ export function useWheelPaging({ axis, moveBy }: PagerController): object {
     const step = getStep(delta, timeStamp);
     if (step !== 0) moveBy(step);
   }
-  return IS_BROWSER ? { onWheel: handleWheel } : {};
+  return Platform.OS === 'web' ? { onWheel: handleWheel } : {};
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 
 import CanvasImage from '../browser/CanvasImage';
-import { IS_BROWSER } from '../browser/isBrowser';
 import type { MediaFit } from '../utils/layout';
 
 interface PosterProps {
@@ -22,7 +21,7 @@ export default function Poster({
       testID="video-poster"
       style={[StyleSheet.absoluteFill, isAbovePlayer && styles.abovePlayer]}
     >
-      {IS_BROWSER ? (
+      {Platform.OS === 'web' ? (
         <CanvasImage uri={uri} fit={fit} />
       ) : (
         <Image

@@ -1,5 +1,5 @@
 import { type ReactElement, type RefObject, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Video, {
   type ReactVideoSource,
   type VideoRef,
@@ -7,7 +7,6 @@ import Video, {
 
 import { useAppDispatch, useAppSelector } from '@app/redux';
 
-import { IS_BROWSER } from '../browser/isBrowser';
 import { useVideoElement } from '../browser/useVideoElement';
 import { selectIsMuted, soundSuspended } from '../slice';
 import type { MediaFit } from '../utils/layout';
@@ -73,7 +72,7 @@ export default function VideoPlayer({
       ref={videoRef}
       source={source}
       repeat
-      paused={IS_BROWSER || !isPlaying}
+      paused={Platform.OS === 'web' || !isPlaying}
       muted={isMuted}
       // Android: taking the audio focus stops the user's music. iOS mixes while every player is muted.
       disableFocus={isMuted}

@@ -6,10 +6,10 @@ import {
   SPEC_PARAM_PREFIXES,
 } from '@avdar/domain';
 
+import type { ListingRouteParams } from '@app/navigation/types';
+
 /** The text, order and filters of a product list, under the names that the URL and the API share. */
 export type ListingParams = Readonly<Record<string, string[]>>;
-
-type RouteParams = Record<string, string | string[] | undefined>;
 
 /** Returns the canonical form of a typed or linked value, or undefined if it is invalid. */
 export type ValueParser = (text: string) => string | undefined;
@@ -55,7 +55,9 @@ export function splitParamName(name: string): {
 }
 
 /** Drops unknown and invalid parameters, so that an edited or tracked link still opens. */
-export function parseRouteParams(routeParams: RouteParams = {}): ListingParams {
+export function parseRouteParams(
+  routeParams: ListingRouteParams = {},
+): ListingParams {
   return Object.fromEntries(
     Object.entries(routeParams).flatMap(([name, texts]) => {
       const { kind } = splitParamName(name);

@@ -9,6 +9,7 @@ it.each([
 ])(
   'at %s, a warranty ending on 2028-02-29 has %i days left',
   (now, expected) => {
-    expect(countDaysLeft('2028-02-29', Date.parse(now))).toBe(expected);
+    jest.useFakeTimers({ now: Date.parse(now) });
+    expect(countDaysLeft('2028-02-29')).toBe(expected);
   },
 );

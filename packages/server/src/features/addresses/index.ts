@@ -12,6 +12,7 @@ import {
 
 import type { Feature } from '../../context';
 import { getUserId } from '../../http/access';
+import { createSinglePage } from '../../http/cursor';
 import { deleteAddress, listAddresses, saveAddress } from './addresses';
 
 const config = { access: 'customer' } as const;
@@ -27,10 +28,8 @@ export const registerAddressesFeature: Feature = (api, { database }) => {
         response: { 200: createPageSchema(addressSchema) },
       },
     },
-    async request => ({
-      items: await listAddresses(database, getUserId(request)),
-      nextCursor: null,
-    }),
+    async request =>
+      createSinglePage(await listAddresses(database, getUserId(request))),
   );
 
   api.post(

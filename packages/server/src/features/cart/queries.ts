@@ -9,12 +9,12 @@ export async function getCartJson(
   pool: Pool,
   ownerKey: string,
 ): Promise<string> {
-  const { rows } = await pool.query({
+  const { rows } = await pool.query<{ json: string }>({
     name: 'get_cart',
     text: 'SELECT get_cart($1)::text AS json',
     values: [ownerKey],
   });
-  return rows[0].json;
+  return rows[0]!.json;
 }
 
 /** Returns the JSON text of a `CartOperationsResponse`. */
@@ -23,12 +23,12 @@ export async function applyCartOperations(
   ownerKey: string,
   { channel, operations }: CartOperationsRequest,
 ): Promise<string> {
-  const { rows } = await pool.query({
+  const { rows } = await pool.query<{ json: string }>({
     name: 'apply_cart_operations',
     text: 'SELECT apply_cart_operations($1, $2, $3)::text AS json',
     values: [ownerKey, channel, JSON.stringify(operations)],
   });
-  return rows[0].json;
+  return rows[0]!.json;
 }
 
 export function issueCartCode(

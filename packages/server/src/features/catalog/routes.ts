@@ -14,6 +14,7 @@ import {
 } from '@avdar/domain';
 
 import type { Feature } from '../../context';
+import { createSinglePage } from '../../http/cursor';
 import { createProductNotFoundError } from '../../http/errors';
 import { sendSerializedJson } from '../../http/serializedJson';
 import { listCategories } from './categoryList';
@@ -26,10 +27,6 @@ import { findSimilarProducts } from './similarProducts';
 
 const config = { access: 'public' } as const;
 const params = z.object({ productId: keySchema });
-
-function createSinglePage<Item>(items: Item[]): Page<Item> {
-  return { items, nextCursor: null };
-}
 
 function serializePage(page: Page<unknown>): Buffer {
   return Buffer.from(JSON.stringify(page));

@@ -6,7 +6,7 @@ import {
   setStock,
   startTestServer,
 } from '@avdar/dev/testing/index';
-import { formatProductQuery } from '@avdar/domain';
+import { formatProductQuery } from '@avdar/dev/testing/productQuery';
 
 let server;
 let clients;

@@ -24,12 +24,13 @@ import {
 } from '@avdar/dev/testing/index';
 import { listInvariantViolations } from '@avdar/dev/testing/invariants';
 import { creditPoints, TEST_ADDRESS } from '@avdar/dev/testing/orders';
-import type {
-  ErrorResponse,
-  Order,
-  Page,
-  PointsPage,
-  Quote,
+import {
+  calculateMaxPoints,
+  type ErrorResponse,
+  type Order,
+  type Page,
+  type PointsPage,
+  type Quote,
 } from '@avdar/domain';
 
 let shop: TestServer;
@@ -106,6 +107,17 @@ describe('quote', () => {
         total: price + 10_000 - expected,
       });
       expect(await fetchBalance(buyer)).toBe(balance - expected);
+    },
+  );
+
+  it.each([0, 1, 15_000, 15_001])(
+    'has the points limit of the database for a subtotal of %i',
+    async subtotal => {
+      expect(
+        await shop.query('SELECT calculate_max_points($1)::integer AS points', [
+          subtotal,
+        ]),
+      ).toEqual([{ points: calculateMaxPoints(subtotal, Infinity) }]);
     },
   );
 

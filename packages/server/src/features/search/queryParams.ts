@@ -47,7 +47,7 @@ function parseSpecFilters(params: ProductQueryParams): ProductQuery['specs'] {
   return filters.size > 0 ? Object.fromEntries(filters) : undefined;
 }
 
-/** The inverse of the domain's `formatProductQuery`. An empty parameter is no filter. */
+/** An empty parameter is no filter. */
 export function parseProductQuery(params: ProductQueryParams): ProductQuery {
   const {
     q,

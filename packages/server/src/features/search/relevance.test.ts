@@ -1,11 +1,11 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { createTestDatabase, startTestServer } from '@avdar/dev/testing/index';
+import { formatProductQuery } from '@avdar/dev/testing/productQuery';
 import {
   insertSearchCatalog,
   PRODUCT_TYPES,
 } from '@avdar/dev/testing/searchCatalog';
-import { formatProductQuery } from '@avdar/domain';
 
 // The queries and their expected results are model-labelled.
 let server;

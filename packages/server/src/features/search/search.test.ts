@@ -14,8 +14,8 @@ import {
   insertProduct,
   startTestServer,
 } from '@avdar/dev/testing/index';
+import { formatProductQuery } from '@avdar/dev/testing/productQuery';
 import {
-  formatProductQuery,
   MAX_QUERY_LENGTH,
   MAX_SPEC_FILTERS,
   productPageSchema,

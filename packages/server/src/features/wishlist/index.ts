@@ -4,6 +4,7 @@ import { createPageSchema, keySchema, wishlistItemSchema } from '@avdar/domain';
 
 import type { Feature } from '../../context';
 import { getUserId } from '../../http/access';
+import { createSinglePage } from '../../http/cursor';
 import {
   addWishlistItem,
   listWishlistItems,
@@ -36,7 +37,7 @@ export const registerWishlistFeature: Feature = (
         const product = catalog.getSummary(row.productId);
         return product ? { ...row, product } : [];
       });
-      return { items, nextCursor: null };
+      return createSinglePage(items);
     },
   );
 

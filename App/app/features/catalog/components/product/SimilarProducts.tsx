@@ -26,7 +26,7 @@ export default function SimilarProducts({
   if (!products?.length) return null;
 
   return (
-    <View testID="similar-products">
+    <View>
       <SectionHeading title={t('product.similar')} />
       {isWide ? (
         <ProductGridRow

@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import pLimit from 'p-limit';
 
+import { PRODUCT_MEDIA_PATH } from '@avdar/domain';
+
 import {
   storeProductImage,
   validateProductImage,
@@ -54,7 +56,7 @@ export async function importImages(
   const rowNumberByReference = new Map<string, number>();
   for (const { rowNumber, values } of rows) {
     for (const reference of values.images ?? []) {
-      const isStored = reference.startsWith('/media/products/');
+      const isStored = reference.startsWith(`${PRODUCT_MEDIA_PATH}/`);
       if (!isStored && !rowNumberByReference.has(reference))
         rowNumberByReference.set(reference, rowNumber);
     }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '@avdar/database';
 
@@ -34,8 +34,8 @@ export function createSharedToken({
     .where('username', '=', username);
   const pendingLoads = new Map<string, Promise<string>>();
 
-  const isUsable = (rejectedToken: string) =>
-    sql<boolean>`(gateway_tokens.renew_at > now() AND gateway_tokens.access_token <> ${rejectedToken}) IS TRUE`;
+  const isUsable = (rejectedToken: string): RawBuilder<boolean> =>
+    sql`(gateway_tokens.renew_at > now() AND gateway_tokens.access_token <> ${rejectedToken}) IS TRUE`;
 
   async function acquireLease(rejectedToken: string): Promise<boolean> {
     const { numAffectedRows } = await sql`
