@@ -15,6 +15,12 @@ INSERT INTO search_synonyms (term, synonyms) VALUES
   ('silver', '{мөнгөлөг, серебристый}'),
   ('gold', '{golden, алтлаг, алтан, золотой}'),
   ('color', '{colour, өнгө, цвет}'),
+  -- Counts, as in "two-door wardrobe"
+  ('two', '{2, хоёр}'),
+  ('three', '{3, гурав, гурван}'),
+  ('four', '{4, дөрөв, дөрвөн}'),
+  ('five', '{5, таван}'),
+  ('six', '{6, зургаа, зургаан}'),
   -- Materials
   ('wood', '{wooden, мод, модон, деревянный}'),
   ('leather', '{арьс, арьсан, савхин, кожаный}'),

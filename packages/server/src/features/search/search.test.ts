@@ -9,106 +9,22 @@ import {
 } from 'vitest';
 
 import { migrateDatabase } from '@avdar/database';
-import {
-  createTestDatabase,
-  insertProduct,
-  startTestServer,
-} from '@avdar/dev/testing/index';
+import { createTestDatabase } from '@avdar/dev/testing/index';
 import { formatProductQuery } from '@avdar/dev/testing/productQuery';
+import {
+  fetchSuggestions,
+  SMALL_CATALOG,
+  startSmallCatalogServer,
+} from '@avdar/dev/testing/smallCatalog';
 import {
   MAX_QUERY_LENGTH,
   MAX_SPEC_FILTERS,
   productPageSchema,
-  suggestionSchema,
 } from '@avdar/domain';
-
-const PRODUCTS = [
-  [
-    'tv-55',
-    'Samsung',
-    'tv',
-    'Samsung WV-9496MG телевизор',
-    { screen_size: '55 inch', color: 'Хар', wifi: 'Тийм' },
-  ],
-  [
-    'tv-55-sold-out',
-    'Sony',
-    'tv',
-    'Sony MG-9496WV телевизор',
-    { screen_size: '55"', color: 'black' },
-  ],
-  [
-    'tv-65',
-    'Samsung',
-    'tv',
-    'Samsung WV-9497MG телевизор',
-    { screen_size: '65', color: 'Цагаан', wifi: 'Үгүй' },
-  ],
-  [
-    'tv-100',
-    'LG',
-    'tv',
-    'LG AB-5500CD телевизор',
-    { screen_size: '100 инч', hdr_format: 'HDR10' },
-  ],
-  [
-    'stand',
-    'Altai',
-    'stands',
-    'Altai TV-1200LG телевизорын тавиур',
-    { width: '55 cm' },
-  ],
-  [
-    'phone-256',
-    'Apple',
-    'phones',
-    'Apple iPhone 16 Pro гар утас',
-    { storage: '256GB' },
-  ],
-  [
-    'phone-1024',
-    'Apple',
-    'phones',
-    'Apple iPhone 16 Pro гар утас',
-    { storage: '1 TB' },
-  ],
-  ['case', 'Spigen', 'cases', 'iPhone гэр', { compatibility: 'iPhone' }],
-  ['fan', 'Midea', 'other', 'Midea сэнс', {}],
-  ['near-fan', 'Midea', 'other', 'Midea LG-7310XY сэнж', {}],
-  ['hair', 'Midea', 'other', 'Үс тайрагч', {}],
-  ['water', 'Midea', 'other', 'Ус шүүгч', {}],
-  ['oak-desk', 'Altai', 'desks', 'Oak writing desk', {}],
-  ['scattered-desk', 'Altai', 'desks', 'Writing pad oak desk', {}],
-  ['pine-desk', 'Altai', 'desks', 'Pine desk with chair', {}],
-  ['oak-chair', 'Altai', 'chairs', 'Oak desk chair', {}],
-  ['velvet-chair', 'Altai', 'chairs', 'Velvet dining chair', {}],
-];
-
-async function startSeededServer(testDatabase) {
-  await testDatabase.query(`
-    INSERT INTO categories (id, parent_id, name_mn, name_en) VALUES
-      ('media', NULL, 'Дүрс, дуу', 'Video & audio'), ('tv', 'media', 'Телевизор', 'Televisions'),
-      ('stands', NULL, 'Телевизорын тавиур', 'Television stands'), ('phones', NULL, 'Гар утас', 'Smartphones'),
-      ('cases', NULL, 'Гар утасны гэр', 'Phone cases'), ('other', NULL, 'Бусад', 'Other'),
-      ('desks', NULL, 'Ажлын ширээ', 'Desks'), ('chairs', NULL, 'Сандал', 'Chairs')`);
-  for (const [id, brandId, categoryId, nameMn, specs] of PRODUCTS) {
-    const stock = { warehouse: id.endsWith('sold-out') ? 0 : 1 };
-    await insertProduct(testDatabase.database, {
-      id,
-      brandId,
-      categoryId,
-      nameMn,
-      nameEn: '',
-      specs,
-      stock,
-    });
-  }
-  return startTestServer({ testDatabase });
-}
 
 let server;
 beforeAll(async () => {
-  server = await startSeededServer(await createTestDatabase());
+  server = await startSmallCatalogServer(await createTestDatabase());
 });
 afterAll(() => server.close());
 
@@ -118,13 +34,6 @@ async function searchProducts(query, { api } = server) {
 }
 const searchIds = async q =>
   (await searchProducts({ q })).items.map(item => item.id);
-
-async function getSuggestions(q, language = 'mn') {
-  const { body } = await server.api.get(
-    `/suggestions?${new URLSearchParams({ q, language })}`,
-  );
-  return suggestionSchema.array().parse(body.items);
-}
 
 describe('matching', () => {
   test.each([
@@ -222,6 +131,22 @@ describe('ranking', () => {
     },
   );
 
+  test('partial matches also list the products before the accessory', async () => {
+    const ids = await searchIds('velvet iphone');
+    expect(ids.slice(-3)).toEqual([
+      expect.stringMatching(/^phone/),
+      expect.stringMatching(/^phone/),
+      'case',
+    ]);
+  });
+
+  test('a digit matches its number word', async () => {
+    const { items, fullMatchCount } = await searchProducts({
+      q: '3 хаалгатай шкаф',
+    });
+    expect([items[0].id, fullMatchCount]).toEqual(['wardrobe-3', 1]);
+  });
+
   test('the last noun before a preposition is the product type', async () => {
     expect((await searchIds('desk chair'))[0]).toBe('oak-chair');
     expect((await searchIds('desk with chair'))[0]).toBe('pine-desk');
@@ -311,71 +236,6 @@ describe('facets', () => {
   });
 });
 
-describe('suggestions', () => {
-  test.each([
-    ['mn', 'Телевизор'],
-    ['en', 'Televisions'],
-  ])(
-    '"tel" suggests the category in %s, with the typed part highlighted',
-    async (language, text) => {
-      expect((await getSuggestions('tel', language))[0]).toEqual({
-        type: 'category',
-        text,
-        highlights: [{ start: 0, end: 3 }],
-        categoryId: 'tv',
-        productCount: 4,
-      });
-    },
-  );
-
-  test('a brand prefix suggests the brand, its product types and its products', async () => {
-    expect(await getSuggestions('son')).toMatchObject([
-      { type: 'brand', text: 'Sony', productCount: 1 },
-      { type: 'term', text: 'Sony телевизор' },
-      { type: 'product', product: { id: 'tv-55-sold-out', price: 100_000 } },
-    ]);
-  });
-
-  test.each(['телви', 'telvi', 'm-l-', 'зура'])(
-    'the unfinished "%s" suggests televisions',
-    async query => {
-      expect((await getSuggestions(query))[0]).toMatchObject({
-        categoryId: 'tv',
-      });
-    },
-  );
-
-  test.each([
-    ['wv-949', ['WV', '949']],
-    ['samsung wv 9496m', ['Samsung', 'WV', '9496']],
-    ['самс telev', ['Sams', 'телев']],
-  ])(
-    '"%s" is highlighted in the name of a product',
-    async (query, expectedParts) => {
-      const { text, highlights } = (await getSuggestions(query)).find(
-        ({ type }) => type === 'product',
-      );
-      expect(
-        highlights.map(({ start, end }) => text.slice(start, end)),
-      ).toEqual(expectedParts);
-    },
-  );
-
-  test('the last word is completed from the matching products', async () => {
-    expect((await getSuggestions('apple iph'))[0]).toMatchObject({
-      type: 'term',
-      text: 'apple iphone',
-    });
-  });
-
-  test.each(['', 't', ' t ', 'qzxqzx', '..'])(
-    '"%s" suggests nothing',
-    async query => {
-      expect(await getSuggestions(query)).toEqual([]);
-    },
-  );
-});
-
 test('a database with the C locale gives the same results', async () => {
   const templateName = `${server.databaseName}_c`;
   await server.query(
@@ -384,7 +244,7 @@ test('a database with the C locale gives the same results', async () => {
   const testDatabase = await createTestDatabase(templateName);
   await server.query(`DROP DATABASE ${templateName}`);
   await migrateDatabase(testDatabase.database);
-  const otherServer = await startSeededServer(testDatabase);
+  const otherServer = await startSmallCatalogServer(testDatabase);
   onTestFinished(() => otherServer.close());
 
   for (const query of [
@@ -425,7 +285,7 @@ describe('input', () => {
     const { body } = await server.api.get(
       '/products?q=&brand=&category=&maxPrice=&spec.color=&storeId=&cursor=',
     );
-    expect(body.totalCount).toBe(PRODUCTS.length);
+    expect(body.totalCount).toBe(SMALL_CATALOG.length);
   });
 
   test.each([
@@ -481,7 +341,7 @@ describe('input', () => {
         async fragments => {
           const q = fragments.join('');
           await expect(
-            Promise.all([searchProducts({ q }), getSuggestions(q)]),
+            Promise.all([searchProducts({ q }), fetchSuggestions(server, q)]),
           ).resolves.toBeDefined();
         },
       ),

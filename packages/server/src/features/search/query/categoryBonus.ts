@@ -4,13 +4,15 @@ import type { SearchIndex } from '../indexing/SearchIndex';
 import type { LabelMatch } from './labelMatching';
 import type { WeightedClause } from './scoring';
 
-// Bonuses for the product type that a query names, as shares of the text score.
+// Bonuses for the product type that a query names, as fractions of the text score.
 const HEAD_FACTOR = 0.35;
 const COVERAGE_FACTOR = 0.4;
 /** Applies when the type's noun is only a modifier in the query: "desk" in "desk chair". */
 const MODIFIER_FACTOR = 0.4;
 /** Applies to accessories that the query does not ask for: "iphone" means the phone, not its case. */
 const ACCESSORY_FACTOR = -0.3;
+/** The same in a partial match, as a fraction of the score of the query's most frequent word. */
+const PARTIAL_ACCESSORY_FACTOR = -0.9;
 
 /** Returns the score bonus of the category with this attribute id. */
 export type CategoryBonus = (attributeId: number) => number;
@@ -64,7 +66,11 @@ export function createCategoryBonus(
     bonuses.set(subject.id, Math.max(bonuses.get(subject.id) ?? 0, bonus));
   });
   const accessoryBonus =
-    ACCESSORY_FACTOR * sumTextScore(clauses, scoredClauseBits);
+    matchType === 'full'
+      ? ACCESSORY_FACTOR * sumTextScore(clauses, scoredClauseBits)
+      : PARTIAL_ACCESSORY_FACTOR *
+        BASE_WEIGHT *
+        Math.min(...clauses.map(({ weight }) => weight));
 
   return attributeId => {
     const categoryId = attributes.list[attributeId]!.value;

@@ -9,10 +9,11 @@ import type { MatchGroup } from './matchSummary';
 
 export const MAX_TERM_SUGGESTIONS = 3;
 
-/** Lowercases a capitalized word, but not an abbreviation such as TV. */
-function lowercaseFirstLetter(text: string): string {
-  const beginning = text.slice(0, 2).toLowerCase();
-  return beginning[1] === text[1] ? beginning + text.slice(2) : text;
+/** Lowercases each capitalized word, but not an abbreviation such as TV. */
+function lowercaseWords(text: string): string {
+  return text.replace(/(?<!\p{L})\p{Lu}(?=\p{Ll})/gu, letter =>
+    letter.toLowerCase(),
+  );
 }
 
 /** Suggests "brand + product type" queries that contain every typed word: `sams` gives "Samsung телевизор". */
@@ -36,7 +37,7 @@ export function suggestBrandTypes(
     .slice(0, MAX_TERM_SUGGESTIONS)
     .map(
       ({ brand, category }) =>
-        `${brand.label.mn} ${lowercaseFirstLetter(localizeText(category.label, language))}`,
+        `${brand.label.mn} ${lowercaseWords(localizeText(category.label, language))}`,
     );
 }
 
