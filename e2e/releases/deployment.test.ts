@@ -58,11 +58,13 @@ test(
 
     // A running server would change the job tables between the backup and the comparison.
     await server.stop();
-    const BACKUP_DIRECTORY = await mkdtemp(
-      path.join(tmpdir(), 'avdar-backup-'),
-    );
-    onTestFinished(() => rm(BACKUP_DIRECTORY, { recursive: true }));
-    await original.runScript(getManualScript('Backup'), { BACKUP_DIRECTORY });
+    const parentDirectory = await mkdtemp(path.join(tmpdir(), 'avdar-backup-'));
+    onTestFinished(() => rm(parentDirectory, { recursive: true }));
+    const BACKUP_DIRECTORY = path.join(parentDirectory, 'backup');
+    const createBackup = () =>
+      original.runScript(getManualScript('Backup'), { BACKUP_DIRECTORY });
+    await createBackup();
+    await expect(createBackup()).rejects.toThrow('File exists');
     await restored.runScript(getManualScript('Restore'), { BACKUP_DIRECTORY });
 
     expect(await listDumpStatements(restored)).toEqual(
