@@ -108,7 +108,7 @@ test('the SQL in store-integration.md gives the documented results', async () =>
 
 test('every statement in backoffice.md reads or changes a row', async () => {
   const { database, query } = backoffice;
-  const { userId } = await insertStoreCustomer(backoffice);
+  const { userId, phone } = await insertStoreCustomer(backoffice);
   const order = await insertOrder(database, {
     userId,
     lines: [{ productId: '001002' }],
@@ -127,6 +127,7 @@ test('every statement in backoffice.md reads or changes a row', async () => {
   );
   await runSqlExamples(BACKOFFICE_PAGE, {
     order_number: order.number,
+    phone,
     review_id: review.id,
     post_id: post.id,
   });

@@ -3,6 +3,7 @@ import { Command, CommanderError } from 'commander';
 import { isConnectionError, withDatabase } from '@avdar/database';
 
 import { registerCartCommands } from './commands/carts';
+import { refuseConsumedOptions } from './commands/consumedOptions';
 import { type CommandContext, CommandError } from './commands/context';
 import { registerImportCommands } from './commands/imports';
 import { registerOrderCommands } from './commands/orders';
@@ -13,6 +14,13 @@ import { registerSaleCommands } from './commands/sales';
 import { ImportError } from './import/diagnostics';
 import type { Terminal } from './terminal/Terminal';
 
+const MESSAGES_BY_SQL_STATE: Record<string, string> = {
+  '42P01':
+    'The database lacks a table. Correct DATABASE_URL or run "npm run migrate".',
+  '55P03':
+    'An open transaction of another session holds these rows. Nothing was changed; try again.',
+};
+
 function createProgram(context: CommandContext): Command {
   const { stdout, stderr } = context.terminal;
   const program = new Command('backoffice')
@@ -21,6 +29,9 @@ function createProgram(context: CommandContext): Command {
       writeOut: text => stdout.write(text),
       writeErr: text => stderr.write(text),
     })
+    .hook('preSubcommand', (_program, command) =>
+      refuseConsumedOptions(command),
+    )
     .exitOverride();
   registerImportCommands(program, context);
   registerOrderCommands(program, context);
@@ -43,12 +54,14 @@ function describeRefusal(error: unknown): string[] {
       `${error.message} Nothing was changed.`,
     ];
   }
-  const isDatabaseError = error instanceof Error && 'severity' in error;
+  if (error instanceof CommandError) return [error.message];
   if (
-    error instanceof CommandError ||
-    (isDatabaseError && !isConnectionError(error))
+    error instanceof Error &&
+    'severity' in error &&
+    'code' in error &&
+    !isConnectionError(error)
   )
-    return [error.message];
+    return [MESSAGES_BY_SQL_STATE[String(error.code)] ?? error.message];
   throw error;
 }
 

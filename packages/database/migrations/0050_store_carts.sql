@@ -8,6 +8,10 @@ CROSS JOIN products
 LEFT JOIN available_stock ON available_stock.product_id = products.id AND location_id = stores.id
 WHERE stores.active AND products.active;
 
+-- A terminal that loses its connection inside a transaction would otherwise hold its cart and stock locks for hours.
+CREATE FUNCTION limit_idle_transaction() RETURNS text
+LANGUAGE sql RETURN set_config('idle_in_transaction_session_timeout', '8s', true);
+
 CREATE FUNCTION validate_store(store_id text) RETURNS void
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
@@ -59,6 +63,7 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   result json := apply_cart_operations(resolve_cart_code(cart_code), 'store', operations);
 BEGIN
+  PERFORM limit_idle_transaction();
   RETURN jsonb_build_object('cart', open_store_cart(store_id, cart_code), 'operationResults', result -> 'operationResults');
 END $$;
 

@@ -64,6 +64,7 @@ DECLARE
   sale_user_id uuid;
   buyer_key text;
 BEGIN
+  PERFORM limit_idle_transaction();
   IF (length(idempotency_key) BETWEEN 1 AND 100) IS NOT TRUE THEN
     PERFORM raise_error('INVALID_REQUEST', 'idempotency_key must have 1 to 100 characters');
   END IF;
@@ -117,6 +118,7 @@ END $$;
 CREATE FUNCTION void_store_sale(store_id text, order_number text) RETURNS jsonb
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
+  PERFORM limit_idle_transaction();
   UPDATE orders SET status = 'cancelled'
   WHERE number = order_number AND channel = 'store' AND orders.store_id = void_store_sale.store_id;
   RETURN get_store_receipt(store_id, order_number);

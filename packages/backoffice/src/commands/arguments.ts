@@ -1,5 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import {
   orderNumberSchema,
@@ -32,6 +32,9 @@ function createArgumentParser(
 export const parseUuidArgument = createArgumentParser(uuidSchema);
 export const parsePhoneArgument = createArgumentParser(phoneSchema);
 export const parseOrderNumberArgument = createArgumentParser(orderNumberSchema);
+export const parseTextArgument = createArgumentParser(
+  z.string().min(1, 'It must not be blank.'),
+);
 
 export function createLimitOption(): Option {
   return new Option('--limit <count>', 'maximum number of rows')

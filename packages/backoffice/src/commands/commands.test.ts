@@ -7,6 +7,7 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createTestBackoffice,
   insertStoreCustomer,
+  runBackofficeCommand,
 } from '@avdar/dev/testing/backoffice';
 import { insertProduct, insertStore } from '@avdar/dev/testing/factories';
 import { insertOrder } from '@avdar/dev/testing/orders';
@@ -156,6 +157,10 @@ test('names a malformed or unknown argument', async () => {
   expect(await getOutput('settle-refund 999 TX', 1)).toContain(
     'does not exist',
   );
+  expect(await getOutput('settle-refund 1 ', 1)).toContain('must not be blank');
+  expect(await getOutput('list-orders --store Central', 1)).toBe(
+    'Store Central does not exist.\n',
+  );
   expect(await getOutput('hide-post 7', 1)).toContain('is invalid');
   expect(await getOutput(`hide-review ${randomUUID()}`, 1)).toContain(
     'does not exist',
@@ -174,4 +179,44 @@ test('the npm script reads DATABASE_URL and exits with 1 on a refusal', async ()
     code: 1,
     stderr: expect.stringContaining('Order 111122223333 does not exist.'),
   });
+});
+
+test.each([
+  ['import-products prices.csv', '--dry-run'],
+  ['record-sale TV', '--override-payment'],
+])(
+  'refuses "npm run backoffice %s %s", whose option npm consumes',
+  async (commandLine, option) => {
+    await expect(
+      promisify(execFile)('npm', [
+        'run',
+        '--silent',
+        'backoffice',
+        ...commandLine.split(' '),
+        option,
+      ]),
+    ).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(`npm consumed ${option}.`),
+    });
+  },
+);
+
+test("does not mark an order paid or expired, even with the owner's login", async () => {
+  const { number } = await insertOrder(database, {
+    lines,
+    status: 'pending_payment',
+  });
+  for (const status of ['paid', 'expired']) {
+    expect(
+      await runBackofficeCommand(backoffice.databaseUrl, [
+        'set-order-status',
+        number,
+        status,
+      ]),
+    ).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('Allowed choices'),
+    });
+  }
 });

@@ -12,6 +12,13 @@ import {
 } from './context';
 import { showOrder } from './showOrder';
 
+// The other statuses follow from the payment. The database allows them to its owner, whose login a server's .env holds.
+const STAFF_STATUSES = orderStatusSchema.exclude([
+  'pending_payment',
+  'paid',
+  'expired',
+]).options;
+
 interface OrderFilter {
   status?: string;
   store?: string;
@@ -22,6 +29,13 @@ async function listOrders(
   database: Database,
   { status, store, limit }: OrderFilter,
 ): Promise<string[]> {
+  if (store) {
+    await database
+      .selectFrom('stores')
+      .select('id')
+      .where('id', '=', store)
+      .executeTakeFirstOrThrow(() => createNotFoundError('Store', store));
+  }
   const orders = await database
     .selectFrom('orderOverview')
     .selectAll()
@@ -81,8 +95,6 @@ export function registerOrderCommands(
     .command('set-order-status')
     .description('move an order to its next status, or cancel it')
     .argument('<number>', 'order number', parseOrderNumberArgument)
-    .addArgument(
-      new Argument('<status>', 'new status').choices(orderStatusSchema.options),
-    )
+    .addArgument(new Argument('<status>', 'new status').choices(STAFF_STATUSES))
     .action(createAction(context, setOrderStatus));
 }

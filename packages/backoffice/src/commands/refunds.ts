@@ -5,7 +5,11 @@ import type { Database } from '@avdar/database';
 import { formatMoney } from '@avdar/domain';
 
 import { formatList, formatTime } from '../terminal/format';
-import { createLimitOption, parseIntegerArgument } from './arguments';
+import {
+  createLimitOption,
+  parseIntegerArgument,
+  parseTextArgument,
+} from './arguments';
 import {
   type CommandContext,
   CommandError,
@@ -85,6 +89,10 @@ export function registerRefundCommands(
     .command('settle-refund')
     .description('record that a refund was paid')
     .argument('<id>', 'refund id', parseIntegerArgument)
-    .argument('<reference>', 'bank transfer number or cash receipt')
+    .argument(
+      '<reference>',
+      'bank transfer number or cash receipt',
+      parseTextArgument,
+    )
     .action(createAction(context, settleRefund));
 }

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+
 import { afterAll, expect, test } from 'vitest';
 
+import { createPool } from '@avdar/database';
 import { createTestBackoffice } from '@avdar/dev/testing/backoffice';
 import { insertProduct, insertStore } from '@avdar/dev/testing/factories';
 import { insertOrder } from '@avdar/dev/testing/orders';
@@ -112,4 +115,37 @@ test('does not deadlock with a sale when the file and the table are in reverse k
     });
   expect((await pendingImport).exitCode).toBe(0);
   expect(await listQuantities('A', 'B')).toEqual([7, 8]);
+});
+
+test('warns of a count below the units that paid orders have reserved', async () => {
+  const productId = await insertProduct(database, { stock: { warehouse: 3 } });
+  await insertOrder(database, { lines: [{ productId, qty: 2 }] });
+  const importCount = async qty =>
+    (
+      await backoffice.importCsv(
+        'stock',
+        `${HEADER}${productId},warehouse,${qty}\n`,
+        '--dry-run',
+      )
+    ).stderr;
+
+  expect(await importCount(2)).not.toContain('Warning');
+  expect(await importCount(1)).toMatch(/Row 2 counts 1 .* have reserved 2/);
+});
+
+test("a terminal's abandoned transaction is rolled back, and the import that waits for it completes", async () => {
+  const productId = await insertProduct(database, { stock: { central: 3 } });
+  const terminalPool = createPool(backoffice.backofficeUrl);
+  const terminal = await terminalPool.connect();
+  const disconnection = once(terminal, 'error');
+  await terminal.query('BEGIN');
+  await terminal.query("SELECT record_store_sale('central', 'abandoned', $1)", [
+    JSON.stringify([{ productId, qty: 1 }]),
+  ]);
+
+  await backoffice.importCsv('stock', `${HEADER}${productId},central,7\n`);
+  expect(await listQuantities(productId)).toEqual([7]);
+  expect(await disconnection).toMatchObject([{ code: '25P03' }]);
+  terminal.release(true);
+  await terminalPool.end();
 });

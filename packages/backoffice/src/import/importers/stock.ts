@@ -4,7 +4,7 @@ import { WAREHOUSE_ID } from '@avdar/domain';
 import { createIntegerParser } from '../cells/numbers';
 import { CellError, requireValue } from '../cells/parser';
 import { foldName, parseId } from '../cells/text';
-import type { Importer } from '../importer';
+import type { ImportContext, Importer, ImportRow } from '../importer';
 import { upsertRows } from '../writer/upsertRows';
 import { createLostZerosDetector, findStoredProducts } from './productIds';
 
@@ -51,6 +51,32 @@ async function loadLocationLookup(
     idsByName.get(idOrName) ?? idsByName.get(foldName(idOrName)) ?? [];
 }
 
+async function warnOfUncoveredReservations(
+  rows: ImportRow<StockValues>[],
+  { transaction, diagnostics }: ImportContext,
+): Promise<void> {
+  const reservations = await transaction
+    .selectFrom('stock')
+    .select(['productId', 'locationId', 'reservedQty'])
+    .where('reservedQty', '>', 0)
+    .execute();
+  const reservedQtyByKey = new Map(
+    reservations.map(({ productId, locationId, reservedQty }) => [
+      `${productId}\n${locationId}`,
+      reservedQty,
+    ]),
+  );
+  for (const { rowNumber, values } of rows) {
+    const reservedQty =
+      reservedQtyByKey.get(`${values.product_id}\n${values.location_id}`) ?? 0;
+    if (values.qty! < reservedQty) {
+      diagnostics.warnings.add(
+        `Row ${rowNumber} counts ${values.qty} of product "${values.product_id}", but paid orders have reserved ${reservedQty}.`,
+      );
+    }
+  }
+}
+
 export const stockImporter: Importer<StockValues> = {
   keyColumns: ['product_id', 'location_id'],
   columns: {
@@ -93,6 +119,7 @@ export const stockImporter: Importer<StockValues> = {
         );
       }
     }
+    await warnOfUncoveredReservations(rows, context);
     return upsertRows(
       { name: 'stock', keyColumns: this.keyColumns },
       rows,

@@ -13,6 +13,9 @@ import type { Cell, Sheet } from './sheet';
 const MAX_SPEC_VALUE_LENGTH = 2000;
 const MAX_QUOTED_LENGTH = 40;
 const SPREADSHEET_ERROR_PATTERN = /^#(?:#{2,}|N\/A|Н\/Д|[\p{Lu}/0]+[!?])$/u;
+// A code page writes "?" for each letter that it lacks, and shows UTF-8 Cyrillic as pairs such as "Рѕ" or "Ð¾".
+const DAMAGED_TEXT_PATTERN =
+  /\?[?\p{sc=Cyrillic}]|(?:[РСÐÑ][^\p{ASCII}А-яЁёӨөҮү]){2}/u;
 
 interface ColumnReader {
   index: number;
@@ -38,6 +41,10 @@ function parseCell<Value>(
       );
     if (SPREADSHEET_ERROR_PATTERN.test(text))
       throw new CellError('is a spreadsheet error');
+    if (DAMAGED_TEXT_PATTERN.test(text))
+      throw new CellError(
+        'has letters that a wrong encoding damaged; save the original workbook as XLSX or "CSV UTF-8", and omit --encoding',
+      );
     return parse(text);
   } catch (error) {
     if (!(error instanceof CellError)) throw error;

@@ -91,6 +91,38 @@ test('asks for --encoding on a legacy code page, and then restores Ө and Ү', a
 });
 
 test.each([
+  ['saved as windows-1252', iconv.encode(CSV, 'windows-1252'), []],
+  [
+    'saved as windows-1251 without Ө',
+    iconv.encode(CSV, 'windows-1251'),
+    ['--encoding', 'windows-1251'],
+  ],
+  [
+    'in UTF-8 and declared as windows-1251',
+    CSV,
+    ['--encoding', 'windows-1251'],
+  ],
+  [
+    'opened as windows-1252 and saved again',
+    iconv.decode(Buffer.from(CSV), 'windows-1252'),
+    [],
+  ],
+])(
+  'refuses the damaged names of a file %s',
+  async (_description, content, options) => {
+    const { stderr } = await backoffice.importCsv(
+      'products',
+      content,
+      ...options,
+    );
+    expect(stderr).toMatch(
+      /Row 2, column name_mn: .* a wrong encoding damaged/,
+    );
+    expect(await listProducts()).toEqual([]);
+  },
+);
+
+test.each([
   ['', 'The file is empty'],
   ['id,price\n', 'no rows below its header'],
   ['sku,price\n1,5\n', 'no column id'],

@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit/array';
+import { sql } from 'kysely';
 
 import type { ChangeSummary, ImportContext, ImportRow } from '../importer';
 import { processInBatches } from './batches';
@@ -36,6 +37,11 @@ export async function upsertRows(
   diagnostics.throwIfInvalid();
 
   if (!dryRun) {
+    // Sales wait for the rows that an import has locked, so it must neither wait nor stall indefinitely.
+    await sql`SET LOCAL lock_timeout = '15s'`.execute(transaction);
+    await sql`SET LOCAL idle_in_transaction_session_timeout = '30s'`.execute(
+      transaction,
+    );
     await processInBatches(
       `Creating ${table.name}`,
       insertions,

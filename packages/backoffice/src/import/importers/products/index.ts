@@ -1,7 +1,8 @@
 import type { LocalizedText } from '@avdar/domain';
 
+import { foldName } from '../../cells/text';
 import type { Diagnostics } from '../../diagnostics';
-import type { Importer, ImportRow } from '../../importer';
+import type { ImportContext, Importer, ImportRow } from '../../importer';
 import { upsertRows } from '../../writer/upsertRows';
 import { findStoredProducts } from '../productIds';
 import { BrandResolver } from './BrandResolver';
@@ -45,6 +46,27 @@ function resolveCategoryId(
   return id;
 }
 
+async function warnOfLabelsAsKeys(
+  specKeys: string[],
+  { transaction, diagnostics }: ImportContext,
+): Promise<void> {
+  const definitions = await transaction
+    .selectFrom('specDefinitions')
+    .select(['key', 'labelMn', 'labelEn'])
+    .execute();
+  for (const specKey of specKeys) {
+    if (definitions.some(({ key }) => key === specKey)) continue;
+    const definition = definitions.find(({ labelMn, labelEn }) =>
+      [labelMn, labelEn].map(foldName).includes(foldName(specKey)),
+    );
+    if (definition) {
+      diagnostics.warnings.add(
+        `Column "spec:${specKey}" creates a second specification with that label; the existing one is "spec:${definition.key}".`,
+      );
+    }
+  }
+}
+
 export const productImporter: Importer<ProductValues> = {
   keyColumns: ['id'],
   columns: PRODUCT_COLUMNS,
@@ -60,6 +82,7 @@ export const productImporter: Importer<ProductValues> = {
       storedProducts.map(({ id, categoryId }) => [id, categoryId]),
     );
     validateProducts(rows, new Set(categoryIdByProduct.keys()), diagnostics);
+    await warnOfLabelsAsKeys(specKeys, context);
 
     const imageUrls = await importImages(rows, context);
     const brands = await BrandResolver.load(transaction);

@@ -290,3 +290,12 @@ describe('images', async () => {
     );
   });
 });
+
+test('reads a warranty in years, and warns of a label that is used as a specification key', async () => {
+  const { stderr } = await importProducts(
+    'id,name_mn,price,warranty_months,spec:Өнгө\nBED,Ор,500000,2 жил,Хар\n',
+  );
+
+  expect(await getProduct('BED')).toMatchObject({ warranty_months: 24 });
+  expect(stderr).toContain('the existing one is "spec:color"');
+});
