@@ -291,3 +291,77 @@ test.describe('on a touch screen', () => {
     await expect(page).toHaveURL('/products/AV100001');
   });
 });
+
+test('a short phone shows the price without scrolling, and warns when more is added than is in stock', async ({
+  page,
+  shop,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/products/AV100001');
+  await expect(
+    page.getByTestId('product-heading').getByText(/₮$/),
+  ).toBeInViewport({ ratio: 1 });
+
+  await openNewProduct(page, shop, { stock: { warehouse: 1 } });
+  await expect(page.getByTestId('delivery-stock')).toBeVisible();
+  const addButton = page.getByRole('button', { name: 'Add to cart' });
+  await addButton.click();
+  await expect(page.getByRole('alert')).toContainText('Added to your cart');
+  await addButton.click();
+  await expect(page.getByRole('alert')).toContainText('only 1 in stock');
+});
+
+test('stored stock is marked while the server fails to refresh it', async ({
+  page,
+}) => {
+  await page.goto('/categories/televisions');
+  await getProductCards(page).first().click();
+  await expect(page.getByTestId('delivery-stock')).toBeVisible();
+  await page.goBack();
+
+  await page.route('**/stock', route =>
+    route.fulfill({
+      status: 500,
+      json: { error: { code: 'INTERNAL_ERROR', message: '', details: {} } },
+    }),
+  );
+  await getProductCards(page).first().click();
+  await expect(page.getByText('Showing saved information')).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Showing saved information')).toBeHidden();
+});
+
+test("a list shows the price that its product's page received", async ({
+  page,
+  shop,
+}) => {
+  const productId = await insertProduct(shop.database, {
+    nameEn: 'Zirconium ladle',
+  });
+  await waitUntilIndexed(shop, productId);
+  await page.goto('/search?q=zirconium');
+  await getProductCards(page).click();
+  await shop.query('UPDATE products SET price = 77700 WHERE id = $1', [
+    productId,
+  ]);
+  await expect(page.getByTestId('product-heading')).toContainText('77,700₮');
+
+  await page.goBack();
+  await expect(getProductCards(page)).toContainText('77,700₮');
+});
+
+test('a subcategory keeps the filters and order, and an unknown category is not found', async ({
+  page,
+}) => {
+  await page.goto('/categories/major-appliances?brand=lg&sort=price_asc');
+  await page.getByRole('link', { name: 'Refrigerators', exact: true }).click();
+  await expect(page).toHaveURL(
+    '/categories/refrigerators?brand=lg&sort=price_asc',
+  );
+
+  await page.goto('/categories/missing');
+  await expect(
+    page.getByRole('heading', { name: 'This page does not exist' }),
+  ).toBeVisible();
+});

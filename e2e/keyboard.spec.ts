@@ -1,3 +1,4 @@
+import { getProductCards } from './support/catalog';
 import { getConfirmation } from './support/checkout';
 import { expect, test } from './support/fixtures';
 import { openPageAs } from './support/session';
@@ -109,4 +110,28 @@ test('the site header switches the language', async ({ page }) => {
   await expect(page.locator('html')).toHaveAttribute('lang', 'mn');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Your cart is empty')).toBeVisible();
+});
+
+test('Tab follows the order of a result list whose rows are recycled', async ({
+  page,
+  shop,
+}) => {
+  const { items } = (
+    await shop.api.get('/products?category=televisions&limit=60')
+  ).body;
+  await page.goto('/categories/televisions');
+  await getProductCards(page).first().focus();
+  for (const { id } of items.slice(1)) {
+    const card = page.locator(`[href="/products/${id}"]:visible`);
+    await expect(card).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(card).toBeFocused();
+  }
+});
+
+test('arrow keys move through a radio group', async ({ page }) => {
+  await page.goto('/categories/televisions');
+  await page.getByRole('radio', { checked: true }).press('ArrowRight');
+  await page.keyboard.press('Space');
+  await expect(page).toHaveURL('/categories/televisions?sort=price_asc');
 });

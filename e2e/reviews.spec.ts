@@ -50,7 +50,7 @@ test('a buyer reviews a delivered product once', async ({ page, shop }) => {
   await expect(page.getByText('Write a review')).toHaveCount(0);
 });
 
-test('a review written while the page has no socket appears on it', async ({
+test('a review written while the page has no socket appears on it, as an excerpt', async ({
   page,
   shop,
 }) => {
@@ -64,7 +64,7 @@ test('a review written while the page has no socket appears on it', async ({
 
   await customer.post(`/products/${productId}/reviews`, {
     stars: 5,
-    text: 'Sturdy',
+    text: `Sturdy${'\n'.repeat(150)}frame`,
   });
-  await expect(page.getByText('Sturdy')).toBeVisible();
+  expect(await page.getByText('Sturdy').textContent()).toBe('Sturdy frame');
 });

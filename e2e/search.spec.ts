@@ -157,6 +157,16 @@ test('the screen reports a corrected query and a dropped word', async ({
   await expect(getProductCards(page).first()).toContainText(/sofa/i);
 });
 
+test('a chip narrows a search to its product type', async ({ page, shop }) => {
+  await page.goto('/search?q=iphone&sort=price_asc');
+  await page.getByRole('button', { name: /^Smartphones · \d+/ }).click();
+  await expectFirstResults(
+    page,
+    shop,
+    'q=iphone&sort=price_asc&category=smartphones',
+  );
+});
+
 test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1280, height: 800 } });
 

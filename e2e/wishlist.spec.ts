@@ -1,7 +1,7 @@
 import { generatePhone, insertProduct } from '@avdar/dev/testing/index';
 
 import { expect, test } from './support/fixtures';
-import { completeSignIn } from './support/session';
+import { completeSignIn, openPageAs } from './support/session';
 
 test('a guest saves a product by signing in, sees its current price, and moves it to the cart', async ({
   page,
@@ -33,4 +33,28 @@ test('a guest saves a product by signing in, sees its current price, and moves i
   await page.getByRole('button', { name: 'Move to cart' }).click();
   await expect(page.getByText('Your wishlist is empty')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Cart, 1 item' })).toBeVisible();
+});
+
+test('a second tap during a slow request takes effect after it', async ({
+  page,
+  shop,
+}) => {
+  const customer = await shop.signIn();
+  await openPageAs(page, customer, '/products/AV100001');
+  const pendingRoutes = [];
+  await page.route('**/api/wishlist/*', route => pendingRoutes.push(route), {
+    times: 1,
+  });
+  await page.getByRole('button', { name: 'Add to wishlist' }).click();
+  await page.getByRole('button', { name: 'Remove from wishlist' }).click();
+
+  const removal = page.waitForResponse(
+    response => response.request().method() === 'DELETE',
+  );
+  await pendingRoutes[0].continue();
+  await removal;
+  expect((await customer.get('/wishlist')).body.items).toEqual([]);
+  await expect(
+    page.getByRole('button', { name: 'Add to wishlist' }),
+  ).toBeVisible();
 });

@@ -1,4 +1,10 @@
-import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -11,25 +17,32 @@ import Button from '@app/components/Button';
 import ErrorState from '@app/components/ErrorState';
 import ListSkeleton from '@app/components/ListSkeleton';
 import Spinner from '@app/components/Spinner';
+import StaleDataNotice from '@app/components/StaleDataNotice';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { type ContentWidth, SPACING } from '@app/theme';
 
+import { getCellOrderProps } from './cellOrder';
 import ListActivity from './ListActivity';
 
 /** The part of an RTK Query infinite query's result that paging needs. */
 export interface PagedQuery {
   error?: unknown;
   isFetching: boolean;
+  isFetchNextPageError: boolean;
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
   refetch: (options?: { refetchCachedPages: boolean }) => unknown;
 }
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+interface PagedListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'ListHeaderComponent'
+> {
   query: PagedQuery;
   /** The items of all loaded pages; undefined until the first page arrives. */
   items: readonly Item[] | undefined;
+  header?: ReactNode;
   emptyState: ReactElement;
   skeleton?: ReactElement;
   maxWidth?: ContentWidth;
@@ -40,6 +53,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 export default function PagedList<Item>({
   query,
   items,
+  header,
   emptyState,
   skeleton = <ListSkeleton />,
   maxWidth = 'narrow',
@@ -54,6 +68,7 @@ export default function PagedList<Item>({
     query.refetch({ refetchCachedPages: false }),
   );
   const hasFailed = Boolean(query.error) && !query.isFetching;
+  const hasStaleItems = !!items && hasFailed && !query.isFetchNextPageError;
   const pendingState = hasFailed ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
   ) : (
@@ -83,6 +98,14 @@ export default function PagedList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <View style={hasStaleItems && styles.staleHeader}>
+            {hasStaleItems && (
+              <StaleDataNotice error={query.error} onRetry={query.refetch} />
+            )}
+            <View>{header}</View>
+          </View>
+        }
         ListEmptyComponent={items ? emptyState : pendingState}
         ListFooterComponent={
           query.hasNextPage ? (
@@ -101,6 +124,7 @@ export default function PagedList<Item>({
             </View>
           ) : null
         }
+        {...getCellOrderProps(listRef)}
         {...refreshProps}
         {...listProps}
         contentContainerStyle={[
@@ -115,5 +139,6 @@ export default function PagedList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingVertical: SPACING.lg },
+  staleHeader: { gap: SPACING.md },
   footer: { alignItems: 'center', justifyContent: 'center', height: 72 },
 });

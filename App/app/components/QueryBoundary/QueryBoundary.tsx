@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import ErrorState from '@app/components/ErrorState';
 import ListSkeleton from '@app/components/ListSkeleton';
+import StaleDataNotice from '@app/components/StaleDataNotice';
 
 interface QueryBoundaryProps<Data> {
   /** The result of an RTK Query hook. */
@@ -21,6 +22,12 @@ export default function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   const { data, error, refetch } = query;
-  if (data !== undefined) return isEmpty?.(data) ? emptyState : children(data);
-  return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+  if (data === undefined)
+    return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+  return (
+    <>
+      <StaleDataNotice error={error} onRetry={refetch} />
+      {isEmpty?.(data) ? emptyState : children(data)}
+    </>
+  );
 }

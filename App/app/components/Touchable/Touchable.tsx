@@ -12,6 +12,23 @@ import { type ColorName, createThemedStyles, useTheme } from '@app/theme';
 
 // react-native-web handles the space bar for buttons only.
 const SPACE_KEY_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+const ARROW_KEY_STEPS: Record<string, number> = {
+  ArrowDown: 1,
+  ArrowRight: 1,
+  ArrowUp: -1,
+  ArrowLeft: -1,
+};
+
+function focusAdjacentRadio(radio: Element, step: number): void {
+  const radios = [
+    ...(radio
+      .closest('[role=radiogroup]')
+      ?.querySelectorAll('[role=radio]') ?? [radio]),
+  ];
+  (
+    radios.at((radios.indexOf(radio) + step) % radios.length) as HTMLElement
+  ).focus();
+}
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -39,12 +56,14 @@ export default function Touchable({
   const [isHovered, setIsHovered] = useState(false);
   const activeStyle = activeColor && { backgroundColor: colors[activeColor] };
 
-  const pressOnSpace = (
+  const handleKeyDown = (
     event: GestureResponderEvent & { key: string },
   ): void => {
-    if (event.key !== ' ' || pressableProps.disabled) return;
+    const step = role === 'radio' && ARROW_KEY_STEPS[event.key];
+    if (pressableProps.disabled || (!step && event.key !== ' ')) return;
     event.preventDefault();
-    pressableProps.onPress?.(event);
+    if (step) focusAdjacentRadio(document.activeElement!, step);
+    else pressableProps.onPress?.(event);
   };
 
   return (
@@ -52,7 +71,7 @@ export default function Touchable({
       role={role}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      {...(SPACE_KEY_ROLES.includes(role) && { onKeyDown: pressOnSpace })}
+      {...(SPACE_KEY_ROLES.includes(role) && { onKeyDown: handleKeyDown })}
       {...pressableProps}
       style={({ pressed }) => [
         styles.focusRing,

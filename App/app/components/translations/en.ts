@@ -20,6 +20,7 @@ export default {
     loading: 'Loading',
     errorTitle: 'This did not load',
     offlineBanner: 'You are offline. Showing saved information.',
+    stale: 'Showing saved information',
     offlineTitle: 'No connection',
     offlineMessage: 'Connect to the internet and try again.',
     noOptions: 'Nothing found',

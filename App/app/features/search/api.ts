@@ -1,11 +1,13 @@
 import type {
   Facets,
   ProductPage,
+  ProductSummary,
   Suggestion,
   SuggestionQuery,
 } from '@avdar/domain';
 
 import { api, type ApiRequest, cursorPageOptions } from '@app/api';
+import type { AppThunk } from '@app/redux';
 
 import {
   formatQueryString,
@@ -69,3 +71,34 @@ export const {
   useGetSuggestionsQuery,
   useListProductsInfiniteQuery,
 } = searchApi;
+
+/** Copies a fetched product's price, availability and rating into the lists that show it. */
+export function updateListedProduct({
+  id,
+  price,
+  availability,
+  ratingAvg,
+  ratingCount,
+}: ProductSummary): AppThunk {
+  return (dispatch, getState) => {
+    for (const params of searchApi.util.selectCachedArgsForQuery(
+      getState(),
+      'listProducts',
+    )) {
+      dispatch(
+        searchApi.util.updateQueryData('listProducts', params, ({ pages }) => {
+          const item = pages
+            .flatMap(page => page.items)
+            .find(candidate => candidate.id === id);
+          if (item)
+            Object.assign(item, {
+              price,
+              availability,
+              ratingAvg,
+              ratingCount,
+            });
+        }),
+      );
+    }
+  };
+}

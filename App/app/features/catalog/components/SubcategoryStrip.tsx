@@ -7,10 +7,20 @@ import ChipRow from '@app/components/ChipRow';
 import ProductImage from '@app/components/ProductImage';
 import { useScreenLink } from '@app/hooks/useScreenLink';
 import { useLocalize } from '@app/i18n';
+import type { ListingRouteParams } from '@app/navigation';
 
-function SubcategoryChip({ category }: { category: Category }): ReactElement {
+function SubcategoryChip({
+  category,
+  params,
+}: {
+  category: Category;
+  params: ListingRouteParams;
+}): ReactElement {
   const localize = useLocalize();
-  const link = useScreenLink('Category', { categoryId: category.id });
+  const link = useScreenLink('Category', {
+    ...params,
+    categoryId: category.id,
+  });
   return (
     <Chip
       {...link}
@@ -24,14 +34,21 @@ function SubcategoryChip({ category }: { category: Category }): ReactElement {
 
 export default function SubcategoryStrip({
   categories,
+  params,
 }: {
   categories: Category[];
+  /** The filters and order that a subcategory opens with. */
+  params: ListingRouteParams;
 }): ReactElement | null {
   if (categories.length === 0) return null;
   return (
     <ChipRow>
       {categories.map(category => (
-        <SubcategoryChip key={category.id} category={category} />
+        <SubcategoryChip
+          key={category.id}
+          category={category}
+          params={params}
+        />
       ))}
     </ChipRow>
   );

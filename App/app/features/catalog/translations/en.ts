@@ -38,6 +38,7 @@ export default {
     brand: 'Brand',
     similar: 'Similar items',
     addToCart: 'Add to cart',
+    addedAboveStock: 'Added, but we have only {{qty}} in stock',
     addedToCart: 'Added to your cart',
     viewCart: 'View cart',
     discontinued: 'This item is no longer sold. See the similar items below.',

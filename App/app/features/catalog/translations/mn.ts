@@ -36,6 +36,7 @@ export default {
     brand: 'Брэнд',
     similar: 'Төстэй бараа',
     addToCart: 'Сагсанд нэмэх',
+    addedAboveStock: 'Нэмлээ, гэхдээ ердөө {{qty}} ширхэг үлдсэн',
     addedToCart: 'Сагсанд нэмлээ',
     viewCart: 'Сагс харах',
     discontinued:

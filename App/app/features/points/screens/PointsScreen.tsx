@@ -31,7 +31,7 @@ function PointsHistory({ user }: { user: User }): ReactElement {
         query={query}
         items={entries}
         keyExtractor={entry => entry.id}
-        ListHeaderComponent={
+        header={
           <BalanceCard
             balance={query.data?.pages[0]?.balance ?? user.pointsBalance}
           />

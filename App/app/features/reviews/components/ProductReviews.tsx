@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { truncateCharacters } from '@avdar/domain';
+
 import ListRow from '@app/components/ListRow';
 import ListSection from '@app/components/ListSection';
 import ListSkeleton from '@app/components/ListSkeleton';
+import RetryNotice from '@app/components/RetryNotice';
 import { useScreenLink } from '@app/hooks/useScreenLink';
-import { useErrorMessage } from '@app/i18n';
 
 import { useGetReviewsInfiniteQuery } from '../api';
 import RatingSummary from './RatingSummary';
 import ReviewCard from './ReviewCard';
 
 const PREVIEW_REVIEW_COUNT = 3;
+const EXCERPT_LENGTH = 300;
+
+function getExcerpt(text: string): string {
+  return truncateCharacters(text.replace(/\s+/g, ' '), EXCERPT_LENGTH);
+}
 
 /** The product page's section: the average rating and the newest reviews. */
 export default function ProductReviews({
@@ -19,20 +26,17 @@ export default function ProductReviews({
 }: {
   productId: string;
 }): ReactElement {
-  const { t } = useTranslation(['reviews', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('reviews');
   const { currentData, error, refetch } = useGetReviewsInfiniteQuery(productId);
   const reviewsLink = useScreenLink('Reviews', { productId });
   const page = currentData?.pages[0];
+  const isAbridged = page?.items.some(
+    ({ text }, index) =>
+      index >= PREVIEW_REVIEW_COUNT || getExcerpt(text) !== text,
+  );
 
   const pendingState = error ? (
-    <ListRow
-      variant="action"
-      icon="refresh"
-      title={t('common:actions.retry')}
-      subtitle={getErrorMessage(error)}
-      onPress={() => void refetch()}
-    />
+    <RetryNotice error={error} onRetry={refetch} />
   ) : (
     <ListSkeleton />
   );
@@ -45,11 +49,12 @@ export default function ProductReviews({
         pendingState
       )}
       {page?.items.slice(0, PREVIEW_REVIEW_COUNT).map(review => (
-        <ReviewCard key={review.id} review={review} />
+        <ReviewCard
+          key={review.id}
+          review={{ ...review, text: getExcerpt(review.text) }}
+        />
       ))}
-      {page && page.items.length > PREVIEW_REVIEW_COUNT && (
-        <ListRow {...reviewsLink} title={t('seeAll')} />
-      )}
+      {isAbridged && <ListRow {...reviewsLink} title={t('seeAll')} />}
     </ListSection>
   );
 }

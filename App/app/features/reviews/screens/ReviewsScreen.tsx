@@ -24,7 +24,7 @@ export default function ReviewsScreen({
         query={query}
         items={pages?.flatMap(page => page.items)}
         keyExtractor={review => review.id}
-        ListHeaderComponent={
+        header={
           pages?.[0] && (
             <View style={styles.header}>
               <ReviewedProduct productId={productId} />

@@ -102,6 +102,8 @@ export function useSearchCombobox(submittedText: string): SearchCombobox {
         }),
       onChangeText: changeText,
       onFocus: () => setIsOpen(true),
+      // Escape hides the options and keeps the focus.
+      onPointerDown: () => setIsOpen(true),
       onKeyPress: handleKeyPress,
       onSubmitEditing: () =>
         selectOption(activeOption ?? { type: 'typed', text: text.trim() }),

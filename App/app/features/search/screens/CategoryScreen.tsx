@@ -11,6 +11,7 @@ import {
 } from '@app/features/catalog/utils/categoryTree';
 import { useLocalize } from '@app/i18n';
 import type { ScreenProps } from '@app/navigation';
+import NotFoundScreen from '@app/navigation/components/NotFoundScreen';
 
 import ProductListing from '../components/results/ProductListing';
 import { parseRouteParams } from '../utils/listingParams';
@@ -22,13 +23,19 @@ export default function CategoryScreen({
   const { categoryId } = route.params;
   const { t } = useTranslation('search');
   const localize = useLocalize();
-  const { data: categories = [] } = useGetCategoriesQuery();
+  const {
+    data: categories = [],
+    isSuccess,
+    isFetching,
+  } = useGetCategoriesQuery();
   const path = getCategoryPath(categories, categoryId);
   const category = path.at(-1);
   const title = category ? localize(category.name) : t('filters.category');
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  if (!category && isSuccess && !isFetching) return <NotFoundScreen />;
+  const params = parseRouteParams({ ...route.params, category: undefined });
   return (
     <Screen isScrollable={false}>
       <ProductListing
@@ -39,9 +46,10 @@ export default function CategoryScreen({
         subcategories={
           <SubcategoryStrip
             categories={listChildCategories(categories, categoryId)}
+            params={params}
           />
         }
-        params={parseRouteParams({ ...route.params, category: undefined })}
+        params={params}
         onChange={params => navigation.replaceParams({ ...params, categoryId })}
       />
     </Screen>

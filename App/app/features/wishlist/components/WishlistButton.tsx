@@ -18,8 +18,6 @@ export default function WishlistButton({
   const { isSaved, isSaving, setIsSaved } = useWishlistItem(productId);
 
   const toggleItem = (): void => {
-    // Two requests in flight could reach the server in either order.
-    if (isSaving) return;
     hapticService.trigger('selection');
     void setIsSaved(!isSaved);
   };

@@ -14,7 +14,7 @@ import { createThemedStyles, RADIUS, SPACING } from '@app/theme';
 import PhotoPager from './PhotoPager';
 import PhotoThumbnails from './PhotoThumbnails';
 
-/** Shares of the window's height. On a phone, the name and the price must fit below the photo. */
+/** Fractions of the window's height. On a phone, the price must fit below the photo. */
 const MAX_HEIGHT_RATIOS = { narrow: 0.38, wide: 0.65 };
 
 interface ProductPhotosProps {
@@ -55,12 +55,7 @@ export default function ProductPhotos({
           height={height}
           renderPhoto={url => (
             <TappablePhoto onTap={openGallery}>
-              <ProductImage
-                url={url}
-                size={height}
-
-                style={{ width }}
-              />
+              <ProductImage url={url} size={height} style={{ width }} />
             </TappablePhoto>
           )}
         />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type ProductSummary, WAREHOUSE_ID } from '@avdar/domain';
 
+import StaleDataNotice from '@app/components/StaleDataNotice';
+
 import {
   useGetDeliveryZonesQuery,
   useGetProductStockQuery,
@@ -26,17 +28,16 @@ export default function ProductAvailability({
   ] as const;
   const [{ currentData: stock }, { data: stores }, { data: zones }] = queries;
 
-  if (!stock || !stores || !zones) {
-    return (
-      <PendingSection
-        title={t('stock.title')}
-        error={queries.find(query => query.error)?.error}
-        onRetry={() => queries.forEach(query => query.refetch())}
-      />
-    );
-  }
+  const errorProps = {
+    error: queries.find(query => query.error)?.error,
+    onRetry: () => queries.forEach(query => query.refetch()),
+  };
+
+  if (!stock || !stores || !zones)
+    return <PendingSection title={t('stock.title')} {...errorProps} />;
   return (
     <>
+      <StaleDataNotice {...errorProps} />
       <DeliverySection
         zones={zones}
         price={product.price}

@@ -10,6 +10,7 @@ import StockBadge from '@app/components/StockBadge';
 import Text from '@app/components/Text';
 import TextLink from '@app/components/TextLink';
 import { WishlistButton } from '@app/features/wishlist';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useLocalize } from '@app/i18n';
 import { SPACING } from '@app/theme';
 
@@ -22,20 +23,37 @@ export default function ProductHeading({
 }): ReactElement {
   const { t } = useTranslation('catalog');
   const localize = useLocalize();
-  return (
-    <View testID="product-heading" style={styles.heading}>
-      <View style={[styles.row, styles.spread]}>
-        <TextLink
-          screen="Search"
-          params={{ brand: product.brandId }}
-          weight="semibold"
-        >
-          {product.brandName}
-        </TextLink>
-        <Text selectable variant="footnote" color="secondaryText">
-          {t('product.code', { id: product.id })}
+  const { isWide } = useBreakpoint();
+  const brandRow = (
+    <View style={[styles.row, styles.spread]}>
+      <TextLink
+        screen="Search"
+        params={{ brand: product.brandId }}
+        weight="semibold"
+      >
+        {product.brandName}
+      </TextLink>
+      <Text selectable variant="footnote" color="secondaryText">
+        {t('product.code', { id: product.id })}
+      </Text>
+    </View>
+  );
+  const priceRow = (
+    <View style={[styles.row, styles.spread]}>
+      <View aria-live="polite">
+        <Price amount={product.price} variant="display" />
+        <Text variant="caption" color="secondaryText">
+          {t('product.vatIncluded')}
         </Text>
       </View>
+      <WishlistButton productId={product.id} />
+    </View>
+  );
+
+  return (
+    <View testID="product-heading" style={styles.heading}>
+      {/* On a short phone, only the first row fits between the photos and Add to cart. */}
+      {isWide ? brandRow : priceRow}
       <Text selectable variant="title" headingLevel={1}>
         {localize(product.name)}
       </Text>
@@ -50,15 +68,7 @@ export default function ProductHeading({
           </TextLink>
         </View>
       )}
-      <View style={[styles.row, styles.spread]}>
-        <View aria-live="polite">
-          <Price amount={product.price} variant="display" />
-          <Text variant="caption" color="secondaryText">
-            {t('product.vatIncluded')}
-          </Text>
-        </View>
-        <WishlistButton productId={product.id} />
-      </View>
+      {isWide ? priceRow : brandRow}
       <View style={styles.row}>
         <StockBadge availability={product.availability} />
         {!!product.warrantyMonths && (

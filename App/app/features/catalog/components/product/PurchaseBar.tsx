@@ -7,9 +7,11 @@ import { MAX_LINE_QTY, type ProductSummary } from '@avdar/domain';
 import Button from '@app/components/Button';
 import { useToast } from '@app/components/OverlayProvider';
 import QuantityStepper from '@app/components/QuantityStepper';
-import { useCartActions } from '@app/features/cart';
+import { useCart, useCartActions } from '@app/features/cart';
 import { useOpenTab } from '@app/navigation';
 import { SPACING } from '@app/theme';
+
+import { useGetProductStockQuery } from '../../api';
 
 export default function PurchaseBar({
   product,
@@ -21,6 +23,9 @@ export default function PurchaseBar({
   const showToast = useToast();
   const openTab = useOpenTab();
   const [qty, setQty] = useState(1);
+  const { currentData: stock } = useGetProductStockQuery(product.id);
+  const cartQty =
+    useCart().lines.find(line => line.productId === product.id)?.qty ?? 0;
 
   if (product.availability === 'sold_out') {
     return (
@@ -34,9 +39,17 @@ export default function PurchaseBar({
 
   const addToCart = (): void => {
     addItem(product, qty);
+    // One location supplies an order.
+    const availableQty = stock
+      ? Math.max(0, ...stock.map(level => level.qty))
+      : Infinity;
     showToast({
-      icon: 'check-circle',
-      message: t('product.addedToCart'),
+      ...(cartQty + qty > availableQty
+        ? {
+            icon: 'alert-outline',
+            message: t('product.addedAboveStock', { qty: availableQty }),
+          }
+        : { icon: 'check-circle', message: t('product.addedToCart') }),
       action: { label: t('product.viewCart'), onPress: () => openTab('Cart') },
     });
   };

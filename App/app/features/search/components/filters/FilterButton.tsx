@@ -32,7 +32,7 @@ export default function FilterButton({
   const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState(params);
   const settledDraft = useDebounce(draft, COUNT_DELAY_MS);
-  const { data: preview, isError } = useGetFacetsQuery(
+  const { data: preview, currentData } = useGetFacetsQuery(
     scopeToCategory(settledDraft, categoryId),
     { skip: !isOpen },
   );
@@ -73,9 +73,9 @@ export default function FilterButton({
             />
             <Button
               label={
-                preview && !isError
+                currentData
                   ? t('filters.applyCount', {
-                      itemCount: formatItemCount(preview.totalCount),
+                      itemCount: formatItemCount(currentData.totalCount),
                     })
                   : t('filters.apply')
               }

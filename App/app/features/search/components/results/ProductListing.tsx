@@ -16,6 +16,7 @@ import {
 import ActiveFilters from '../filters/ActiveFilters';
 import FilterButton from '../filters/FilterButton';
 import FilterPanel, { FILTER_PANEL_WIDTH } from '../filters/FilterPanel';
+import CategoryChips from './CategoryChips';
 import NoResults from './NoResults';
 import QueryNotices from './QueryNotices';
 import ResultCount from './ResultCount';
@@ -63,7 +64,7 @@ export default function ProductListing({
           {title}
         </Text>
       )}
-      {subcategories}
+      {categoryId ? subcategories : <CategoryChips {...filterProps} />}
       {firstPage && <QueryNotices page={firstPage} />}
       {firstPage?.totalCount !== 0 && (
         <View style={styles.summary}>

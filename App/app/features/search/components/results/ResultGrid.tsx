@@ -83,7 +83,7 @@ export default function ResultGrid({
         items={rows}
         renderItem={renderRow}
         getItemType={getRowType}
-        ListHeaderComponent={header}
+        header={header}
         skeleton={<GridSkeleton grid={grid} />}
         emptyState={emptyState}
         contentContainerStyle={contentStyle}
