@@ -55,6 +55,17 @@ body {
   display: flex;
 }
 
+/* At 400% zoom, the header, a footer and the tab bar would leave no height for the content. */
+@media (max-height: 280px) {
+  body {
+    overflow-y: auto;
+  }
+
+  #root {
+    min-height: 460px;
+  }
+}
+
 /* The launch screen, until React renders. */
 #root:empty {
   background: url('/logo.svg') center / 72px no-repeat;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Action } from '@app/components/action';
 import Button from '@app/components/Button';
@@ -7,6 +7,9 @@ import Icon, { type IconName } from '@app/components/Icon';
 import Ornament from '@app/components/Ornament';
 import Text from '@app/components/Text';
 import { RADIUS, SPACING, type Tone, TONES, useTheme } from '@app/theme';
+
+/** In a lower window, the emblem would push the action out of view. */
+const MIN_EMBLEM_WINDOW_HEIGHT = 600;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,12 +30,16 @@ export default function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const { height, fontScale } = useWindowDimensions();
+  const hasEmblem = height / fontScale >= MIN_EMBLEM_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={40} color={foreground} />
-        <Ornament width={84} height={9} color={colors[foreground]} />
-      </View>
+      {hasEmblem && (
+        <View style={[styles.emblem, { backgroundColor: colors[background] }]}>
+          <Icon name={icon} size={40} color={foreground} />
+          <Ornament width={84} height={9} color={colors[foreground]} />
+        </View>
+      )}
       <Text variant="heading" headingLevel={2} align="center">
         {title}
       </Text>

@@ -7,6 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 
 import Confirmation, {
   type ConfirmationOptions,
@@ -16,6 +17,7 @@ import Toast, { type ToastOptions } from './Toast';
 
 interface Overlays {
   showToast: (options: ToastOptions) => void;
+  setToastOffset: (bottomOffset: number) => void;
   requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
 }
 
@@ -27,6 +29,7 @@ export default function OverlayProvider({
   children: ReactNode;
 }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [toastOffset, setToastOffset] = useState(0);
   const [confirmation, setConfirmation] = useState<ConfirmationProps | null>(
     null,
   );
@@ -35,6 +38,7 @@ export default function OverlayProvider({
   const overlays = useMemo<Overlays>(
     () => ({
       showToast: setToast,
+      setToastOffset,
       requestConfirmation: options =>
         new Promise(resolve =>
           setConfirmation({
@@ -52,7 +56,13 @@ export default function OverlayProvider({
   return (
     <OverlayContext value={overlays}>
       {children}
-      {toast && <Toast toast={toast} onDismiss={dismissToast} />}
+      {toast && (
+        <Toast
+          toast={toast}
+          bottomOffset={toastOffset}
+          onDismiss={dismissToast}
+        />
+      )}
       {confirmation && <Confirmation {...confirmation} />}
     </OverlayContext>
   );
@@ -66,6 +76,17 @@ function useOverlays(): Overlays {
 
 export function useToast(): Overlays['showToast'] {
   return useOverlays().showToast;
+}
+
+/** While this screen has the focus, keeps toasts above the window's lowest `bottomOffset` points. */
+export function useToastOffset(bottomOffset: number): void {
+  const { setToastOffset } = useOverlays();
+  useFocusEffect(
+    useCallback(
+      () => setToastOffset(bottomOffset),
+      [bottomOffset, setToastOffset],
+    ),
+  );
 }
 
 export function useConfirm(): Overlays['requestConfirmation'] {

@@ -17,8 +17,6 @@ import {
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 148;
 
 // iOS presents modals above the root view.
 function Layer({ children }: { children: ReactElement }): ReactElement {
@@ -38,10 +36,16 @@ export interface ToastOptions {
 
 interface ToastProps {
   toast: ToastOptions;
+  /** The height of the controls at the bottom of the window. */
+  bottomOffset: number;
   onDismiss: () => void;
 }
 
-export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
+export default function Toast({
+  toast,
+  bottomOffset,
+  onDismiss,
+}: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, icon, action } = toast;
@@ -49,7 +53,7 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
     ? (Keyboard.metrics()?.height ?? 0)
     : 0;
   const bottom =
-    insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + SPACING.lg);
+    Math.max(bottomOffset, insets.bottom + keyboardHeight) + SPACING.md;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);

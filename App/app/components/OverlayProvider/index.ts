@@ -1,1 +1,6 @@
-export { default, useConfirm, useToast } from './OverlayProvider';
+export {
+  default,
+  useConfirm,
+  useToast,
+  useToastOffset,
+} from './OverlayProvider';

@@ -18,7 +18,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderShownContext } from '@react-navigation/elements';
 
 import OfflineBanner from '@app/components/OfflineBanner';
+import { useToastOffset } from '@app/components/OverlayProvider';
 import Sidebar, { SIDEBAR_INSET } from '@app/components/Sidebar';
+import { useBottomBarHeight } from '@app/hooks/useBottomBarHeight';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { type ContentWidth, createThemedStyles, SPACING } from '@app/theme';
@@ -58,12 +60,12 @@ export default function Screen({
   const { gutter } = useContentFrame(maxWidth);
   const { isWide } = useBreakpoint();
 
-  // The tab bar is at the top of a wide window and at the bottom of a narrow one.
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
-  const bottomBarHeight = isWide ? 0 : tabBarHeight;
-  const hasTopBar =
-    useContext(HeaderShownContext) || (isWide && tabBarHeight > 0);
+  const bottomBarHeight = useBottomBarHeight();
+  const hasTabBar = !!useContext(BottomTabBarHeightContext);
+  const hasTopBar = useContext(HeaderShownContext) || (isWide && hasTabBar);
   const bottomInset = bottomBarHeight > 0 ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset(bottomBarHeight + (footer ? footerHeight : 0));
 
   // Derived from the screen's height, because an iOS modal starts lower than its header's height.
   const windowHeight = useWindowDimensions().height;
@@ -124,6 +126,7 @@ export default function Screen({
       </View>
       {footer ? (
         <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
             styles.footer,
             {

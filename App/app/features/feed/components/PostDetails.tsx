@@ -18,6 +18,7 @@ const ACTIONS_WIDTH = 72;
 
 interface PostDetailsProps {
   post: Post;
+  caption: string;
   itemIndex: number;
   maxCaptionHeight: number;
 }
@@ -25,6 +26,7 @@ interface PostDetailsProps {
 /** The author, and the caption, which expands over a dimmed picture. */
 function PostDetails({
   post,
+  caption,
   itemIndex,
   maxCaptionHeight,
 }: PostDetailsProps): ReactElement {
@@ -32,14 +34,15 @@ function PostDetails({
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const collapseCaption = (): void => setIsExpanded(false);
-  const caption = post.media.length > 0 ? post.caption : '';
   const excerpt = truncateCharacters(
     caption.replace(/\n+/g, ' '),
     COLLAPSED_CAPTION_LENGTH,
   );
 
   function renderCaption(): ReactElement {
-    if (excerpt === caption) return <Text variant="callout">{caption}</Text>;
+    // A short caption may keep one line break.
+    if (excerpt === caption.replace('\n', ' '))
+      return <Text variant="callout">{caption}</Text>;
     return isExpanded ? (
       <View>
         <ScrollView

@@ -13,7 +13,7 @@ import MediaCarousel from './MediaCarousel';
 import PostActions from './PostActions';
 import PostDetails from './PostDetails';
 import ProcessingStatus from './ProcessingStatus';
-import TextItem from './TextItem';
+import TextItem, { useTextLayout } from './TextItem';
 
 interface PostPageProps {
   post: Post;
@@ -34,6 +34,8 @@ export default function PostPage({
 }: PostPageProps): ReactElement {
   const { setIsLiked } = useLike(post);
   const likePost = (): void => setIsLiked(true);
+  const hasMedia = post.media.length > 0;
+  const textLayout = useTextLayout(hasMedia ? '' : post.caption, viewport);
 
   function renderItem(media: PostMedia, itemState: PageState): ReactElement {
     const itemProps = {
@@ -63,7 +65,7 @@ export default function PostPage({
     const [firstItem, secondItem] = post.media;
     if (!firstItem)
       return (
-        <TextItem post={post} viewport={viewport} onDoubleTap={likePost} />
+        <TextItem post={post} layout={textLayout} onDoubleTap={likePost} />
       );
     if (!secondItem) return renderItem(firstItem, 'visible');
     return (
@@ -83,6 +85,7 @@ export default function PostPage({
       {renderContent()}
       <PostDetails
         post={post}
+        caption={hasMedia || textLayout.maxLineCount ? post.caption : ''}
         itemIndex={itemIndex}
         maxCaptionHeight={viewport.height * 0.45}
       />

@@ -7,7 +7,7 @@ import { type Post, POST_BACKGROUND_COLORS } from '@avdar/domain';
 import Text from '@app/components/Text';
 
 import type { Size } from '../utils/layout';
-import { fitText, getTextColor } from '../utils/textPost';
+import { type FittedText, fitText, getTextColor } from '../utils/textPost';
 import TapSurface from './TapSurface';
 
 // Clear of the header, the action buttons and the author.
@@ -15,21 +15,24 @@ const MARGIN = 60;
 
 interface TextItemProps {
   post: Post;
-  viewport: Size;
+  layout: FittedText;
   onDoubleTap: () => void;
+}
+
+export function useTextLayout(text: string, viewport: Size): FittedText {
+  return fitText(text, {
+    width: viewport.width - 2 * MARGIN,
+    height: viewport.height - useSafeAreaInsets().top - 2 * MARGIN,
+  });
 }
 
 export default function TextItem({
   post,
-  viewport,
+  layout: { maxLineCount, ...fontStyle },
   onDoubleTap,
 }: TextItemProps): ReactElement {
   const paddingTop = useSafeAreaInsets().top + MARGIN;
   const backgroundColor = post.bgColor ?? POST_BACKGROUND_COLORS.charcoal;
-  const { text, ...fontStyle } = fitText(post.caption, {
-    width: viewport.width - 2 * MARGIN,
-    height: viewport.height - paddingTop - MARGIN,
-  });
 
   return (
     <>
@@ -37,14 +40,15 @@ export default function TextItem({
         <Text
           weight="bold"
           align="center"
-          adjustsFontSizeToFit
+          adjustsFontSizeToFit={!maxLineCount}
+          numberOfLines={maxLineCount}
           style={[
             styles.text,
             fontStyle,
             { color: getTextColor(backgroundColor) },
           ]}
         >
-          {text}
+          {post.caption}
         </Text>
       </View>
       <TapSurface scrimHeight={2 * MARGIN} onDoubleTap={onDoubleTap} />

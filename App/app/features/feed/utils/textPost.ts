@@ -4,11 +4,13 @@ import { countCharacters } from '@avdar/domain';
 
 import type { Size } from './layout';
 
-const FONT_SIZES = [32, 28, 24, 21, 18, 16];
 const MIN_FONT_SIZE = 14;
+const FONT_SIZES = [32, 28, 24, 21, 18, 16, MIN_FONT_SIZE];
 const LINE_HEIGHT_RATIO = 1.3;
 // In ems: bold Cyrillic, plus the space that wrapping leaves at line ends.
 const CHARACTER_WIDTH = 0.72;
+// Truncated text is repeated as a caption, which raises the author line.
+const CAPTION_CLEARANCE = 100;
 // At this luminance, black and white text have the same contrast, 4.58.
 const LIGHT_BACKGROUND_LUMINANCE = 0.179;
 
@@ -19,10 +21,11 @@ export function getTextColor(backgroundColor: string): string {
     : '#FFFFFF';
 }
 
-interface FittedText {
-  text: string;
+export interface FittedText {
   fontSize: number;
   lineHeight: number;
+  /** Set if the text does not fit at the smallest size. */
+  maxLineCount?: number;
 }
 
 function findFontSize(text: string, area: Size): number | undefined {
@@ -40,15 +43,18 @@ function findFontSize(text: string, area: Size): number | undefined {
   });
 }
 
-/** Chooses the largest size at which `caption` fits `area`, joining its lines if they cannot fit. */
-export function fitText(caption: string, area: Size): FittedText {
-  const text = findFontSize(caption, area)
-    ? caption
-    : caption.replace(/\s+/g, ' ');
-  const fontSize = findFontSize(text, area) ?? MIN_FONT_SIZE;
+/** Chooses the largest size at which `text` fits `area`. */
+export function fitText(text: string, area: Size): FittedText {
+  const fittingSize = findFontSize(text, area);
+  const fontSize = fittingSize ?? MIN_FONT_SIZE;
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+  const maxLineCount = Math.max(
+    1,
+    Math.floor((area.height - CAPTION_CLEARANCE) / lineHeight),
+  );
   return {
-    text,
     fontSize,
-    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+    lineHeight,
+    maxLineCount: fittingSize ? undefined : maxLineCount,
   };
 }

@@ -32,12 +32,7 @@ export default function ColorPicker({
   const { t } = useTranslation('newPost');
   const styles = useStyles();
   return (
-    <ListSection
-      isPadded
-      role="radiogroup"
-      title={t('background.title')}
-      footnote={value ? undefined : t('background.required')}
-    >
+    <ListSection isPadded role="radiogroup" title={t('background.title')}>
       <View style={styles.swatches}>
         {COLOR_ENTRIES.map(([name, color]) => (
           <Touchable

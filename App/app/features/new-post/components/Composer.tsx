@@ -6,6 +6,7 @@ import Notice from '@app/components/Notice';
 import RequestErrorNotice from '@app/components/RequestErrorNotice';
 import Screen from '@app/components/Screen';
 import SegmentedControl from '@app/components/SegmentedControl';
+import Text from '@app/components/Text';
 import { useIsOnline } from '@app/features/connectivity';
 import { useAppDispatch, useAppSelector } from '@app/redux';
 
@@ -26,6 +27,9 @@ export default function Composer(): ReactElement {
     ({ draft: { items } }) =>
       items.length > 0 && listUploadedMedia(items).length === items.length,
   );
+  const needsBackground = useAppSelector(
+    ({ draft }) => draft.mode === 'text' && !draft.bgColor,
+  );
   const { control, formState, handleSubmit } = useDraftForm(mode);
   const { publishPost, error } = usePublish();
   const canPublish =
@@ -40,6 +44,11 @@ export default function Composer(): ReactElement {
             <RequestErrorNotice error={error} />
           ) : (
             <Notice tone="warning" message={t('offline')} />
+          )}
+          {needsBackground && (
+            <Text variant="footnote" color="secondaryText" align="center">
+              {t('background.required')}
+            </Text>
           )}
           <Button
             label={t('publish')}

@@ -52,6 +52,9 @@ export default function MediaEditor({
         />
       )}
       <MediaSources picking={picking}>
+        {namedItems.map(props => (
+          <UploadErrorNotice key={props.item.id} {...props} />
+        ))}
         {items.length > 0 && (
           <View style={styles.grid}>
             {namedItems.map(props => (
@@ -59,9 +62,6 @@ export default function MediaEditor({
             ))}
           </View>
         )}
-        {namedItems.map(props => (
-          <UploadErrorNotice key={props.item.id} {...props} />
-        ))}
       </MediaSources>
       {items.length > 0 && (
         <ListSection isPadded>
