@@ -68,13 +68,25 @@ test('sign-in explains an invalid number and a wrong, exhausted and expired code
     `(+976) ${phone.slice(4, 8)}-${phone.slice(8)}`,
   );
   await expect(page.getByText(/New code in \d:\d\d/)).toBeVisible();
-  await codeField.fill(
-    shop.sms.getLatestCode(phone) === '000000' ? '111111' : '000000',
-  );
+  const wrongCode =
+    shop.sms.getLatestCode(phone) === '000000' ? '111111' : '000000';
+  await codeField.fill(wrongCode);
   await expect(page.getByText('That code is wrong')).toBeVisible();
-
-  await updateCode({ attemptCount: 4 });
   await page.getByRole('button', { name: 'Confirm' }).click();
+
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('persist:signIn')))
+    .toContain(phone);
+  await page.reload();
+  await expect(codeField).toBeVisible();
+  expect(
+    await shop.query(
+      'SELECT attempt_count FROM sign_in_codes WHERE phone = $1',
+      [phone],
+    ),
+  ).toEqual([{ attempt_count: 1 }]);
+  await updateCode({ attemptCount: 4 });
+  await codeField.fill(wrongCode);
   await expect(page.getByText('Too many wrong attempts')).toBeVisible();
 
   await resendCode();
@@ -83,7 +95,7 @@ test('sign-in explains an invalid number and a wrong, exhausted and expired code
   await expect(page.getByText('That code has expired')).toBeVisible();
 
   await resendCode();
-  await codeField.fill(shop.sms.getLatestCode(phone));
+  await codeField.fill(shop.sms.listMessages(phone)[0].text);
   await expect(page).toHaveURL('/account');
   await page.reload();
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();

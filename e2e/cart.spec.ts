@@ -101,6 +101,27 @@ test('quantities can be stepped, typed, removed and restored', async ({
   await expect(getLine(page, productId)).toContainText('Added in the app');
 });
 
+test('one Undo restores both lines of a double tap, from a toast above the subtotal', async ({
+  page,
+  shop,
+}) => {
+  const guest = await shop.createGuest();
+  for (let count = 0; count < 3; count++) await addNewProduct(shop, guest, 2);
+  const quantities = getQuantities(await fetchCart(guest));
+  await page.clock.setFixedTime(Date.now());
+  await openPageAs(page, guest, '/cart');
+
+  await getButton(page, 'Remove').first().dblclick();
+  await expect(page.getByRole('alert')).toContainText('2 items removed');
+  await page.getByText('Subtotal').click({ trial: true, timeout: 3000 });
+  await getButton(page, 'Undo').click();
+  await expect(getCartTab(page)).toHaveAccessibleName('Cart, 6 items');
+  await expectServerQuantities(guest, quantities);
+
+  await typeQuantity(page, Object.keys(quantities)[0], 0);
+  await expect(getCartTab(page)).toHaveAccessibleName('Cart, 4 items');
+});
+
 test('prices, stock and availability are live', async ({ page, shop }) => {
   const [store] = await shop.query(
     'SELECT id, name_en FROM stores WHERE active',

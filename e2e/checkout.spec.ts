@@ -10,7 +10,12 @@ import {
   prepareBuyer,
 } from '@avdar/dev/testing/checkout';
 import { generatePhone, setDeliveryZone } from '@avdar/dev/testing/index';
-import { creditPoints, TEST_ADDRESS } from '@avdar/dev/testing/orders';
+import {
+  advanceOrderClock,
+  creditPoints,
+  TEST_ADDRESS,
+} from '@avdar/dev/testing/orders';
+import { formatPhone } from '@avdar/domain';
 
 import {
   fillGuestContact,
@@ -134,10 +139,10 @@ test('orders the lines that a store can supply, and keeps the rest', async ({
     page.getByRole('radio', { name: 'Short of 1 item' }),
   ).toBeChecked();
 
-  await page
-    .getByRole('button', { name: 'Order only what is available' })
-    .click();
+  await page.getByRole('button', { name: 'Order the other items' }).click();
   await expect(getAmountRow(page, 'total')).toContainText('100,000₮');
+  await advanceOrderClock(shop.database, await submitOrder(page), 15 * 60);
+  await page.getByRole('button', { name: 'Retry' }).click();
   await submitOrder(page);
   await payInFakeBank(page);
   expect(getQuantities(await fetchCart(buyer))).toEqual({ [keptId]: 1 });
@@ -247,6 +252,41 @@ test('keeps a typed address through sign-in, and saves it with the order', async
   await expect
     .poll(async () => (await client.get('/addresses')).body.items)
     .toMatchObject([{ isDefault: true }, address]);
+});
+
+test("signing in offers the typed number, and requires a review of the account's lines", async ({
+  page,
+  shop,
+}) => {
+  const phone = generatePhone();
+  await prepareBuyer(shop, { client: await shop.signIn(phone) });
+  await openPageAs(page, (await prepareBuyer(shop)).buyer, '/checkout');
+  await fillGuestContact(page, phone);
+  await page.getByRole('button', { name: 'Sign in to earn points' }).click();
+  await expect(
+    page.getByRole('textbox', { name: 'Phone number', exact: true }),
+  ).toHaveValue(formatPhone(phone));
+  await completeSignIn(page, shop, phone);
+
+  await page.getByRole('button', { name: 'Review changes' }).click();
+  await expect(page.getByText('Changed', { exact: true })).toHaveCount(1);
+  await expect(
+    page.getByRole('textbox', { name: "Recipient's phone" }),
+  ).toHaveValue(formatPhone(phone));
+});
+
+test('locks the choices while the order is being placed', async ({
+  page,
+  shop,
+}) => {
+  const { buyer } = await prepareBuyer(shop, { stock: { [STORE_ID]: 5 } });
+  await openPickupCheckout(page, buyer);
+  await page.route('**/api/orders', () => {});
+  await getPlaceOrderButton(page).click();
+
+  await expect(
+    page.locator('[inert] [role=radio]', { hasText: 'Delivery' }),
+  ).toBeAttached();
 });
 
 test('says so when the order is placed but its address is not saved', async ({

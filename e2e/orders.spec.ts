@@ -107,6 +107,7 @@ test('a guest looks up a cancelled order and sees its refund', async ({
     guestPhone,
     status: 'cancelled',
   });
+  await page.clock.install();
   await page.goto('/order-lookup');
   await page
     .getByRole('textbox', { name: 'Phone number' })
@@ -115,10 +116,14 @@ test('a guest looks up a cancelled order and sees its refund', async ({
   for (const [typedNumber, expectedText] of [
     ['123', 'Enter the 12 digits'],
     ['0000 0000 0000', 'No order matches'],
-    [formatOrderNumber(number), 'Refund due: 100,000₮'],
+    [`Order ${formatOrderNumber(number)}`, 'Refund due: 100,000₮'],
   ]) {
     await page.getByRole('textbox', { name: 'Order number' }).fill(typedNumber);
     await page.getByRole('button', { name: 'Find order' }).click();
     await expect(getVisibleText(page, expectedText)).toBeVisible();
   }
+
+  await shop.query('UPDATE refunds SET settled_at = now()');
+  await page.clock.fastForward(10_000);
+  await expect(getVisibleText(page, 'Refund due: 100,000₮')).toBeHidden();
 });

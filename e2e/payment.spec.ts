@@ -198,3 +198,28 @@ test('explains an order that another device replaced', async ({
   await page.getByRole('button', { name: 'Continue to payment' }).click();
   await expect(getQrCode(page)).toBeVisible();
 });
+
+test("Cart leads to another device's unpaid order, whose banks fit a short phone, until a sign-out", async ({
+  page,
+  shop,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { buyer } = await prepareBuyer(shop, { client: await shop.signIn() });
+  await Promise.all([
+    page
+      .waitForEvent('websocket')
+      .then(socket => socket.waitForEvent('framereceived')),
+    openPageAs(page, buyer, '/cart'),
+  ]);
+  await placeOrder(buyer);
+  await page.getByRole('button', { name: 'Continue to payment' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Khan bank', exact: true }),
+  ).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await buyer.post('/auth/sign-out');
+  await expect(page.getByText('Welcome to Avdar')).toBeVisible();
+  await page.getByRole('tab', { name: 'Cart' }).click();
+  await expect(getVisibleText(page, 'Your cart is empty')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
@@ -7,6 +7,7 @@ import {
   type TabNavigationState,
 } from '@react-navigation/native';
 
+import { useCurrentUser } from '@app/features/session';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { ThemeProvider } from '@app/theme';
 
@@ -34,8 +35,18 @@ function isFeedFocused({
   );
 }
 
+function useSignOutCount(): number {
+  const userId = useCurrentUser()?.id;
+  const [previous, setPrevious] = useState({ userId, count: 0 });
+  if (userId !== previous.userId)
+    setPrevious({ userId, count: previous.count + (previous.userId ? 1 : 0) });
+  return previous.count;
+}
+
 export default function TabNavigator(): ReactElement {
   const { isWide } = useBreakpoint();
+  // A new key resets the Cart tab, which may hold the previous customer's payment.
+  const cartTabKey = String(useSignOutCount());
   return (
     <Tab.Navigator
       // A browser retraces every tab visit; Android's back button returns to Home.
@@ -51,7 +62,11 @@ export default function TabNavigator(): ReactElement {
       )}
     >
       {TAB_ROOT_NAMES.map(name => (
-        <Tab.Screen key={name} name={`${name}Tab`}>
+        <Tab.Screen
+          key={name}
+          name={`${name}Tab`}
+          navigationKey={name === 'Cart' ? cartTabKey : undefined}
+        >
           {() => <TabStack rootName={name} />}
         </Tab.Screen>
       ))}

@@ -16,6 +16,8 @@ interface QuantityStepperProps {
   onStep?: (delta: 1 | -1) => void;
   /** Receives the quantity on each keystroke: on a phone, pressing a button does not blur the input. */
   onType?: (value: number) => void;
+  /** Replaces `onChange` for a typed 0. */
+  onZero?: () => void;
   disabled?: boolean;
 }
 
@@ -26,6 +28,7 @@ export default function QuantityStepper({
   onChange,
   onStep = delta => onChange(value + delta),
   onType,
+  onZero,
   disabled = false,
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation('common');
@@ -43,7 +46,9 @@ export default function QuantityStepper({
 
   const commitDraft = (): void => {
     setDraft(null);
-    if (draft && parseQuantity(draft) !== value) onChange(parseQuantity(draft));
+    if (!draft) return;
+    if (onZero && Number(draft) === 0) onZero();
+    else if (parseQuantity(draft) !== value) onChange(parseQuantity(draft));
   };
 
   const shownValue = draft ? parseQuantity(draft) : value;

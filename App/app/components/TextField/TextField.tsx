@@ -19,6 +19,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
     > {
   /** Shown while the field is invalid, instead of the schema's untranslated message. */
   errorMessage?: string;
+  /** Rewrites typed or pasted text before the form receives it. */
+  transformText?: (text: string) => string;
 }
 
 /** A `LabeledInput` bound to react-hook-form. */
@@ -27,6 +29,7 @@ export default function TextField<Values extends FieldValues, Output = Values>({
   name,
   rules,
   errorMessage,
+  transformText,
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
@@ -38,7 +41,8 @@ export default function TextField<Values extends FieldValues, Output = Values>({
       value={field.value ?? ''}
       error={fieldState.error && (errorMessage ?? fieldState.error.message)}
       onBlur={field.onBlur}
-      onChangeText={text => {
+      onChangeText={typedText => {
+        const text = transformText?.(typedText) ?? typedText;
         field.onChange(text);
         onChangeText?.(text);
       }}

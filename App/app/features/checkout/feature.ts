@@ -5,17 +5,13 @@ import { type AppFeature, type AppThunk, persistSlice } from '@app/redux';
 import { checkoutSlice, orderStatusReceived } from './slice';
 
 /** QPay may confirm the order while the app is closed or disconnected. */
-function checkPlacedOrder(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { placedOrderId: orderId } = getState().checkout;
-    if (!orderId) return;
-    const { data: order } = await dispatch(
-      ordersApi.endpoints.getOrder.initiate(orderId, {
-        subscribe: false,
-        forceRefetch: true,
-      }),
-    );
-    if (order) dispatch(orderStatusReceived({ orderId, status: order.status }));
+function refetchPlacedOrder(): AppThunk {
+  return (dispatch, getState) => {
+    const { placedOrderId } = getState().checkout;
+    if (placedOrderId)
+      dispatch(
+        ordersApi.util.prefetch('getOrder', placedOrderId, { force: true }),
+      );
   };
 }
 
@@ -27,13 +23,18 @@ export const checkoutFeature: AppFeature = {
     }),
   ],
   start({ store, startListening }) {
-    void store.dispatch(checkPlacedOrder());
+    store.dispatch(refetchPlacedOrder());
+    startListening({
+      matcher: ordersApi.endpoints.getOrder.matchFulfilled,
+      effect: ({ payload: { id, status } }, { dispatch }) =>
+        void dispatch(orderStatusReceived({ orderId: id, status })),
+    });
     startListening({
       actionCreator: serverEventReceived,
       effect({ payload: event }, { dispatch }) {
         if (event.type === 'order_changed')
           dispatch(orderStatusReceived(event));
-        if (event.type === 'resync') void dispatch(checkPlacedOrder());
+        if (event.type === 'resync') dispatch(refetchPlacedOrder());
       },
     });
   },

@@ -14,6 +14,8 @@ interface CheckoutSelection {
   shouldSaveAddress: boolean;
   /** The typed number of points; null while none are applied. */
   pointsText: string | null;
+  /** The lines to leave in the cart. Another location has other shortages, so they apply only to `locationId`. */
+  exclusion?: { locationId: string | null; productIds: string[] };
 }
 
 export interface CheckoutDraft {
@@ -26,7 +28,7 @@ export interface CheckoutDraft {
 interface CheckoutState {
   selection: CheckoutSelection;
   draft: CheckoutDraft | null;
-  /** The unpaid order that these choices were made for. Its confirmation clears them. */
+  /** The cart's unpaid order. Its confirmation clears the choices. */
   placedOrderId: string | null;
 }
 
@@ -67,8 +69,10 @@ export const checkoutSlice = createSlice({
         payload: { orderId, status },
       }: PayloadAction<{ orderId: string; status: OrderStatus }>,
     ) {
-      if (orderId !== state.placedOrderId || status === 'pending_payment')
-        return state;
+      // Another device may have placed it, or its response may have been lost.
+      if (status === 'pending_payment')
+        return { ...state, placedOrderId: orderId };
+      if (orderId !== state.placedOrderId) return state;
       return status === 'expired'
         ? { ...state, placedOrderId: null }
         : initialState;

@@ -37,13 +37,14 @@ export const ordersApi = api
         providesTags: ['Orders'],
         extraOptions: { persist: true },
       }),
-      lookUpOrder: build.mutation<Order, OrderLookup>({
+      lookUpOrder: build.query<Order, OrderLookup>({
         query: data => ({
           url: '/orders/lookup',
           method: 'POST',
           data,
           access: 'public',
         }),
+        keepUnusedDataFor: 0,
       }),
     }),
   });
@@ -51,7 +52,8 @@ export const ordersApi = api
 export const {
   useGetOrdersInfiniteQuery,
   useGetOrderQuery,
-  useLookUpOrderMutation,
+  useLazyLookUpOrderQuery,
+  useLookUpOrderQuery,
 } = ordersApi;
 
 /** The `onQueryStarted` of a mutation that returns an order, which screens then show without another request. */

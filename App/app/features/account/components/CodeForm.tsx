@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -8,6 +8,7 @@ import {
   CODE_RESEND_DELAY_SECONDS,
   codeVerificationSchema,
   formatPhone,
+  SIGN_IN_CODE_LENGTH,
 } from '@avdar/domain';
 
 import { createApiError, getErrorCode, isApiError } from '@app/api';
@@ -28,11 +29,23 @@ import SignInHeading from './SignInHeading';
 
 interface CodeFormProps {
   phone: string;
+  /** Epoch milliseconds. */
+  sentAt: number;
+  onCodeSent: (phone: string) => void;
   onChangePhone: () => void;
+}
+
+/** Accepts the whole SMS as pasted text. */
+function extractCode(text: string): string {
+  return (
+    new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`).exec(text)?.[0] ?? text
+  );
 }
 
 export default function CodeForm({
   phone,
+  sentAt,
+  onCodeSent,
   onChangePhone,
 }: CodeFormProps): ReactElement {
   const { t } = useTranslation('account');
@@ -41,7 +54,6 @@ export default function CodeForm({
   const { hapticService } = useServices();
   const [verifyCode, verification] = useVerifyCodeMutation();
   const [requestCode, resendState] = useRequestCodeMutation();
-  const [sentAt, setSentAt] = useState(Date.now);
   const resendSeconds = useCountdown(sentAt + CODE_RESEND_DELAY_SECONDS * 1000);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(codeVerificationSchema),
@@ -61,7 +73,11 @@ export default function CodeForm({
     errorCode === 'CODE_EXPIRED';
 
   const submitCode = handleSubmit(async values => {
-    if (verification.isLoading) return;
+    // Repeating a wrong code would use another of the five attempts.
+    const wasRefused =
+      errorCode === 'CODE_INCORRECT' &&
+      values.code === verification.originalArgs?.code;
+    if (verification.isLoading || wasRefused) return;
     resendState.reset();
     const { data } = await verifyCode(values);
     hapticService.trigger(data ? 'success' : 'error');
@@ -74,7 +90,7 @@ export default function CodeForm({
     if ((await requestCode({ phone })).error) return;
     verification.reset();
     reset();
-    setSentAt(Date.now());
+    onCodeSent(phone);
     showToast({ message: t('signIn.resent'), icon: 'message-text-outline' });
   };
 
@@ -92,6 +108,7 @@ export default function CodeForm({
         autoFocus
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        transformText={extractCode}
         onChangeText={code => {
           if (codeVerificationSchema.shape.code.safeParse(code).success)
             void submitCode();

@@ -9,6 +9,7 @@ import Notice from '@app/components/Notice';
 import QrCode from '@app/components/QrCode';
 import Skeleton from '@app/components/Skeleton';
 import Text from '@app/components/Text';
+import { useCurrentUser } from '@app/features/session';
 import { useCountdown } from '@app/hooks/useCountdown';
 import { SPACING } from '@app/theme';
 import { formatDuration } from '@app/utils/dates';
@@ -21,6 +22,7 @@ const RENEWAL_MARGIN_SECONDS = 120;
 
 export default function CartCode(): ReactElement {
   const { t } = useTranslation('cart');
+  const user = useCurrentUser();
   const pendingCount = usePendingOperationCount();
   const { data, error, isFetching, refetch } = useGetCartCodeQuery();
   const remainingSeconds = useCountdown(data?.expiresAt ?? null);
@@ -66,7 +68,7 @@ export default function CartCode(): ReactElement {
         )}
       </View>
       <Text variant="callout" color="secondaryText" align="center">
-        {t('cartCode.explanation')}
+        {t(user ? 'cartCode.explanation' : 'cartCode.guestExplanation')}
       </Text>
     </>
   );

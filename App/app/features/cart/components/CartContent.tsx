@@ -8,6 +8,7 @@ import { useContentFrame } from '@app/hooks/useContentFrame';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { SPACING } from '@app/theme';
 
+import { useLineRemoval } from '../hooks/useLineRemoval';
 import type { DisplayedLine } from '../sync/applyPendingOperations';
 import CartCodeRow from './CartCodeRow';
 import CartLineRow from './CartLineRow';
@@ -30,6 +31,7 @@ export default function CartContent({
   const { isWide } = useBreakpoint();
   const { gutter } = useContentFrame('wide');
   const refreshProps = usePullToRefresh(onRefresh);
+  const removeLine = useLineRemoval();
   const sections = (
     <>
       <CartCodeRow onPress={onShowCartCode} />
@@ -47,6 +49,7 @@ export default function CartContent({
             line={item}
             isFirst={index === 0}
             isLast={index === lines.length - 1}
+            onRemove={removeLine}
           />
         )}
         ListHeaderComponent={CartNotices}

@@ -6,7 +6,6 @@ import { shallowEqual } from 'react-redux';
 import { MAX_LINE_QTY } from '@avdar/domain';
 
 import IconButton from '@app/components/IconButton';
-import { useToast } from '@app/components/OverlayProvider';
 import Price from '@app/components/Price';
 import ProductRow from '@app/components/ProductRow';
 import QuantityStepper from '@app/components/QuantityStepper';
@@ -28,33 +27,28 @@ interface CartLineRowProps {
   line: DisplayedLine;
   isFirst: boolean;
   isLast: boolean;
+  onRemove: (line: DisplayedLine) => void;
 }
 
 function CartLineRow({
   line,
   isFirst,
   isLast,
+  onRemove,
 }: CartLineRowProps): ReactElement {
-  const { t } = useTranslation(['cart', 'common']);
+  const { t } = useTranslation('common');
   const styles = useStyles();
   const isInline = useBreakpoint().width >= INLINE_CONTROLS_MIN_WIDTH;
   const localize = useLocalize();
-  const showToast = useToast();
   const { hapticService } = useServices();
-  const { changeQuantity, setQuantity, removeLine } = useCartActions();
+  const { changeQuantity, setQuantity } = useCartActions();
 
   const handleStep = (delta: number): void => {
     changeQuantity(line, delta);
     hapticService.trigger('selection');
   };
   const handleChange = (qty: number): void => setQuantity(line, qty);
-  const handleRemove = (): void => {
-    const undoRemoval = removeLine(line);
-    showToast({
-      message: t('toast.removed'),
-      action: { label: t('common:actions.undo'), onPress: undoRemoval },
-    });
-  };
+  const handleRemove = (): void => onRemove(line);
 
   const controls = (
     <View
@@ -70,6 +64,7 @@ function CartLineRow({
         disabled={!line.active}
         onStep={handleStep}
         onChange={handleChange}
+        onZero={handleRemove}
       />
       <View style={styles.total}>
         <Price amount={line.qty * line.price} align="right" />
@@ -96,7 +91,7 @@ function CartLineRow({
               icon="trash-can-outline"
               size={22}
               color="secondaryText"
-              label={t('common:actions.remove')}
+              label={t('actions.remove')}
               onPress={handleRemove}
               style={isInline ? styles.inlineRemoveButton : styles.removeButton}
             />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Notice from '@app/components/Notice';
 import { useLocalize } from '@app/i18n';
+import { useAppNavigation } from '@app/navigation';
 import { useAppDispatch, useAppSelector } from '@app/redux';
 import { SPACING } from '@app/theme';
 
@@ -11,7 +12,8 @@ import { adjustmentsDismissed } from '../slice';
 import RejectionNotice from './RejectionNotice';
 
 export default function CartNotices(): ReactElement | null {
-  const { t } = useTranslation('cart');
+  const { t } = useTranslation(['cart', 'orders']);
+  const navigation = useAppNavigation();
   const localize = useLocalize();
   const dispatch = useAppDispatch();
   const adjustments = useAppSelector(state => state.cart.adjustments);
@@ -19,7 +21,12 @@ export default function CartNotices(): ReactElement | null {
   const hasStorageError = useAppSelector(
     state => state.cart.hasStorageError && state.cart.syncError !== null,
   );
-  if (adjustments.length + rejections.length === 0 && !hasStorageError)
+  const unpaidOrderId = useAppSelector(state => state.checkout.placedOrderId);
+  if (
+    adjustments.length + rejections.length === 0 &&
+    !hasStorageError &&
+    !unpaidOrderId
+  )
     return null;
 
   const adjustmentMessages = adjustments.map(({ name, qty, requestedQty }) =>
@@ -32,6 +39,17 @@ export default function CartNotices(): ReactElement | null {
 
   return (
     <View style={styles.notices}>
+      {!!unpaidOrderId && (
+        <Notice
+          icon="timer-outline"
+          message={t('unpaidOrder')}
+          action={{
+            label: t('orders:resumePayment'),
+            onPress: () =>
+              navigation.navigate('Payment', { orderId: unpaidOrderId }),
+          }}
+        />
+      )}
       {hasStorageError && (
         <Notice tone="danger" message={t('sync.storageError')} />
       )}

@@ -11,6 +11,7 @@ import ErrorState from '@app/components/ErrorState';
 import IconButton from '@app/components/IconButton';
 import ListSkeleton from '@app/components/ListSkeleton';
 import Screen from '@app/components/Screen';
+import { SignInButton } from '@app/features/account';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { type ScreenProps, useOpenTab } from '@app/navigation';
 import { useAppDispatch } from '@app/redux';
@@ -58,7 +59,9 @@ export default function CartScreen({
           title={t('empty.title')}
           message={t('empty.message')}
           action={{ label: t('empty.browse'), onPress: () => openTab('Home') }}
-        />
+        >
+          <SignInButton />
+        </EmptyState>
         <CartCodeRow onPress={showCartCode} />
       </>
     );

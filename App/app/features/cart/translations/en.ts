@@ -7,6 +7,7 @@ export default {
       'What you add in the app, on the website or in a store appears here.',
     browse: 'Browse products',
   },
+  unpaidOrder: 'Your order is waiting for payment.',
   line: {
     unitPrice: '{{price}} each',
     priceDecreased: 'Price down from {{price}}',
@@ -59,6 +60,8 @@ export default {
     validity: 'Valid for {{duration}}',
     explanation:
       'With this code, the cashier can add to your cart and spend your points. Do not show it to anyone else.',
+    guestExplanation:
+      'With this code, the cashier can add to your cart and sell it to you.',
     pending: 'The cashier cannot see your latest changes until they sync.',
   },
   merge: {
@@ -85,7 +88,8 @@ export default {
       'Your changes could not be saved on this device. Keep Avdar open until they sync.',
   },
   toast: {
-    removed: 'Removed from your cart',
+    removed_one: 'Removed from your cart',
+    removed_other: '{{count}} items removed from your cart',
     rejected: 'A change to your cart was not applied',
     adjusted: 'Some quantities in your cart were reduced',
     viewCart: 'View cart',

@@ -1,15 +1,19 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { isApiError } from '@app/api';
 import Notice from '@app/components/Notice';
 import Screen from '@app/components/Screen';
 import type { DisplayedCart } from '@app/features/cart';
 import { OrderTotals } from '@app/features/orders';
 import { useCurrentUser } from '@app/features/session';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
+import { useLocalize } from '@app/i18n';
 import { useAppNavigation } from '@app/navigation';
+import { SPACING } from '@app/theme';
 
+import type { CartReview } from '../hooks/useCartReview';
 import { useCheckout } from '../hooks/useCheckout';
 import CheckoutFooter from './CheckoutFooter';
 import ContactSection from './ContactSection';
@@ -19,24 +23,32 @@ import PointsSection from './PointsSection';
 
 export default function CheckoutContent({
   cart,
+  review,
 }: {
   cart: DisplayedCart;
+  review: CartReview;
 }): ReactElement {
   const { t } = useTranslation(['checkout', 'orders']);
   const navigation = useAppNavigation();
+  const localize = useLocalize();
   const user = useCurrentUser();
   const { isWide } = useBreakpoint();
   const scrollRef = useRef<ScrollView>(null);
-  const checkout = useCheckout(cart);
+  const checkout = useCheckout(cart, review);
   const {
     destination,
     lineSelection,
     quote: { latestQuote },
   } = checkout;
-  const pendingOrderId = !checkout.isPlacing && latestQuote?.pendingOrderId;
+  // After a lost response, Place order repeats the request and opens the same order.
+  const isPlacementOpen =
+    checkout.isPlacing ||
+    (isApiError(checkout.placementError) &&
+      checkout.placementError.status === null);
+  const pendingOrderId = !isPlacementOpen && latestQuote?.pendingOrderId;
 
   const showChanges = (): void => {
-    checkout.review.markReviewed();
+    review.markReviewed();
     scrollRef.current?.scrollToEnd();
   };
 
@@ -70,11 +82,17 @@ export default function CheckoutContent({
           }}
         />
       )}
-      <DestinationSection checkout={checkout} />
-      {!user && <ContactSection form={checkout.form} />}
-      {latestQuote && latestQuote.availablePoints > 0 && (
-        <PointsSection quote={latestQuote} />
-      )}
+      {/* An edit during the request would show a choice that the order does not have. */}
+      <View
+        {...(checkout.isPlacing && { inert: true })}
+        style={[styles.choices, checkout.isPlacing && styles.lockedChoices]}
+      >
+        <DestinationSection checkout={checkout} />
+        {!user && <ContactSection form={checkout.form} />}
+        {latestQuote && latestQuote.availablePoints > 0 && (
+          <PointsSection quote={latestQuote} />
+        )}
+      </View>
       <LinesSection
         checkout={checkout}
         title={t('shortage.keptTitle')}
@@ -85,7 +103,20 @@ export default function CheckoutContent({
         title={t('orders:items')}
         lines={lineSelection.orderedLines}
       />
+      {review.removedLines.length > 0 && (
+        <Notice
+          title={t('review.removed')}
+          message={review.removedLines
+            .map(line => localize(line.name))
+            .join('\n')}
+        />
+      )}
       {!isWide && totals}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: SPACING.xl },
+  lockedChoices: { pointerEvents: 'none' },
+});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@app/components/Button';
 import Notice from '@app/components/Notice';
 import Price from '@app/components/Price';
+import Skeleton from '@app/components/Skeleton';
 import Text from '@app/components/Text';
 import { useIsOnline } from '@app/features/connectivity';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
@@ -54,23 +55,28 @@ export default function CheckoutFooter({
   const { t } = useTranslation('checkout');
   const isOnline = useIsOnline();
   const { isWide } = useBreakpoint();
-  const { latestQuote, currentQuote } = checkout.quote;
+  const { latestQuote, currentQuote, error } = checkout.quote;
+  const isQuoting = !!checkout.destination.request && !error;
 
   return (
     <>
       <StatusNotice checkout={checkout} />
       <View style={styles.row}>
         {/* A wide window shows the totals directly above. */}
-        {latestQuote && !isWide && (
+        {(latestQuote || isQuoting) && !isWide && (
           <View>
             <Text variant="footnote" color="secondaryText">
               {t('amountDue')}
             </Text>
-            <Price
-              variant="heading"
-              amount={latestQuote.total}
-              color={currentQuote ? 'text' : 'secondaryText'}
-            />
+            {latestQuote ? (
+              <Price
+                variant="heading"
+                amount={latestQuote.total}
+                color={currentQuote ? 'text' : 'secondaryText'}
+              />
+            ) : (
+              <Skeleton width={112} height={25} />
+            )}
           </View>
         )}
         {checkout.review.isRequired ? (

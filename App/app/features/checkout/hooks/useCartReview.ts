@@ -5,6 +5,7 @@ import type { CartLine } from '@avdar/domain';
 export interface CartReview {
   /** Whether a line, quantity or price has changed since the buyer last reviewed the cart. */
   isRequired: boolean;
+  removedLines: CartLine[];
   hasChanged(line: CartLine): boolean;
   markReviewed(): void;
 }
@@ -13,16 +14,23 @@ function getLineKey({ productId, qty, price }: CartLine): string {
   return JSON.stringify([productId, qty, price]);
 }
 
-/** Detects what another device, a store or a price update changes while Checkout is open. */
+function getCartKey(lines: CartLine[]): string {
+  return lines.map(getLineKey).sort().join();
+}
+
+/** Detects what a sign-in, another device, a store or a price update changes while Checkout is open. */
 export function useCartReview(lines: CartLine[]): CartReview {
-  const lineKeys = lines.map(getLineKey);
-  const cartKey = [...lineKeys].sort().join();
-  const [initialLineKeys] = useState(() => new Set(lineKeys));
-  const [reviewedCartKey, setReviewedCartKey] = useState(cartKey);
+  const [initialLines, setInitialLines] = useState(lines);
+  // Checkout may open before the cart has loaded.
+  if (initialLines.length === 0 && lines.length > 0) setInitialLines(lines);
+  const [reviewedLines, setReviewedLines] = useState<CartLine[]>();
+  const initialLineKeys = new Set(initialLines.map(getLineKey));
+  const productIds = new Set(lines.map(line => line.productId));
 
   return {
-    isRequired: cartKey !== reviewedCartKey,
+    isRequired: getCartKey(lines) !== getCartKey(reviewedLines ?? initialLines),
+    removedLines: initialLines.filter(line => !productIds.has(line.productId)),
     hasChanged: line => !initialLineKeys.has(getLineKey(line)),
-    markReviewed: () => setReviewedCartKey(cartKey),
+    markReviewed: () => setReviewedLines(lines),
   };
 }

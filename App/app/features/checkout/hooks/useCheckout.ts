@@ -7,7 +7,7 @@ import { selectRegion } from '@app/features/catalog';
 import { useAppSelector } from '@app/redux';
 
 import { selectDraft, selectSelection } from '../slice';
-import { type CartReview, useCartReview } from './useCartReview';
+import type { CartReview } from './useCartReview';
 import { type CheckoutForm, useCheckoutForm } from './useCheckoutForm';
 import { type Destination, useDestination } from './useDestination';
 import { type LineSelection, useLineSelection } from './useLineSelection';
@@ -28,7 +28,7 @@ export interface Checkout {
   submitOrder(): void;
 }
 
-export function useCheckout(cart: DisplayedCart): Checkout {
+export function useCheckout(cart: DisplayedCart, review: CartReview): Checkout {
   const { pointsText } = useAppSelector(selectSelection);
   // Read once, so that a later change of region cannot alter an address that is being typed.
   const [initialRegion] = useState(useAppSelector(selectRegion));
@@ -72,7 +72,7 @@ export function useCheckout(cart: DisplayedCart): Checkout {
     form,
     destination,
     lineSelection,
-    review: useCartReview(cart.lines),
+    review,
     quote,
     // The field is shown only to a buyer who has points.
     hasInvalidPoints:

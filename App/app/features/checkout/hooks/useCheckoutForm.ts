@@ -42,9 +42,12 @@ export function useCheckoutForm(
     guestName: '',
     guestPhone: '',
   }));
+  const draft = selectDraft(store.getState()) ?? emptyDraft;
+  // A draft that began before a sign-in lacks the customer's number.
+  const phone = draft.address.phone || emptyDraft.address.phone;
   const form: CheckoutForm = useForm({
     resolver: zodResolver(schema),
-    defaultValues: selectDraft(store.getState()) ?? emptyDraft,
+    defaultValues: { ...draft, address: { ...draft.address, phone } },
   });
 
   const { getFieldState, getValues, reset, setValue, subscribe } = form;

@@ -1,6 +1,8 @@
-import { useState } from 'react';
-
 import { type CartLine, partitionLinesBySupply } from '@avdar/domain';
+
+import { useAppDispatch, useAppSelector } from '@app/redux';
+
+import { selectionChanged, selectSelection } from '../slice';
 
 export interface LineSelection {
   orderedLines: CartLine[];
@@ -16,14 +18,11 @@ export function useLineSelection(
   lines: CartLine[],
   locationId: string | null,
 ): LineSelection {
-  // Another location has other shortages, so the choice applies only to the one it was made for.
-  const [exclusion, setExclusion] = useState<{
-    locationId: string | null;
-    productIds: Set<string>;
-  } | null>(null);
+  const dispatch = useAppDispatch();
+  const { exclusion } = useAppSelector(selectSelection);
   const isExcluded = (line: CartLine): boolean =>
     exclusion?.locationId === locationId &&
-    exclusion.productIds.has(line.productId);
+    exclusion.productIds.includes(line.productId);
 
   const hasRemainder = !lines.every(isExcluded);
   const keptLines = hasRemainder ? lines.filter(isExcluded) : [];
@@ -38,13 +37,12 @@ export function useLineSelection(
     orderedLines,
     keptLines,
     unsuppliedLines,
-    keepUnsuppliedLines: () =>
-      setExclusion({
-        locationId,
-        productIds: new Set(
-          [...keptLines, ...unsuppliedLines].map(line => line.productId),
-        ),
-      }),
-    orderAllLines: () => setExclusion(null),
+    keepUnsuppliedLines() {
+      const productIds = [...keptLines, ...unsuppliedLines].map(
+        line => line.productId,
+      );
+      dispatch(selectionChanged({ exclusion: { locationId, productIds } }));
+    },
+    orderAllLines: () => dispatch(selectionChanged({ exclusion: undefined })),
   };
 }

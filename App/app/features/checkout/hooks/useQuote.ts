@@ -8,13 +8,14 @@ import {
   type QuoteRequest,
 } from '@avdar/domain';
 
+import { isApiError } from '@app/api';
 import { type DisplayedCart, syncCart } from '@app/features/cart';
 import { useAppDispatch } from '@app/redux';
 
 import { useGetQuoteQuery } from '../api';
 
 export interface QuoteState {
-  /** Stays while the next quote loads, so that the layout does not jump. */
+  /** Stays while the next quote loads or the server is unavailable, so that the layout does not jump. */
   latestQuote: Quote | undefined;
   /** Set only if it prices exactly the lines and choices on screen. */
   currentQuote: Quote | undefined;
@@ -45,8 +46,11 @@ export function useQuote(
     if (isCartOutdated || error) void dispatch(syncCart());
   }, [dispatch, error, isCartOutdated]);
 
+  const isRefused =
+    isApiError(error) && error.status !== null && error.status < 500;
+
   return {
-    latestQuote: request && !error ? data : undefined,
+    latestQuote: request && !isRefused ? data : undefined,
     currentQuote:
       canQuote && !error && !isCartOutdated ? currentData : undefined,
     error,

@@ -5,19 +5,24 @@ import EmptyState from '@app/components/EmptyState';
 import ErrorState from '@app/components/ErrorState';
 import ListSkeleton from '@app/components/ListSkeleton';
 import Screen from '@app/components/Screen';
+import { SignInButton } from '@app/features/account';
 import { syncCart, useLiveCart } from '@app/features/cart';
 import { useOpenTab } from '@app/navigation';
 import { useAppDispatch } from '@app/redux';
 
 import CheckoutContent from '../components/CheckoutContent';
+import { useCartReview } from '../hooks/useCartReview';
 
 export default function CheckoutScreen(): ReactElement {
   const { t } = useTranslation(['checkout', 'orders']);
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const cart = useLiveCart();
+  // Held here, because a sign-in empties the cart for a moment, which unmounts the content.
+  const review = useCartReview(cart.lines);
 
-  if (cart.lines.length > 0) return <CheckoutContent cart={cart} />;
+  if (cart.lines.length > 0)
+    return <CheckoutContent cart={cart} review={review} />;
   return (
     <Screen>
       {cart.isLoading && <ListSkeleton />}
@@ -29,7 +34,9 @@ export default function CheckoutScreen(): ReactElement {
           icon="cart-outline"
           title={t('errors.CART_EMPTY')}
           action={{ label: t('orders:browse'), onPress: () => openTab('Home') }}
-        />
+        >
+          <SignInButton />
+        </EmptyState>
       )}
     </Screen>
   );

@@ -40,7 +40,7 @@ export default {
     kept_one: '{{count}} item stays in your cart for a later order.',
     kept_other: '{{count}} items stay in your cart for a later order.',
     keptTitle: 'Stays in your cart',
-    orderRest: 'Order only what is available',
+    orderRest: 'Order the other items',
     editCart: 'Edit cart',
   },
   contact: {
@@ -62,6 +62,7 @@ export default {
   },
   review: {
     badge: 'Changed',
+    removed: 'No longer in your cart',
     action: 'Review changes',
   },
   errors: {

@@ -42,7 +42,7 @@ export default {
     kept_one: '{{count}} бараа сагсанд тань үлдэнэ.',
     kept_other: '{{count}} бараа сагсанд тань үлдэнэ.',
     keptTitle: 'Сагсанд үлдэх бараа',
-    orderRest: 'Байгааг нь захиалах',
+    orderRest: 'Бусад барааг захиалах',
     editCart: 'Сагсаа засах',
   },
   contact: {
@@ -64,6 +64,7 @@ export default {
   },
   review: {
     badge: 'Өөрчлөгдсөн',
+    removed: 'Сагснаас хасагдсан',
     action: 'Өөрчлөлт харах',
   },
   errors: {

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 
 import { orderLookupSchema } from '@avdar/domain';
 
@@ -14,13 +16,24 @@ import Screen from '@app/components/Screen';
 import TextField from '@app/components/TextField';
 import { PhoneField } from '@app/features/account';
 
-import { useLookUpOrderMutation } from '../api';
+import { useLazyLookUpOrderQuery, useLookUpOrderQuery } from '../api';
 import OrderDetails from '../components/OrderDetails';
+
+const POLLING_INTERVAL_MS = 10_000;
 
 export default function OrderLookupScreen(): ReactElement {
   const { t } = useTranslation('orders');
-  const [lookUpOrder, { data: order, error, isLoading, reset }] =
-    useLookUpOrderMutation();
+  const [
+    lookUpOrder,
+    { currentData: order, originalArgs, error, isFetching, reset },
+  ] = useLazyLookUpOrderQuery();
+  // This device receives no events of the order. Failed lookups are rate-limited, so only a found one is polled.
+  const { refetch } = useLookUpOrderQuery(
+    (order && originalArgs) ?? skipToken,
+    {
+      pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
+    },
+  );
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(orderLookupSchema),
     defaultValues: { phone: '', number: '' },
@@ -31,6 +44,7 @@ export default function OrderLookupScreen(): ReactElement {
   if (order) {
     return (
       <Screen
+        onRefresh={refetch}
         footer={
           <Button
             variant="secondary"
@@ -71,7 +85,7 @@ export default function OrderLookupScreen(): ReactElement {
       )}
       <Button
         label={t('lookup.submit')}
-        isLoading={isLoading}
+        isLoading={isFetching}
         onPress={submitLookup}
       />
     </Screen>

@@ -8,14 +8,12 @@ import Card from '@app/components/Card';
 import Icon from '@app/components/Icon';
 import Separator from '@app/components/Separator';
 import Text from '@app/components/Text';
-import { orderStatusReceived } from '@app/features/checkout';
 import {
   FulfilmentSection,
   OrderLines,
   OrderTotals,
   RefundNotices,
 } from '@app/features/orders';
-import { useAppDispatch } from '@app/redux';
 import { useServices } from '@app/services';
 import { SPACING } from '@app/theme';
 
@@ -25,14 +23,9 @@ export default function Confirmation({
   order: Order;
 }): ReactElement {
   const { t } = useTranslation(['payment', 'orders']);
-  const dispatch = useAppDispatch();
   const { hapticService } = useServices();
 
   useEffect(() => hapticService.trigger('success'), [hapticService]);
-  // Polling may have found the payment without an event.
-  useEffect(() => {
-    dispatch(orderStatusReceived({ orderId: order.id, status: order.status }));
-  }, [dispatch, order.id, order.status]);
 
   return (
     <>

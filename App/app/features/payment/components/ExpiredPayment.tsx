@@ -7,6 +7,8 @@ import EmptyState from '@app/components/EmptyState';
 import type { IconName } from '@app/components/Icon';
 import { useAppNavigation } from '@app/navigation';
 
+import { useCloseOnTabChange } from '../hooks/useCloseOnTabChange';
+
 /** A retry is a new order, and Checkout remembers the buyer's choices. */
 const OUTCOMES: Record<
   ExpiryReason,
@@ -27,6 +29,7 @@ export default function ExpiredPayment({
   const navigation = useAppNavigation();
   const reason = order.expiryReason ?? 'timeout';
   const { icon, nextScreen } = OUTCOMES[reason];
+  useCloseOnTabChange();
 
   return (
     <EmptyState

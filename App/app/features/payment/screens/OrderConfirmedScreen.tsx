@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isConfirmedStatus } from '@avdar/domain';
@@ -13,10 +13,10 @@ import {
 import { type ScreenProps, useOpenTab } from '@app/navigation';
 
 import Confirmation from '../components/Confirmation';
+import { useCloseOnTabChange } from '../hooks/useCloseOnTabChange';
 import { useStatusRedirect } from '../hooks/useStatusRedirect';
 
 export default function OrderConfirmedScreen({
-  navigation,
   route,
 }: ScreenProps<'OrderConfirmed'>): ReactElement {
   const { t } = useTranslation('payment');
@@ -24,15 +24,7 @@ export default function OrderConfirmedScreen({
   const openTab = useOpenTab();
   const { currentData, error, refetch } = useGetOrderQuery(orderId);
   useStatusRedirect(orderId, currentData?.status);
-
-  // Otherwise the Cart tab would reopen on this screen. A modal blurs the tab too, but leaves it selected.
-  useEffect(() => {
-    const tab = navigation.getParent();
-    return tab?.addListener('blur', ({ target }) => {
-      const { routes, index } = tab.getState();
-      if (routes[index]?.key !== target) navigation.popToTop();
-    });
-  }, [navigation]);
+  useCloseOnTabChange();
 
   return (
     <Screen

@@ -5,7 +5,7 @@ export default {
   timeLeft: '{{time}} left to pay',
   lastCheck: 'Time is up. Checking for your payment…',
   qrLabel: 'QPay QR code',
-  qrHint: 'Scan with your bank app, or choose it below.',
+  qrHint: 'Scan with your bank app, or choose it from the list.',
   bankApps: 'Pay in your bank app',
   bankAppMissing:
     '{{name}} did not open. Choose another app or scan the QR code.',

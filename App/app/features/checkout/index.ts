@@ -1,1 +1,0 @@
-export { orderStatusReceived } from './slice';
