@@ -65,6 +65,8 @@ export const SMALL_CATALOG: ProductRow[] = [
   ['case', 'Spigen', 'cases', 'iPhone гэр', { compatibility: 'iPhone' }],
   ['fan', 'Midea', 'other', 'Midea сэнс', {}],
   ['near-fan', 'Midea', 'other', 'Midea LG-7310XY сэнж', {}],
+  ['fryer', 'Philips', 'other', 'Philips HD9252/90 шарагч', {}],
+  ['coffee-maker', 'DeLonghi', 'other', 'ECAM22.110.B кофе чанагч', {}],
   ['hair', 'Midea', 'other', 'Үс тайрагч', {}],
   ['water', 'Midea', 'other', 'Ус шүүгч', {}],
   ['oak-desk', 'Altai', 'desks', 'Oak writing desk', {}],

@@ -47,6 +47,17 @@ describe('matching', () => {
     expect((await searchIds(query))[0]).toBe('tv-55'),
   );
 
+  test.each([
+    ['HD9252/90', 'fryer'],
+    ['hd9252', 'fryer'],
+    ['hd925290', 'fryer'],
+    ['ecam22110b', 'coffee-maker'],
+  ])(
+    '"%s" finds a model code with several digit groups',
+    async (query, expectedId) =>
+      expect(await searchIds(query)).toEqual([expectedId]),
+  );
+
   test.each(['55 inch', '55"', '55 инч', '55inch tv', '55 инчийн зурагт'])(
     '"%s" finds that size only, in stock first',
     async query => {

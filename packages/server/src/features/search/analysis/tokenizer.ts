@@ -26,6 +26,9 @@ const TOKEN_PATTERN =
 const UNIT_PATTERN =
   /\s?(["”“″]|''|’’)|[\s-]?([mм][2²](?![\d\p{L}])|\p{L}+)/iuy;
 const CODE_SEPARATOR_PATTERN = /[-‐‑–_./]/;
+const DIGIT_GROUPS_PATTERN = new RegExp(
+  `^\\d+(?:${CODE_SEPARATOR_PATTERN.source}\\d+)+`,
+);
 const DIMENSION_SEPARATOR_PATTERN = /^\s?[xх×*]\s?$/i;
 
 function scanTokens(text: string): Token[] {
@@ -109,6 +112,15 @@ export function tokenizeText(text: string): Token[] {
     }
   }
   return contentTokens.length > 0 ? contentTokens : tokens;
+}
+
+/** Joins the digit groups of a model code that start at `token`: HD9252/90 gives 925290. */
+export function joinDigitGroups(text: string, token: Token): Token | undefined {
+  if (!token.isNumber || !token.isCodePart || token.unit) return;
+  const groups = DIGIT_GROUPS_PATTERN.exec(text.slice(token.start))?.[0];
+  return groups
+    ? { ...token, text: groups.replace(/\D/g, '').slice(0, MAX_TOKEN_LENGTH) }
+    : undefined;
 }
 
 export function replaceToken(

@@ -1,5 +1,9 @@
 import { isCyrillic } from '../analysis/letters';
-import { type Token, tokenizeText } from '../analysis/tokenizer';
+import {
+  joinDigitGroups,
+  type Token,
+  tokenizeText,
+} from '../analysis/tokenizer';
 import type { Vocabulary } from './Vocabulary';
 
 /** Each field owns a range of the 32 position bits; a longer text wraps around within it. */
@@ -92,6 +96,11 @@ export function analyzeField(
         weight,
       );
       if (token.unit) addOccurrence(occurrences, token.unit.baseSymbol, 0, 0);
+      const joinedToken = joinDigitGroups(text, token);
+      if (joinedToken) {
+        const term = vocabulary.addToken(joinedToken);
+        addOccurrence(occurrences, term, 1 << position, weight);
+      }
     }
   }
   return occurrences;
