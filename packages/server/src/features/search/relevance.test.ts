@@ -210,6 +210,19 @@ test('a word that matches no product is replaced with its related type', async (
   );
 });
 
+test.each([
+  'delgets baina uu',
+  'delgets bga uu',
+  'delgets bgaa yu',
+  'delgets hed ve',
+  'дэлгэц байгаа юу',
+  'дэлгэц хэд вэ',
+])('the question words in "%s" are ignored', async query => {
+  expect(await searchProducts(query)).toEqual(
+    await searchProducts(query.split(' ')[0]),
+  );
+});
+
 test('English typed in a Cyrillic layout is converted', async () => {
   expect(
     await findFailures({ Laptop: 'дфзещз, лйзэүз', Sofa: 'ыщаф, ыүөй' }),

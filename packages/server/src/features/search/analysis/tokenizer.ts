@@ -103,8 +103,8 @@ export function tokenizeText(text: string): Token[] {
 
   const contentTokens: Token[] = [];
   let followsPreposition = false;
-  for (const token of tokens) {
-    if (token.isCodePart || !isStopWord(token.text)) {
+  for (const [index, token] of tokens.entries()) {
+    if (token.isCodePart || !isStopWord(token.text, tokens[index - 1]?.text)) {
       token.followsPreposition = followsPreposition;
       contentTokens.push(token);
     } else if (contentTokens.length > 0 && isPreposition(token.text)) {
