@@ -223,6 +223,17 @@ test.each([
   );
 });
 
+test('a habitual participle finds the agent noun of its verb', async () => {
+  expect(
+    await findFailures({
+      'Electric kettle': 'ус буцалгадаг, us butsalgadag',
+      'Vacuum cleaner': 'тоос сордог машин',
+      'Washing machine': 'хувцас угаадаг',
+      'Hair dryer': 'үс хатаадаг',
+    }),
+  ).toEqual([]);
+});
+
 test('English typed in a Cyrillic layout is converted', async () => {
   expect(
     await findFailures({ Laptop: 'дфзещз, лйзэүз', Sofa: 'ыщаф, ыүөй' }),

@@ -28,6 +28,8 @@ const MIN_STEM_LENGTH = 2;
 const SHORT_FINAL_VOWEL_PATTERN = /(?<=[aeiu].*[^aeiu])[aeiu]$|(?<=..[aeu])i$/;
 // A suffix removes the short vowel of the last syllable: утас, утсны; сандал, сандлууд.
 const UNSTABLE_VOWEL_PATTERN = /(?<=[aeiu][^aeiu]+)[aeiu](?=(?:ts|[^aeiu])$)/;
+// A habitual participle stands for the agent noun of its verb: угаадаг, угаагч; сордог, сорогч.
+const HABITUAL_SUFFIX_PATTERN = /(?<=.{3})d([aeu])g$/;
 
 function addStem(stems: Set<string>, strippedWord: string): void {
   // A final н gains г before an ending: буйдан, буйдангийн.
@@ -61,7 +63,12 @@ export function getMongolianStems(
 
 /** Further stems, to try when a word matches nothing otherwise. */
 export function getAmbiguousStems(foldedWord: string): string[] {
-  return [...stripSuffixes(foldedWord, AMBIGUOUS_SUFFIXES)];
+  const stems = stripSuffixes(foldedWord, AMBIGUOUS_SUFFIXES);
+  if (HABITUAL_SUFFIX_PATTERN.test(foldedWord)) {
+    for (const agentSuffix of ['gC', '$1gC'])
+      addStem(stems, foldedWord.replace(HABITUAL_SUFFIX_PATTERN, agentSuffix));
+  }
+  return [...stems];
 }
 
 /** Returns `word` and each English singular that it could be the plural of. */
