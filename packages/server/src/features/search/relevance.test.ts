@@ -199,7 +199,8 @@ test('a word that matches no product is replaced with its related type', async (
   expect(
     await findFailures({
       Tablet: 'ipad, айпад',
-      Laptop: 'macbook, макбүүк',
+      Laptop: 'macbook, макбүүк, macbook air',
+      Charger: 'macbook charger',
       Headphones: 'airpods',
       Heater: 'паар, radiators',
       'Electric stove': 'cooker',

@@ -76,6 +76,16 @@ function respellUnknownWord(
   return fallback;
 }
 
+function hasProductType(
+  { index }: Interpreter,
+  { clauses }: Interpretation,
+): boolean {
+  return [...matchLabels(index, clauses)].some(
+    ([{ subject }, match]) =>
+      typeof subject !== 'string' && match.headClauseBits !== 0,
+  );
+}
+
 function substituteRelatedType(
   interpreter: Interpreter,
   current: Interpretation,
@@ -86,7 +96,12 @@ function substituteRelatedType(
   const candidate = interpreter.interpretText(
     replaceToken(current.text, clause.token, relatedType),
   );
-  return isComplete(candidate) ? candidate : undefined;
+  if (isComplete(candidate)) return candidate;
+  // The other words may name a variant, as in "macbook air", but not another type, as in "iphone charger".
+  return countUnmatched(candidate) === 0 &&
+    !hasProductType(interpreter, current)
+    ? candidate
+    : undefined;
 }
 
 /** Replaces each word that matches no product: a valid one with a related type, any other with a correction. */
