@@ -48,7 +48,7 @@ INSERT INTO search_synonyms (term, synonyms) VALUES
   ('vacuum sealer', '{вакуум савлагч, вакууматор}'),
   ('kitchen scale', '{food scale, гал тогооны жин, хүнсний жин, кухонные весы}'),
   ('water dispenser', '{water cooler, усны аппарат, ус түгээгч, диспенсер, кулер}'),
-  ('water purifier', '{water filter, ус цэвэршүүлэгч, ус шүүгч, усны шүүлтүүр, фильтр для воды}'),
+  ('water purifier', '{water filter, ус цэвэршүүлэгч, ус шүүгч, усны шүүлтүүр, усны фильтр, фильтр для воды}'),
   ('thermos', '{vacuum flask, халуун сав, термос, термопот}'),
   -- Cleaning and clothes care
   ('vacuum cleaner', '{vacuum, hoover, тоос сорогч, тоос соруулагч, пылесос, пилесос}'),
@@ -83,7 +83,7 @@ INSERT INTO search_synonyms (term, synonyms) VALUES
   ('aroma diffuser', '{үнэртүүлэгч, диффузор}'),
   -- Personal care
   ('hair dryer', '{hairdryer, blow dryer, үсний сэнс, үс хатаагч, фен, фэн}'),
-  ('hair straightener', '{flat iron, үсний индүү, үс тэнийлгэгч, үс шулуутгагч, выпрямитель, утюжок}'),
+  ('hair straightener', '{flat iron, үсний индүү, үс тэнийлгэгч, үс шулуутгагч, үс тэгшлэгч, выпрямитель, утюжок}'),
   ('curling iron', '{hair curler, үс буржийлгагч, үс мушгигч, плойка}'),
   ('hair clipper', '{trimmer, үсний машин, үс тайрагч, триммер, машинка для стрижки}'),
   ('shaver', '{electric razor, razor, сахлын машин, сахал хусагч, сахлын хутга, бритва, электробритва}'),

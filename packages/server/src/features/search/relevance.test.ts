@@ -151,7 +151,7 @@ test('colloquial, Russian and English words find a type in any spelling or layou
       Laptop: 'нөүтбүүк, ноутбук, notebook, noutbuk, нотбук, yjen,er',
       'Laptop bag': 'notebook bag, нөүтбүүкний цүнх, сумка для ноутбука',
       Sofa: 'диван, divan, couch, couches, lbdfy',
-      'Sofa cover': 'couch cover, диваны бүтээлэг',
+      'Sofa cover': 'couch cover, диваны бүтээлэг, буйдангийн бүрээс',
       Wardrobe: 'шкаф, shkaf, closet',
       Headphones: 'наушники, naushnik, earbuds',
       'Electric kettle': 'чайник, данх, danh, kettle',
@@ -166,7 +166,7 @@ test('colloquial, Russian and English words find a type in any spelling or layou
       Keyboard: 'клавиатур',
       Tablet: 'планшет',
       Heater: 'тень, обогреватель',
-      Bookshelf: 'bookcase, книжная полка',
+      Bookshelf: 'bookcase, книжная полка, номын шкаф',
       'Office chair': 'кресло, эргэдэг сандал',
     }),
   ).toEqual([]);
