@@ -67,6 +67,7 @@ export const SMALL_CATALOG: ProductRow[] = [
   ['near-fan', 'Midea', 'other', 'Midea LG-7310XY сэнж', {}],
   ['fryer', 'Philips', 'other', 'Philips HD9252/90 шарагч', {}],
   ['coffee-maker', 'DeLonghi', 'other', 'ECAM22.110.B кофе чанагч', {}],
+  ['frame', 'Altai', 'other', 'Зургийн жааз', {}],
   ['hair', 'Midea', 'other', 'Үс тайрагч', {}],
   ['water', 'Midea', 'other', 'Ус шүүгч', {}],
   ['oak-desk', 'Altai', 'desks', 'Oak writing desk', {}],

@@ -41,7 +41,7 @@ test('a suggested product type has no capitalized word', async () => {
   );
 });
 
-test.each(['телви', 'telvi', 'm-l-', 'зура'])(
+test.each(['телви', 'telvi', 'm-l-', 'зура', 'зур'])(
   'the unfinished "%s" suggests televisions',
   async query => {
     expect((await getSuggestions(query))[0]).toMatchObject({

@@ -5,20 +5,35 @@ import type { Term } from '../indexing/Vocabulary';
 
 const MAX_COMPLETIONS = 24;
 const MAX_STORED_PREFIXES = 50_000;
-const LABEL_IMPORTANCE_FACTOR = 20;
-const SYNONYM_IMPORTANCE = 0.5;
+const LABEL_SCORE_FACTOR = 20;
+const SYNONYM_SCORE = 0.5;
+const TYPE_SYNONYM_FACTOR = 0.5;
+/** A shorter prefix starts too many unrelated synonyms. */
+const MIN_TYPE_SYNONYM_PREFIX_LENGTH = 3;
+
+/** Scores a colloquial name of a product type, such as "зурагт", just below the category's own word. */
+function scoreTypeSynonym(index: SearchIndex, term: Term): number {
+  const labelTerms = (index.synonyms.phrasesByFirstTerm.get(term) ?? [])
+    .filter(({ terms }) => terms.length === 1)
+    .flatMap(({ group }) => group.phrases)
+    .filter(terms => terms.length === 1 && index.isLabelTerm(terms[0]!));
+  return (
+    TYPE_SYNONYM_FACTOR *
+    Math.max(
+      0,
+      ...labelTerms.map(([labelTerm]) => scoreTerm(index, labelTerm!)),
+    )
+  );
+}
 
 /** How likely a shopper is to mean `term`: frequent words first, above all those of categories and brands. */
 function scoreTerm(index: SearchIndex, term: Term): number {
   const documentCount = index.postings.countDocuments(term);
-  if (index.isLabelTerm(term))
-    return (documentCount + 1) * LABEL_IMPORTANCE_FACTOR;
-  return (
-    documentCount || (index.synonyms.terms.has(term) ? SYNONYM_IMPORTANCE : 0)
-  );
+  if (index.isLabelTerm(term)) return (documentCount + 1) * LABEL_SCORE_FACTOR;
+  return documentCount || (index.synonyms.terms.has(term) ? SYNONYM_SCORE : 0);
 }
 
-/** Returns the terms that are in use, most important first. */
+/** Returns the terms that are in use, highest score first. */
 export function sortTermsByScore(
   index: SearchIndex,
   terms: Iterable<Term>,
@@ -26,13 +41,10 @@ export function sortTermsByScore(
 ): Term[] {
   return Array.from(terms, term => ({
     term,
-    importance: scoreTerm(index, term) * getLikelihood(term),
+    score: scoreTerm(index, term) * getLikelihood(term),
   }))
-    .filter(({ importance }) => importance > 0)
-    .sort(
-      (a, b) =>
-        b.importance - a.importance || (a.term.text < b.term.text ? -1 : 1),
-    )
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score || (a.term.text < b.term.text ? -1 : 1))
     .map(({ term }) => term);
 }
 
@@ -76,16 +88,26 @@ function rankCompletions(index: SearchIndex, prefix: string): Term[] {
     }
   }
   const completions = sortTermsByScore(index, terms);
-  const catalogWords = completions.filter(
-    term => scoreTerm(index, term) > SYNONYM_IMPORTANCE,
-  );
+  const catalogWords = completions
+    .map(term => ({
+      term,
+      score: Math.max(
+        scoreTerm(index, term),
+        prefix.length >= MIN_TYPE_SYNONYM_PREFIX_LENGTH
+          ? scoreTypeSynonym(index, term)
+          : 0,
+      ),
+    }))
+    .filter(({ score }) => score > SYNONYM_SCORE)
+    .sort((a, b) => b.score - a.score)
+    .map(({ term }) => term);
   return (catalogWords.length > 0 ? catalogWords : completions).slice(
     0,
     MAX_COMPLETIONS,
   );
 }
 
-/** Finds the words that start with `prefix` in any spelling, most important first. */
+/** Finds the words that start with `prefix` in any spelling, highest score first. */
 export function findCompletions(index: SearchIndex, prefix: string): Term[] {
   const { completionsByPrefix } = index;
   const completions =
