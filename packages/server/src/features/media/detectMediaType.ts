@@ -7,7 +7,7 @@ import { ApiError } from '../../http/errors';
 export const SIGNATURE_BYTE_COUNT = 4100;
 
 const IMAGE_EXTENSION_PATTERN = /^(jpg|a?png|webp|gif|avif)$/;
-const VIDEO_EXTENSION_PATTERN = /^(mp4|m4v|3g[p2]|mov|webm|mkv|avi)$/;
+const VIDEO_EXTENSION_PATTERN = /^(mp4|[fm]4v|3g[p2]|mov|webm|mkv|avi)$/;
 
 /** Detects the media type of a file by its first bytes; its name and declared MIME type are ignored. */
 export async function detectMediaType(signature: Buffer): Promise<MediaType> {

@@ -133,14 +133,30 @@ describe.skipIf(SHOULD_SKIP_FFMPEG_TESTS)('videos', () => {
       .toEqual([]);
   });
 
-  test.each(['arib-std-b67', 'smpte2084'])(
-    'HEVC with the HDR transfer %s is tone-mapped to its SDR colors',
-    async transfer => {
+  test('a variable frame rate keeps the frames of its fastest part', async () => {
+    const { streams } = await transcodeVideo(
+      await renderWithFfmpeg(
+        "-f lavfi -i testsrc=s=64x64:r=30:d=8,select='lt(t,1)+not(mod(n,30))' -vsync vfr",
+      ),
+    );
+    expect(streams).toMatchObject([{ r_frame_rate: '30/1' }]);
+  });
+
+  test.each([
+    ['arib-std-b67', '-color_primaries bt2020 -colorspace bt2020nc'],
+    ['smpte2084', '-color_primaries bt2020 -colorspace bt2020nc'],
+    [
+      'smpte2084',
+      '-bsf:v hevc_metadata=colour_primaries=2:matrix_coefficients=2',
+    ],
+  ])(
+    'HEVC with the HDR transfer %s and %s is tone-mapped to its SDR colors',
+    async (transfer, colorOptions) => {
       const { media, streams } = await transcodeVideo(
         await renderWithFfmpeg(
           `-f lavfi -i color=0xC86432:s=128x128:d=0.2,format=gbrp
            -vf zscale=tin=bt709:pin=bt709:t=${transfer}:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le
-           -c:v libx265 -color_trc ${transfer} -color_primaries bt2020 -colorspace bt2020nc`,
+           -c:v libx265 -color_trc ${transfer} ${colorOptions}`,
           'mov',
         ),
       );

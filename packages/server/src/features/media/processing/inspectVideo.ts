@@ -8,13 +8,13 @@ export const MAX_VIDEO_PIXELS = 4096 * 4096;
 // PQ and HLG.
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 const STREAM_ENTRIES =
-  'stream=width,height,sample_aspect_ratio,avg_frame_rate,color_transfer:stream_side_data=rotation:format=duration';
+  'stream=width,height,sample_aspect_ratio,r_frame_rate,color_transfer:stream_side_data=rotation:format=duration';
 
 /** The dimensions are as displayed: rotated, with square pixels. */
 export interface VideoSource extends Dimensions {
   path: string;
   durationMs: number;
-  /** NaN if the container does not state it. */
+  /** The highest rate, since the average of a screen recording is far below that of its motion. NaN if unknown. */
   frameRate: number;
   hdrTransfer: string | undefined;
 }
@@ -24,7 +24,7 @@ interface ProbeOutput {
   packets?: { pts_time?: string }[];
   streams?: (Partial<Dimensions> & {
     sample_aspect_ratio?: string;
-    avg_frame_rate?: string;
+    r_frame_rate?: string;
     color_transfer?: string;
     side_data_list?: { rotation?: number }[];
   })[];
@@ -90,7 +90,7 @@ export async function inspectVideo(
     width: isTransposed ? stream.height : width,
     height: isTransposed ? width : stream.height,
     durationMs: Math.round(seconds * 1000),
-    frameRate: parseRatio(stream.avg_frame_rate),
+    frameRate: parseRatio(stream.r_frame_rate),
     hdrTransfer: HDR_TRANSFERS.find(name => name === stream.color_transfer),
   };
 }

@@ -36,9 +36,11 @@ function getScaleFilter(source: VideoSource, name: RenditionName): string {
 /** Scales before tone mapping, which is the expensive step. */
 function getPictureFilters(source: VideoSource): string[] {
   const toneMapping = [
-    `zscale=tin=${source.hdrTransfer}:pin=bt2020:min=bt2020nc:t=linear:npl=203`,
+    // Some files state only their transfer function.
+    `setparams=color_trc=${source.hdrTransfer}:color_primaries=bt2020:colorspace=bt2020nc`,
+    'zscale=t=linear:npl=203',
     'format=gbrpf32le',
-    'zscale=pin=bt2020:p=bt709',
+    'zscale=p=bt709',
     'tonemap=mobius:desat=0',
     'zscale=t=bt709:m=bt709:r=tv',
   ];
