@@ -11,6 +11,15 @@ export const textSchema = z
     'must not contain NUL or a lone surrogate',
   );
 
+export function hasVisibleText(text: string): boolean {
+  return /[^\s\p{Cf}]/u.test(text);
+}
+
+export const requiredTextSchema = textSchema
+  .trim()
+  .min(1, { abort: true })
+  .refine(hasVisibleText, 'must have a visible character');
+
 export const MAX_KEY_LENGTH = 100;
 
 /** An id that staff assign: product, store, brand or category. */

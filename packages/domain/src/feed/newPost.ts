@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { textSchema, uuidSchema } from '../common';
+import { hasVisibleText, textSchema, uuidSchema } from '../common';
 import { countCharacters } from './characters';
 
 export const MAX_POST_MEDIA_COUNT = 10;
@@ -47,7 +47,8 @@ function checkPostText(
   if (countCharacters(caption) > maxLength)
     addIssue('caption', `must have at most ${maxLength} characters`);
   if (hasMedia) return;
-  if (!caption) addIssue('caption', 'is required in a post without media');
+  if (!hasVisibleText(caption))
+    addIssue('caption', 'is required in a post without media');
   if (!bgColor) addIssue('bgColor', 'is required in a post without media');
 }
 

@@ -5,7 +5,7 @@ import {
   amountSchema,
   keySchema,
   phoneSchema,
-  textSchema,
+  requiredTextSchema,
   uuidSchema,
 } from '../common';
 import { deliveryAddressSchema } from '../regions';
@@ -15,7 +15,7 @@ import { fulfilmentSchema } from './status';
 export const MAX_GUEST_NAME_LENGTH = 100;
 
 export const guestContactSchema = z.object({
-  guestName: textSchema.trim().min(1).max(MAX_GUEST_NAME_LENGTH),
+  guestName: requiredTextSchema.max(MAX_GUEST_NAME_LENGTH),
   guestPhone: phoneSchema,
 });
 

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
-import { phoneSchema, textSchema } from '../common';
+import { phoneSchema, requiredTextSchema, textSchema } from '../common';
 import { findDistrict, findProvince } from './provinces';
 
 export const MAX_ADDRESS_DETAIL_LENGTH = 300;
+// Excludes "13-р хороолол", a housing estate whose number is not its khoroo's.
+const KHOROO_PATTERN = /^\D*(\d+)(?!.*(?:лол|lol))\D*$/i;
 
 /**
  * The parsed `province` is its code and `district` its Mongolian name.
@@ -14,7 +16,7 @@ export const deliveryAddressSchema = z
     province: textSchema.max(100),
     district: textSchema.max(100),
     khoroo: textSchema.trim().max(100).default(''),
-    detail: textSchema.trim().min(1).max(MAX_ADDRESS_DETAIL_LENGTH),
+    detail: requiredTextSchema.max(MAX_ADDRESS_DETAIL_LENGTH),
     phone: phoneSchema,
   })
   .superRefine((address, context) => {
@@ -32,7 +34,7 @@ export const deliveryAddressSchema = z
     address.district = district.mn;
 
     if (district.khorooCount === undefined) return;
-    const khorooNumber = Number.parseInt(address.khoroo, 10);
+    const khorooNumber = Number(KHOROO_PATTERN.exec(address.khoroo)?.[1]);
     if (khorooNumber >= 1 && khorooNumber <= district.khorooCount) {
       address.khoroo = String(khorooNumber);
     } else {

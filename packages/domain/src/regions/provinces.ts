@@ -16,6 +16,17 @@ interface Province {
 export const PROVINCES: Province[] = divisions.provinces;
 export const CAPITAL_PROVINCE_CODE = 'MN-1';
 const CAPITAL_ALIASES = ['УБ', 'UB', 'Ulan Bator'];
+const DISTRICTS_BY_ABBREVIATION = new Map([
+  ['БГД', 'Баянгол'],
+  ['БЗД', 'Баянзүрх'],
+  ['БНД', 'Багануур'],
+  ['БХД', 'Багахангай'],
+  ['НД', 'Налайх'],
+  ['СБД', 'Сүхбаатар'],
+  ['СХД', 'Сонгинохайрхан'],
+  ['ХУД', 'Хан-Уул'],
+  ['ЧД', 'Чингэлтэй'],
+]);
 
 const DIVISION_SUFFIX_PATTERN =
   /\s(хот|аймаг|дүүрэг|сум|city|province|aimag|district|soum)\.?$/;
@@ -27,7 +38,7 @@ function foldDivisionName(name: string): string {
     .toLowerCase()
     .replace(DIVISION_SUFFIX_PATTERN, '')
     .replace(/[\s.\u2010-\u2015-]/g, '')
-    .replace(/[өүу]/g, 'о')
+    .replace(/[өүуєї]|(?<=[а-я])v|v(?=[а-я])/g, 'о')
     .replace(/[öüu]/g, 'o')
     .replaceAll('kh', 'h');
 }
@@ -52,7 +63,10 @@ export function findDistrict(
   provinceCodeOrName: string,
   districtName: string,
 ): District | undefined {
-  const foldedName = foldDivisionName(districtName);
+  const foldedName = foldDivisionName(
+    DISTRICTS_BY_ABBREVIATION.get(districtName.trim().toUpperCase()) ??
+      districtName,
+  );
   return findProvince(provinceCodeOrName)?.districts.find(({ mn, en }) =>
     [mn, en].some(name => foldDivisionName(name) === foldedName),
   );

@@ -44,6 +44,17 @@ test('normalizes an address given by names', () => {
   ).toEqual(ADDRESS);
 });
 
+test.each([
+  { district: 'бзд' },
+  { district: 'Баянзvрх' },
+  { district: 'Баянзїрх' },
+  { khoroo: 'Khoroo 15' },
+])('accepts the spelling %j', spelling => {
+  expect(deliveryAddressSchema.parse({ ...ADDRESS, ...spelling })).toEqual(
+    ADDRESS,
+  );
+});
+
 test('needs no khoroo outside Ulaanbaatar', () => {
   const address = {
     ...ADDRESS,
@@ -62,6 +73,9 @@ test.each([
   ['district', 'Тариат'],
   ['khoroo', '44'],
   ['khoroo', ''],
+  ['khoroo', '1.5'],
+  ['khoroo', '13-р хороолол'],
+  ['detail', '\u200b'],
   ['detail', '  '],
   ['detail', 'a\0'],
   ['detail', '\ud83d'],

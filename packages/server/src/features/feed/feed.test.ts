@@ -75,6 +75,7 @@ describe('publishing', () => {
     { bgColor: 'red' },
     { caption: ' \n ' },
     { caption: 'a\0' },
+    { caption: '\u200b' },
     { media: [{ url: 'a' }, { url: 'a' }] },
     { media: Array.from({ length: 11 }, (_, index) => ({ url: `${index}` })) },
   ])('refuses %j', async change => {
