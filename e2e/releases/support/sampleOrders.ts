@@ -63,4 +63,8 @@ export async function createSampleOrders(
 
   await createOrder(customer, 'expired');
   await createOrder(customer, 'pending_payment', { pointsUsed: 500 });
+  // The server writes an alias only when two requests race.
+  await sql`INSERT INTO order_key_aliases SELECT gen_random_uuid(), id FROM orders WHERE status = 'pending_payment'`.execute(
+    database,
+  );
 }

@@ -15,6 +15,10 @@ DECLARE
   issued cart_codes;
   payload bigint;
 BEGIN
+  -- The code would authorize spending the customer's points.
+  IF cart_key <> issue_cart_code.owner_key THEN
+    PERFORM raise_error('UNAUTHENTICATED', 'this guest has signed in; use the customer''s token');
+  END IF;
   SELECT * INTO issued FROM cart_codes WHERE owner_key = cart_key AND expires_at > now() + interval '10 minutes';
   WHILE issued.code IS NULL LOOP
     -- gen_random_uuid() is the only cryptographic generator without an extension; its first 48 bits are random.

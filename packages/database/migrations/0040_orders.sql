@@ -61,6 +61,13 @@ CREATE UNIQUE INDEX orders_one_per_store_sale ON orders (idempotency_key, store_
 CREATE UNIQUE INDEX orders_one_pending_per_cart ON orders (cart_key)
   WHERE status = 'pending_payment' AND expiry_reason IS NULL;
 
+-- The keys of identical concurrent requests, which received this order instead of one of their own.
+CREATE TABLE order_key_aliases (
+  idempotency_key text COLLATE "C" NOT NULL,
+  order_id uuid NOT NULL REFERENCES orders ON DELETE CASCADE,
+  PRIMARY KEY (idempotency_key, order_id)
+);
+
 CREATE TABLE order_lines (
   order_id uuid NOT NULL REFERENCES orders ON DELETE CASCADE,
   product_id catalog_key NOT NULL REFERENCES products,

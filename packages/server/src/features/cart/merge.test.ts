@@ -10,10 +10,12 @@ import {
   getQuantities,
   sendCartOperations,
 } from '@avdar/dev/testing/cart';
+import { createOrderRequest, prepareBuyer } from '@avdar/dev/testing/checkout';
 import {
   generatePhone,
   insertProduct,
   insertStore,
+  setDeliveryZone,
   startTestServer,
 } from '@avdar/dev/testing/index';
 import { MAX_CART_LINES, MAX_LINE_QTY } from '@avdar/domain';
@@ -105,6 +107,18 @@ test('a repeated sign-in merges once and reports the same adjustments', async ()
     tv: 1,
     [lowStockProductId]: 1,
   });
+});
+
+test("a merged guest can neither order the account's cart nor get its code", async () => {
+  const { buyer } = await prepareBuyer(shop);
+  await shop.signIn(phone, buyer);
+  await setDeliveryZone(shop.database);
+
+  const responses = [
+    await buyer.post('/orders', await createOrderRequest(buyer)),
+    await buyer.post('/cart/code'),
+  ];
+  expect(responses.map(({ status }) => status)).toEqual([401, 401]);
 });
 
 test('adds that race with the merge all reach the account', async () => {

@@ -251,20 +251,23 @@ describe('placing an order', () => {
     expect(shop.qpay.invoices.size).toBe(invoiceCount + 1);
   });
 
-  it('creates one order when a second device orders while the first waits for QPay', async () => {
+  it('creates one order when a second device orders while the first waits for QPay, and when both repeat', async () => {
     const { buyer } = await prepareBuyer(shop);
     const request = await createOrderRequest(buyer);
     shop.qpay.setFaults({
       request: () => new Promise(resolve => setTimeout(resolve, 2000, null)),
     });
-    const responses = await Promise.all(
-      [buyer, buyer.withBaseUrl(replicaUrl)].map(client =>
-        client.post<Order>('/orders', {
-          ...request,
-          idempotencyKey: randomUUID(),
-        }),
-      ),
-    );
+    const keys = [randomUUID(), randomUUID()];
+    const sendRequests = () =>
+      Promise.all(
+        [buyer, buyer.withBaseUrl(replicaUrl)].map((client, index) =>
+          client.post<Order>('/orders', {
+            ...request,
+            idempotencyKey: keys[index],
+          }),
+        ),
+      );
+    const responses = [...(await sendRequests()), ...(await sendRequests())];
     const [order, ...otherOrders] = await listOrders(buyer);
     expect(otherOrders).toEqual([]);
     for (const { body } of responses)

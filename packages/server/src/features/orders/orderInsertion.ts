@@ -66,11 +66,20 @@ export async function insertOrder(
   const repeatedOrder = await transaction
     .selectFrom('orders')
     .select('id')
-    .where('channel', '=', 'online')
-    .where('idempotencyKey', '=', idempotencyKey)
+    .where(
+      sql<boolean>`id = ANY (ARRAY(
+        SELECT id FROM orders WHERE channel = 'online' AND idempotency_key = ${idempotencyKey}
+        UNION ALL SELECT order_id FROM order_key_aliases WHERE idempotency_key = ${idempotencyKey}
+      ))`,
+    )
     .where(({ or }) => or({ ownerKey, cartKey }))
     .executeTakeFirst();
   if (repeatedOrder) return { type: 'repeated', orderId: repeatedOrder.id };
+  if (cartKey !== ownerKey)
+    throw new ApiError(
+      'UNAUTHENTICATED',
+      "this guest has signed in; use the customer's token",
+    );
 
   const guestContact = userId ? null : getGuestContact(request);
   const destination = await getDestination(transaction, request, userId);
@@ -83,8 +92,13 @@ export async function insertOrder(
     const isConcurrent =
       isCreatingInvoice || orderId !== (replacedOrderId ?? orderId);
     // The same order from a second device, which has its own idempotency key.
-    if (isConcurrent && state.pendingOrder.requestHash === requestHash)
+    if (isConcurrent && state.pendingOrder.requestHash === requestHash) {
+      await transaction
+        .insertInto('orderKeyAliases')
+        .values({ idempotencyKey, orderId })
+        .execute();
       return { type: 'repeated', orderId };
+    }
     if (invoice) return { type: 'blocked', orderId, invoice };
     await expireOrder(transaction, orderId, 'replaced');
   }
