@@ -354,7 +354,9 @@ test("a list shows the price that its product's page received", async ({
 test('a subcategory keeps the filters and order, and an unknown category is not found', async ({
   page,
 }) => {
-  await page.goto('/categories/major-appliances?brand=lg&sort=price_asc');
+  await page.goto(
+    '/categories/major-appliances?brand=lg&sort=price_asc&spec.capacity=8',
+  );
   await page.getByRole('link', { name: 'Refrigerators', exact: true }).click();
   await expect(page).toHaveURL(
     '/categories/refrigerators?brand=lg&sort=price_asc',

@@ -9,7 +9,11 @@ import {
   placeOrder,
   prepareBuyer,
 } from '@avdar/dev/testing/checkout';
-import { generatePhone, setDeliveryZone } from '@avdar/dev/testing/index';
+import {
+  generatePhone,
+  setDeliveryZone,
+  setStock,
+} from '@avdar/dev/testing/index';
 import {
   advanceOrderClock,
   creditPoints,
@@ -273,6 +277,44 @@ test("signing in offers the typed number, and requires a review of the account's
   await expect(
     page.getByRole('textbox', { name: "Recipient's phone" }),
   ).toHaveValue(formatPhone(phone));
+});
+
+test('delivers to the address on screen after another device edits it', async ({
+  page,
+  shop,
+}) => {
+  const { buyer } = await prepareBuyer(shop, { client: await shop.signIn() });
+  const { body: address } = await buyer.post('/addresses', TEST_ADDRESS);
+  await openPageAs(page, buyer, '/checkout');
+  await expect(getPlaceOrderButton(page)).toBeEnabled();
+  await buyer.put(`/addresses/${address.id}`, {
+    ...address,
+    detail: '99 тоот',
+  });
+
+  expect(await fetchOrder(buyer, await submitOrder(page))).toMatchObject({
+    addressSnapshot: TEST_ADDRESS,
+  });
+  expect((await buyer.get('/addresses')).body.items).toHaveLength(1);
+});
+
+test('a line that was left out is ordered again once it is back in stock', async ({
+  page,
+  shop,
+}) => {
+  const { buyer } = await prepareBuyer(shop);
+  const { productId } = await prepareBuyer(shop, {
+    client: buyer,
+    stock: { warehouse: 0 },
+  });
+  await openPageAs(page, buyer, '/checkout');
+  await page.getByRole('button', { name: 'Order the other items' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await setStock(shop.database, productId, { warehouse: 1 });
+  await expect(getVisibleText(page, 'Sold out')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Checkout' }).click();
+  await expect(getAmountRow(page, 'subtotal')).toContainText('200,000₮');
 });
 
 test('locks the choices while the order is being placed', async ({

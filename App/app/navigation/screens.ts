@@ -39,12 +39,14 @@ export const STACK_SCREENS: ScreenDefinitions<keyof TabStackParamList> = {
     component: createLazyScreen(
       () => import('@app/features/catalog/screens/CategoriesScreen'),
     ),
+    maxWidth: 'wide',
     header: 'narrow',
   },
   Category: {
     component: createLazyScreen(
       () => import('@app/features/search/screens/CategoryScreen'),
     ),
+    maxWidth: 'wide',
     header: 'narrow',
   },
   Search: {
@@ -57,6 +59,7 @@ export const STACK_SCREENS: ScreenDefinitions<keyof TabStackParamList> = {
     component: createLazyScreen(
       () => import('@app/features/catalog/screens/ProductScreen'),
     ),
+    maxWidth: 'wide',
     header: 'narrow',
   },
   Reviews: {

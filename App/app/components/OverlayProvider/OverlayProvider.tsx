@@ -13,11 +13,11 @@ import Confirmation, {
   type ConfirmationOptions,
   type ConfirmationProps,
 } from './Confirmation';
-import Toast, { type ToastOptions } from './Toast';
+import Toast, { type ToastOptions, type ToastPosition } from './Toast';
 
 interface Overlays {
   showToast: (options: ToastOptions) => void;
-  setToastOffset: (bottomOffset: number) => void;
+  setToastPosition: (position: ToastPosition) => void;
   requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
 }
 
@@ -29,7 +29,10 @@ export default function OverlayProvider({
   children: ReactNode;
 }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const [toastOffset, setToastOffset] = useState(0);
+  const [toastPosition, setToastPosition] = useState<ToastPosition>({
+    edge: 'bottom',
+    offset: 0,
+  });
   const [confirmation, setConfirmation] = useState<ConfirmationProps | null>(
     null,
   );
@@ -38,7 +41,7 @@ export default function OverlayProvider({
   const overlays = useMemo<Overlays>(
     () => ({
       showToast: setToast,
-      setToastOffset,
+      setToastPosition,
       requestConfirmation: options =>
         new Promise(resolve =>
           setConfirmation({
@@ -59,7 +62,7 @@ export default function OverlayProvider({
       {toast && (
         <Toast
           toast={toast}
-          bottomOffset={toastOffset}
+          position={toastPosition}
           onDismiss={dismissToast}
         />
       )}
@@ -78,13 +81,13 @@ export function useToast(): Overlays['showToast'] {
   return useOverlays().showToast;
 }
 
-/** While this screen has the focus, keeps toasts above the window's lowest `bottomOffset` points. */
-export function useToastOffset(bottomOffset: number): void {
-  const { setToastOffset } = useOverlays();
+/** While this screen has the focus, keeps toasts `offset` points from the window's `edge`. */
+export function useToastPosition({ edge, offset }: ToastPosition): void {
+  const { setToastPosition } = useOverlays();
   useFocusEffect(
     useCallback(
-      () => setToastOffset(bottomOffset),
-      [bottomOffset, setToastOffset],
+      () => setToastPosition({ edge, offset }),
+      [edge, offset, setToastPosition],
     ),
   );
 }

@@ -34,16 +34,21 @@ export interface ToastOptions {
   action?: Action;
 }
 
+export interface ToastPosition {
+  edge: 'top' | 'bottom';
+  /** The height of the controls at that edge of the window. */
+  offset: number;
+}
+
 interface ToastProps {
   toast: ToastOptions;
-  /** The height of the controls at the bottom of the window. */
-  bottomOffset: number;
+  position: ToastPosition;
   onDismiss: () => void;
 }
 
 export default function Toast({
   toast,
-  bottomOffset,
+  position: { edge, offset },
   onDismiss,
 }: ToastProps): ReactElement {
   const styles = useStyles();
@@ -52,8 +57,8 @@ export default function Toast({
   const keyboardHeight = Keyboard.isVisible()
     ? (Keyboard.metrics()?.height ?? 0)
     : 0;
-  const bottom =
-    Math.max(bottomOffset, insets.bottom + keyboardHeight) + SPACING.md;
+  const minOffset = insets[edge] + (edge === 'bottom' ? keyboardHeight : 0);
+  const edgeStyle = { [edge]: Math.max(offset, minOffset) + SPACING.md };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -66,7 +71,7 @@ export default function Toast({
 
   return (
     <Layer>
-      <View style={[styles.container, { bottom }]}>
+      <View style={[styles.container, edgeStyle]}>
         <View role="alert" style={styles.toast}>
           {icon && <Icon name={icon} size={20} color="inverseAccent" />}
           <Text variant="callout" color="onInverse" style={styles.message}>

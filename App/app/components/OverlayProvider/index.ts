@@ -2,5 +2,5 @@ export {
   default,
   useConfirm,
   useToast,
-  useToastOffset,
+  useToastPosition,
 } from './OverlayProvider';

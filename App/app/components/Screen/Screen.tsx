@@ -18,9 +18,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderShownContext } from '@react-navigation/elements';
 
 import OfflineBanner from '@app/components/OfflineBanner';
-import { useToastOffset } from '@app/components/OverlayProvider';
+import { useToastPosition } from '@app/components/OverlayProvider';
 import Sidebar, { SIDEBAR_INSET } from '@app/components/Sidebar';
-import { useBottomBarHeight } from '@app/hooks/useBottomBarHeight';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useContentFrame } from '@app/hooks/useContentFrame';
 import { type ContentWidth, createThemedStyles, SPACING } from '@app/theme';
@@ -60,12 +59,17 @@ export default function Screen({
   const { gutter } = useContentFrame(maxWidth);
   const { isWide } = useBreakpoint();
 
-  const bottomBarHeight = useBottomBarHeight();
-  const hasTabBar = !!useContext(BottomTabBarHeightContext);
-  const hasTopBar = useContext(HeaderShownContext) || (isWide && hasTabBar);
+  // The tab bar is at the top of a wide window and at the bottom of a narrow one.
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const bottomBarHeight = isWide ? 0 : tabBarHeight;
+  const hasTopBar =
+    useContext(HeaderShownContext) || (isWide && tabBarHeight > 0);
   const bottomInset = bottomBarHeight > 0 ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
-  useToastOffset(bottomBarHeight + (footer ? footerHeight : 0));
+  useToastPosition({
+    edge: 'bottom',
+    offset: bottomBarHeight + (footer ? footerHeight : 0),
+  });
 
   // Derived from the screen's height, because an iOS modal starts lower than its header's height.
   const windowHeight = useWindowDimensions().height;

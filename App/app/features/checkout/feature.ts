@@ -30,6 +30,19 @@ export const checkoutFeature: AppFeature = {
         void dispatch(orderStatusReceived({ orderId: id, status })),
     });
     startListening({
+      matcher: ordersApi.endpoints.getOrder.matchRejected,
+      effect({ payload, meta }, { dispatch }) {
+        // A guest whose token was replaced can no longer pay the order.
+        if (payload?.code === 'NOT_FOUND')
+          dispatch(
+            orderStatusReceived({
+              orderId: meta.arg.originalArgs,
+              status: 'expired',
+            }),
+          );
+      },
+    });
+    startListening({
       actionCreator: serverEventReceived,
       effect({ payload: event }, { dispatch }) {
         if (event.type === 'order_changed')

@@ -17,8 +17,11 @@ export function hasVisibleText(text: string): boolean {
 
 export const requiredTextSchema = textSchema
   .trim()
-  .min(1, { abort: true })
-  .refine(hasVisibleText, 'must have a visible character');
+  .min(1)
+  .refine(
+    text => !text || hasVisibleText(text),
+    'must have a visible character',
+  );
 
 export const MAX_KEY_LENGTH = 100;
 

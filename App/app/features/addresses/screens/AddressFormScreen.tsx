@@ -43,7 +43,8 @@ function SavedAddressForm({
   // Kept in state, so that the form outlives the refetch after a deletion.
   const [address, setAddress] = useState<Address>();
   const savedAddress = data?.find(({ id }) => id === addressId);
-  if (savedAddress && !address && hasRefetched) setAddress(savedAddress);
+  if (savedAddress && !address && hasRefetched && !error)
+    setAddress(savedAddress);
 
   if (address) return <AddressForm user={user} address={address} />;
   return (

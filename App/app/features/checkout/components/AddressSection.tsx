@@ -46,7 +46,7 @@ export default function AddressSection({
   const user = useCurrentUser();
   const formatAddress = useFormatAddress();
   const { shouldSaveAddress } = useAppSelector(selectSelection);
-  const { isNewAddress, request } = checkout.destination;
+  const { isNewAddress, request, savedAddressId } = checkout.destination;
   const deliveryTerms = useDeliveryTerms(request?.province);
   const hasSavedAddresses = addresses.length > 0;
 
@@ -68,7 +68,7 @@ export default function AddressSection({
               ]
                 .filter(Boolean)
                 .join('\n')}
-              isSelected={address.id === request?.addressId}
+              isSelected={address.id === savedAddressId}
               onPress={() =>
                 dispatch(selectionChanged({ addressId: address.id }))
               }

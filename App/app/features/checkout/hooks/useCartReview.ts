@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import type { CartLine } from '@avdar/domain';
 
+import type { DisplayedCart } from '@app/features/cart';
+
 export interface CartReview {
   /** Whether a line, quantity or price has changed since the buyer last reviewed the cart. */
   isRequired: boolean;
@@ -19,11 +21,22 @@ function getCartKey(lines: CartLine[]): string {
 }
 
 /** Detects what a sign-in, another device, a store or a price update changes while Checkout is open. */
-export function useCartReview(lines: CartLine[]): CartReview {
+export function useCartReview({
+  lines,
+  isLoading,
+  error,
+}: DisplayedCart): CartReview {
   const [initialLines, setInitialLines] = useState(lines);
-  // Checkout may open before the cart has loaded.
-  if (initialLines.length === 0 && lines.length > 0) setInitialLines(lines);
   const [reviewedLines, setReviewedLines] = useState<CartLine[]>();
+  // The comparison starts when the cart gets its first lines, and again after it was emptied.
+  const isRestarting =
+    initialLines.length === 0
+      ? lines.length > 0
+      : lines.length === 0 && !isLoading && !error;
+  if (isRestarting) {
+    setInitialLines(lines);
+    setReviewedLines(undefined);
+  }
   const initialLineKeys = new Set(initialLines.map(getLineKey));
   const productIds = new Set(lines.map(line => line.productId));
 

@@ -50,7 +50,9 @@ export function useCheckout(cart: DisplayedCart, review: CartReview): Checkout {
         : undefined,
   };
   const quote = useQuote(request, cart, orderedLines);
-  const { placeOrder, isPlacing, error } = useOrderPlacement();
+  const { placeOrder, isPlacing, error } = useOrderPlacement(
+    destination.isNewAddress,
+  );
   const choices = JSON.stringify([request, cart.version]);
   const [submittedChoices, setSubmittedChoices] = useState('');
 

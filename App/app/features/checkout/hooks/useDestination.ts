@@ -25,10 +25,11 @@ export interface Destination {
   /** The destination's part of a quote request; null until there is one. */
   request: Pick<
     QuoteRequest,
-    'fulfilment' | 'storeId' | 'addressId' | 'province'
+    'fulfilment' | 'storeId' | 'address' | 'province'
   > | null;
   /** The stock location that supplies the order. */
   locationId: string | null;
+  savedAddressId?: string;
   isNewAddress: boolean;
   addresses: OptionsQuery<Address>;
   stores: OptionsQuery<StoreOption>;
@@ -91,11 +92,13 @@ export function useDestination(
     request: addresses
       ? {
           fulfilment,
-          addressId: address?.id,
+          // Not its id, because another device may have edited or deleted the address on screen.
+          address,
           province: address?.province ?? typedProvince,
         }
       : null,
     locationId: WAREHOUSE_ID,
+    savedAddressId: address?.id,
     isNewAddress: !!addresses && !address,
   };
 }

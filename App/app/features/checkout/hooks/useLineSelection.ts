@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import { type CartLine, partitionLinesBySupply } from '@avdar/domain';
 
 import { useAppDispatch, useAppSelector } from '@app/redux';
@@ -23,6 +25,16 @@ export function useLineSelection(
   const isExcluded = (line: CartLine): boolean =>
     exclusion?.locationId === locationId &&
     exclusion.productIds.includes(line.productId);
+
+  // The choice is stored for a retry of the payment, but must not outlast the shortage.
+  const pruneExclusion = useEffectEvent(() => {
+    if (!exclusion?.locationId) return;
+    const productIds = partitionLinesBySupply(lines, exclusion.locationId)
+      .unsuppliedLines.map(line => line.productId)
+      .filter(productId => exclusion.productIds.includes(productId));
+    dispatch(selectionChanged({ exclusion: { ...exclusion, productIds } }));
+  });
+  useEffect(() => pruneExclusion(), []);
 
   const hasRemainder = !lines.every(isExcluded);
   const keptLines = hasRemainder ? lines.filter(isExcluded) : [];

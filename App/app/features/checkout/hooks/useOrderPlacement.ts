@@ -23,7 +23,7 @@ interface OrderPlacement {
 }
 
 /** Places the order and replaces Checkout with its Payment screen. */
-export function useOrderPlacement(): OrderPlacement {
+export function useOrderPlacement(isNewAddress: boolean): OrderPlacement {
   const { t } = useTranslation('checkout');
   const showToast = useToast();
   const dispatch = useAppDispatch();
@@ -40,7 +40,7 @@ export function useOrderPlacement(): OrderPlacement {
     address,
     idempotencyKey,
   }: OrderRequest): Promise<void> {
-    if (!user || !address || !shouldSaveAddress) return;
+    if (!user || !address || !isNewAddress || !shouldSaveAddress) return;
     const { data } = await createAddress({
       ...address,
       id: idempotencyKey,

@@ -19,7 +19,7 @@ export default function CheckoutScreen(): ReactElement {
   const openTab = useOpenTab();
   const cart = useLiveCart();
   // Held here, because a sign-in empties the cart for a moment, which unmounts the content.
-  const review = useCartReview(cart.lines);
+  const review = useCartReview(cart);
 
   if (cart.lines.length > 0)
     return <CheckoutContent cart={cart} review={review} />;

@@ -1,13 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 
 import IconButton from '@app/components/IconButton';
 import OfflineBanner from '@app/components/OfflineBanner';
+import { useToastPosition } from '@app/components/OverlayProvider';
+import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 import { useAppDispatch, useAppSelector } from '@app/redux';
-import { SPACING } from '@app/theme';
+import { MIN_TARGET_SIZE, SPACING } from '@app/theme';
 
 import { useOpenComposer } from '../hooks/useOpenComposer';
 import { selectIsMuted, soundToggled } from '../slice';
@@ -29,6 +32,13 @@ export default function FeedHeader({
   const openComposer = useOpenComposer();
   const toggleSound = (): void => void dispatch(soundToggled());
   useKeyboardShortcuts({ KeyM: toggleSound });
+  // At the bottom, a toast would cover Share and the caption.
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const headerTop = useBreakpoint().isWide ? tabBarHeight + SPACING.lg : top;
+  useToastPosition({
+    edge: 'top',
+    offset: headerTop + SPACING.md + MIN_TARGET_SIZE,
+  });
 
   return (
     <View style={[styles.header, { top }]}>

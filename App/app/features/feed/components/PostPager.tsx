@@ -1,10 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToastOffset } from '@app/components/OverlayProvider';
-import { useBottomBarHeight } from '@app/hooks/useBottomBarHeight';
 import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 import {
   createThemedStyles,
@@ -28,9 +25,6 @@ import FeedEnd from './FeedEnd';
 import FeedHeader from './FeedHeader';
 import PostPage from './PostPage';
 
-// The header and one toast. At the bottom, a toast would cover Share and the caption.
-const TOAST_AREA_HEIGHT = 132;
-
 interface PostPagerProps {
   feed: Feed;
   onBack?: () => void;
@@ -47,12 +41,6 @@ export default function PostPager({
   const [itemIndexes, setItemIndexes] = useState<ItemIndexes>({});
   const viewport = getPostViewport(screenSize);
   const adjacentUrls = selectAdjacentUrls(posts, index, itemIndexes);
-  useToastOffset(
-    useBottomBarHeight() +
-      screenSize.height -
-      useSafeAreaInsets().top -
-      TOAST_AREA_HEIGHT,
-  );
 
   const pager = usePager({
     axis: 'y',

@@ -31,7 +31,8 @@ export default {
     placed: 'Order placed',
   },
   expiryReasons: {
-    timeout: 'The order was not paid within 15 minutes.',
+    timeout:
+      'No payment was confirmed within 15 minutes. If you did pay, we will refund it.',
     replaced: 'A newer order from the same cart replaced this one.',
     out_of_stock: 'An item sold out before the payment arrived.',
     sold_in_store:
@@ -54,7 +55,7 @@ export default {
     settled: 'The money was returned on {{date}}.',
     reasons: {
       order_cancelled: 'The order was cancelled.',
-      order_expired: 'Your payment arrived after the order had closed.',
+      order_expired: 'Your payment was confirmed after the order had closed.',
       out_of_stock: 'We received your payment but cannot supply the order.',
       amount_mismatch: 'The amount paid differs from the total.',
       duplicate_payment: 'The order was paid twice.',

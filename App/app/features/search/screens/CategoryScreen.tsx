@@ -14,7 +14,7 @@ import type { ScreenProps } from '@app/navigation';
 import NotFoundScreen from '@app/navigation/components/NotFoundScreen';
 
 import ProductListing from '../components/results/ProductListing';
-import { parseRouteParams } from '../utils/listingParams';
+import { omitSpecFilters, parseRouteParams } from '../utils/listingParams';
 
 export default function CategoryScreen({
   navigation,
@@ -46,7 +46,7 @@ export default function CategoryScreen({
         subcategories={
           <SubcategoryStrip
             categories={listChildCategories(categories, categoryId)}
-            params={params}
+            params={omitSpecFilters(params)}
           />
         }
         params={params}

@@ -129,6 +129,13 @@ export function clearFilters({ q, sort }: ListingParams): ListingParams {
   return { ...(q && { q }), ...(sort && { sort }) };
 }
 
+/** Specifications differ between categories. */
+export function omitSpecFilters(params: ListingParams): ListingParams {
+  return Object.fromEntries(
+    Object.entries(params).filter(([name]) => !splitParamName(name).specKey),
+  );
+}
+
 export interface ListingControl {
   params: ListingParams;
   onChange: (params: ListingParams) => void;
