@@ -23,7 +23,7 @@ const hostSchema = z.union(
 const settingsSchema = z
   .object({
     DATABASE_URL: z.string(),
-    DATABASE_POOL_SIZE: countSchema.min(2).default(10),
+    DATABASE_POOL_SIZE: countSchema.min(2).default(20),
     HOST: hostSchema.default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     PUBLIC_URL: httpUrlSchema,

@@ -13,5 +13,9 @@ const decodePixels = (dataUrl: string) =>
 it("has the pixels of qrcode's own rendering", async () => {
   const text = '0002010102121531MN.qpay'.repeat(9);
   const pixels = await decodePixels(await renderQrImage(text));
-  expect(pixels.equals(await decodePixels(await toDataURL(text)))).toBe(true);
+  expect(
+    pixels.equals(
+      await decodePixels(await toDataURL(text, { maskPattern: 2 })),
+    ),
+  ).toBe(true);
 });

@@ -3,10 +3,14 @@ import sharp from 'sharp';
 
 const PIXELS_PER_MODULE = 4;
 const QUIET_ZONE = 4 * PIXELS_PER_MODULE;
+// Every mask is valid, and scoring all eight takes most of the encoding time.
+const MASK_PATTERN = 2;
 
 /** Returns a PNG data URL. sharp encodes it off the event loop, unlike qrcode's own renderer. */
 export async function renderQrImage(text: string): Promise<string> {
-  const { data, size } = createQrCode(text).modules;
+  const { data, size } = createQrCode(text, {
+    maskPattern: MASK_PATTERN,
+  }).modules;
   const pixels = data.map(isDark => (isDark ? 0 : 255));
   const png = await sharp(pixels, {
     raw: { width: size, height: size, channels: 1 },
