@@ -1,6 +1,9 @@
 import type { ReactElement, RefObject } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { debounce } from 'es-toolkit/function';
+
+const SCROLL_END_DELAY_MS = 200;
 
 function IndexedCell({
   index,
@@ -9,9 +12,9 @@ function IndexedCell({
   return <View {...viewProps} {...{ dataSet: { cellIndex: index } }} />;
 }
 
-function sortCells(list: HTMLElement | undefined): void {
+function sortCells(list: HTMLElement): void {
   const cells = [
-    ...(list?.querySelectorAll<HTMLElement>('[data-cell-index]') ?? []),
+    ...list.querySelectorAll<HTMLElement>('[data-cell-index]'),
   ].sort(
     (left, right) =>
       Number(left.dataset.cellIndex) - Number(right.dataset.cellIndex),
@@ -32,6 +35,9 @@ function sortCells(list: HTMLElement | undefined): void {
   }
 }
 
+// Moving cells during a fling would drop frames.
+const sortCellsAfterScroll = debounce(sortCells, SCROLL_END_DELAY_MS);
+
 /** FlashList leaves recycled cells in any DOM order, which the Tab key and screen readers would follow. */
 export function getCellOrderProps(
   listRef: RefObject<Pick<FlashListRef<unknown>, 'getScrollableNode'> | null>,
@@ -42,6 +48,11 @@ export function getCellOrderProps(
   if (Platform.OS !== 'web') return {};
   return {
     CellRendererComponent: IndexedCell,
-    onCommitLayoutEffect: () => sortCells(listRef.current?.getScrollableNode()),
+    onCommitLayoutEffect() {
+      const list: HTMLElement | undefined =
+        listRef.current?.getScrollableNode();
+      if (list?.querySelector(':focus-visible')) sortCells(list);
+      else if (list) sortCellsAfterScroll(list);
+    },
   };
 }
