@@ -12,11 +12,17 @@ const TYPE_SYNONYM_FACTOR = 0.5;
 const MIN_TYPE_SYNONYM_PREFIX_LENGTH = 3;
 
 /** Scores a colloquial name of a product type, such as "зурагт", just below the category's own word. */
-function scoreTypeSynonym(index: SearchIndex, term: Term): number {
+function scoreTypeSynonym(
+  index: SearchIndex,
+  term: Term,
+  candidates: Set<Term>,
+): number {
   const labelTerms = (index.synonyms.phrasesByFirstTerm.get(term) ?? [])
     .filter(({ terms }) => terms.length === 1)
     .flatMap(({ group }) => group.phrases)
     .filter(terms => terms.length === 1 && index.isLabelTerm(terms[0]!));
+  // If the category's own word is a candidate, its synonyms would only displace other words.
+  if (labelTerms.some(([labelTerm]) => candidates.has(labelTerm!))) return 0;
   return (
     TYPE_SYNONYM_FACTOR *
     Math.max(
@@ -94,7 +100,7 @@ function rankCompletions(index: SearchIndex, prefix: string): Term[] {
       score: Math.max(
         scoreTerm(index, term),
         prefix.length >= MIN_TYPE_SYNONYM_PREFIX_LENGTH
-          ? scoreTypeSynonym(index, term)
+          ? scoreTypeSynonym(index, term, terms)
           : 0,
       ),
     }))
