@@ -59,11 +59,11 @@ export default function Screen({
   const { gutter } = useContentFrame(maxWidth);
   const { isWide } = useBreakpoint();
 
-  // The tab bar is at the top of a wide window and at the bottom of a narrow one.
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
-  const bottomBarHeight = isWide ? 0 : tabBarHeight;
+  // Undefined in a modal, and 0 in a wide window, whose tab bar is at the top.
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const bottomBarHeight = tabBarHeight ?? 0;
   const hasTopBar =
-    useContext(HeaderShownContext) || (isWide && tabBarHeight > 0);
+    useContext(HeaderShownContext) || (isWide && tabBarHeight !== undefined);
   const bottomInset = bottomBarHeight > 0 ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   useToastPosition({

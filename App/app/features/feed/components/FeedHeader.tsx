@@ -1,16 +1,14 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 
 import IconButton from '@app/components/IconButton';
 import OfflineBanner from '@app/components/OfflineBanner';
 import { useToastPosition } from '@app/components/OverlayProvider';
-import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useKeyboardShortcuts } from '@app/hooks/useKeyboardShortcuts';
 import { useAppDispatch, useAppSelector } from '@app/redux';
-import { MIN_TARGET_SIZE, SPACING } from '@app/theme';
+import { SPACING } from '@app/theme';
 
 import { useOpenComposer } from '../hooks/useOpenComposer';
 import { selectIsMuted, soundToggled } from '../slice';
@@ -33,16 +31,21 @@ export default function FeedHeader({
   const toggleSound = (): void => void dispatch(soundToggled());
   useKeyboardShortcuts({ KeyM: toggleSound });
   // At the bottom, a toast would cover Share and the caption.
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
-  const headerTop = useBreakpoint().isWide ? tabBarHeight + SPACING.lg : top;
-  useToastPosition({
-    edge: 'top',
-    offset: headerTop + SPACING.md + MIN_TARGET_SIZE,
-  });
+  const buttonsRef = useRef<View>(null);
+  const [buttonsBottom, setButtonsBottom] = useState(0);
+  useToastPosition({ edge: 'top', offset: buttonsBottom });
 
   return (
     <View style={[styles.header, { top }]}>
-      <View style={styles.buttons}>
+      <View
+        ref={buttonsRef}
+        onLayout={() =>
+          buttonsRef.current?.measureInWindow((_x, y, _width, height) =>
+            setButtonsBottom(y + height),
+          )
+        }
+        style={styles.buttons}
+      >
         <IconButton
           variant="overlay"
           icon={onBack ? 'arrow-left' : 'plus'}
