@@ -35,6 +35,8 @@ const createProject = (platform, testMatch) => ({
 // Every test runs as iOS; a `*.platforms.test.tsx` file runs as Android too.
 module.exports = {
   testTimeout: 120_000,
+  // On two cores, the default is one worker.
+  maxWorkers: 2,
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     createProject('android', ['**/*.platforms.test.ts?(x)']),

@@ -6,7 +6,9 @@ import { ConfigurationError } from '@avdar/database';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Options that make Playwright start the system's Chromium. */
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function getChromiumLaunchOptions(
+  extraArguments: string[] = [],
+): LaunchOptions {
   const { CHROMIUM_PATH } = process.env;
   const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES)
     .map(name => which.sync(name, { nothrow: true }))
@@ -16,5 +18,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       'Chromium was not found. Put it on PATH or set CHROMIUM_PATH.',
     );
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+  };
 }

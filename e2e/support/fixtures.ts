@@ -12,12 +12,33 @@ import { DEMO_MEDIA_DIRECTORY, WEBSITE_DIRECTORY } from './directories';
 const NETWORK_MESSAGE_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
+// A test's page lives for seconds, so spare renderers and optimizing compilers cost more CPU than they save.
+const CHROMIUM_ARGUMENTS = [
+  '--js-flags=--no-maglev --max-optimized-bytecode-size=0',
+  `--disable-features=${[
+    'SpareRendererForSitePerProcess',
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxPopup',
+    // This switch replaces Playwright's own, which has the following.
+    'AimEnabled',
+    'AvoidCorsURLLoaderRestartOnRedirect',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PaintHolding',
+    'PreconnectToSearch',
+  ].join()}`,
+];
+
 export const test = baseTest.extend<
   { consoleProblems: string[] },
   { shop: TestServer }
 >({
   launchOptions: [
-    ({}, use) => use(getChromiumLaunchOptions()),
+    ({}, use) => use(getChromiumLaunchOptions(CHROMIUM_ARGUMENTS)),
     { scope: 'worker' },
   ],
 
