@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import Notice from '@app/components/Notice';
 import { useErrorMessage } from '@app/i18n';
+import type { Tone } from '@app/theme';
 
 interface RetryNoticeProps {
   error: unknown;
   title?: string;
+  tone?: Tone;
   onRetry: () => unknown;
 }
 
@@ -14,13 +16,14 @@ interface RetryNoticeProps {
 export default function RetryNotice({
   error,
   title,
+  tone = 'warning',
   onRetry,
 }: RetryNoticeProps): ReactElement {
   const { t } = useTranslation('common');
   const getErrorMessage = useErrorMessage();
   return (
     <Notice
-      tone="warning"
+      tone={tone}
       title={title}
       message={getErrorMessage(error)}
       action={{ label: t('actions.retry'), onPress: onRetry }}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Notice from '@app/components/Notice';
+import { UnpaidOrderNotice } from '@app/features/orders';
 import { useLocalize } from '@app/i18n';
 import { useAppNavigation } from '@app/navigation';
 import { useAppDispatch, useAppSelector } from '@app/redux';
@@ -12,7 +13,7 @@ import { adjustmentsDismissed } from '../slice';
 import RejectionNotice from './RejectionNotice';
 
 export default function CartNotices(): ReactElement | null {
-  const { t } = useTranslation(['cart', 'orders']);
+  const { t } = useTranslation('cart');
   const navigation = useAppNavigation();
   const localize = useLocalize();
   const dispatch = useAppDispatch();
@@ -40,14 +41,11 @@ export default function CartNotices(): ReactElement | null {
   return (
     <View style={styles.notices}>
       {!!unpaidOrderId && (
-        <Notice
-          icon="timer-outline"
+        <UnpaidOrderNotice
           message={t('unpaidOrder')}
-          action={{
-            label: t('orders:resumePayment'),
-            onPress: () =>
-              navigation.navigate('Payment', { orderId: unpaidOrderId }),
-          }}
+          onResumePayment={() =>
+            navigation.navigate('Payment', { orderId: unpaidOrderId })
+          }
         />
       )}
       {hasStorageError && (

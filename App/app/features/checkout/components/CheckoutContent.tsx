@@ -6,7 +6,7 @@ import { isApiError } from '@app/api';
 import Notice from '@app/components/Notice';
 import Screen from '@app/components/Screen';
 import type { DisplayedCart } from '@app/features/cart';
-import { OrderTotals } from '@app/features/orders';
+import { OrderTotals, UnpaidOrderNotice } from '@app/features/orders';
 import { useCurrentUser } from '@app/features/session';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
 import { useLocalize } from '@app/i18n';
@@ -72,14 +72,11 @@ export default function CheckoutContent({
       }
     >
       {!!pendingOrderId && (
-        <Notice
-          icon="timer-outline"
+        <UnpaidOrderNotice
           message={t('pendingOrder')}
-          action={{
-            label: t('orders:resumePayment'),
-            onPress: () =>
-              navigation.replace('Payment', { orderId: pendingOrderId }),
-          }}
+          onResumePayment={() =>
+            navigation.replace('Payment', { orderId: pendingOrderId })
+          }
         />
       )}
       {/* An edit during the request would show a choice that the order does not have. */}

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@app/components/Button';
 import Notice from '@app/components/Notice';
 import Price from '@app/components/Price';
+import RetryNotice from '@app/components/RetryNotice';
 import Skeleton from '@app/components/Skeleton';
 import Text from '@app/components/Text';
 import { useIsOnline } from '@app/features/connectivity';
 import { useBreakpoint } from '@app/hooks/useBreakpoint';
-import { useErrorMessage } from '@app/i18n';
 import { SPACING } from '@app/theme';
 
 import type { Checkout } from '../hooks/useCheckout';
@@ -17,9 +17,8 @@ import PlacementErrorNotice from './PlacementErrorNotice';
 
 /** Names the first reason why the order cannot be placed. */
 function StatusNotice({ checkout }: { checkout: Checkout }): ReactElement {
-  const { t } = useTranslation(['checkout', 'common']);
+  const { t } = useTranslation('checkout');
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
   const { cart, destination, quote, review, placementError } = checkout;
 
   if (!isOnline)
@@ -35,11 +34,7 @@ function StatusNotice({ checkout }: { checkout: Checkout }): ReactElement {
     return <Notice tone="warning" message={t('points.correct')} />;
   if (quote.error) {
     return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(quote.error)}
-        action={{ label: t('common:actions.retry'), onPress: quote.refetch }}
-      />
+      <RetryNotice tone="danger" error={quote.error} onRetry={quote.refetch} />
     );
   }
   return <PlacementErrorNotice error={placementError} lines={cart.lines} />;
